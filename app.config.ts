@@ -1,0 +1,71 @@
+import type { ExpoConfig } from "expo/config";
+
+import colors from "./constants/colors.json";
+import { version } from "./package.json";
+
+const APP_ID = "app.gamedevfocustimer";
+
+const config: ExpoConfig = {
+  name: "Focus Timer",
+  slug: "game-dev-focus-timer",
+  scheme: "focustimer",
+  version,
+  orientation: "portrait",
+  icon: "./assets/images/icon.png",
+  backgroundColor: colors.ground,
+  ios: {
+    bundleIdentifier: APP_ID,
+    userInterfaceStyle: "dark",
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/images/adaptive-icon.png",
+      monochromeImage: "./assets/images/adaptive-icon.png",
+      backgroundColor: colors.ground,
+    },
+    permissions: ["android.permission.VIBRATE"],
+    blockedPermissions: [
+      "android.permission.INTERNET",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
+      "com.google.android.c2dm.permission.RECEIVE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+    ],
+  },
+  web: { output: "single", favicon: "./assets/images/favicon.png", themeColor: colors.ground },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    "./plugins/withExactAlarms",
+    "./plugins/withLargeDatabase",
+    "./plugins/withDebugInternet",
+    // Before expo-notifications, whose changes it undoes: plugins apply from last to first.
+    "./plugins/withoutPush",
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/images/notification-icon.png",
+        color: colors.accent,
+        sounds: ["low", "mid", "high"].map((tone) => `./assets/sounds/bell_${tone}.wav`),
+      },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/images/adaptive-icon.png",
+        imageWidth: 220,
+        backgroundColor: colors.ground,
+      },
+    ],
+  ],
+};
+
+export default config;
