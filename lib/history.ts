@@ -1,0 +1,75 @@
+// Looks up blocks through a summary of each month, so that no screen walks the whole history.
+import { type Day, dayNumber, shiftDay } from "./calendar";
+import { cached, inOrder, monthOf, type Months } from "./months";
+import type { Block } from "./records";
+
+interface MonthSummary {
+  byDay: Map<Day, Block[]>;
+  completedByDayNumber: Map<number, number>;
+  completedByTask: Map<string, number>;
+  cadenceIds: Set<string>;
+  prompts: Block[];
+}
+
+export function tally<Key>(counts: Map<Key, number>, key: Key, amount: number): void {
+  counts.set(key, (counts.get(key) ?? 0) + amount);
+}
+
+export const countCompleted = (blocks: readonly Block[]): number =>
+  blocks.filter((block) => block.completed).length;
+
+/** A block that was stopped within its first minute was a slip, not a use of its cadence. */
+export const wasWorked = (block: Block): boolean => block.focusSecs >= 60;
+
+export const summarise = cached((blocks: readonly Block[]): MonthSummary => {
+  const summary: MonthSummary = {
+    byDay: new Map(),
+    completedByDayNumber: new Map(),
+    completedByTask: new Map(),
+    cadenceIds: new Set(),
+    prompts: [],
+  };
+  for (const block of blocks) {
+    const sameDay = summary.byDay.get(block.day);
+    if (sameDay) sameDay.push(block);
+    else summary.byDay.set(block.day, [block]);
+    if (block.completed && block.taskId) tally(summary.completedByTask, block.taskId, 1);
+    if (wasWorked(block)) summary.cadenceIds.add(block.cadenceId);
+    if (block.prompt) summary.prompts.push(block);
+  }
+  for (const [day, sameDay] of summary.byDay) {
+    summary.completedByDayNumber.set(dayNumber(day), countCompleted(sameDay));
+  }
+  return summary;
+});
+
+export const summaries = cached((blocks: Months<Block>) => inOrder(blocks).map(summarise));
+
+/** Months are filed by UTC, so a local day at a month's edge can reach into the next or the last. */
+export function monthsHolding(day: Day): string[] {
+  const date = day.slice(8);
+  const near = date === "01" || date >= "28" ? [shiftDay(day, -1), shiftDay(day, 1)] : [day];
+  return [...new Set(near.map(monthOf))];
+}
+
+export const blocksOn = (blocks: Months<Block>, day: Day): Block[] =>
+  monthsHolding(day).flatMap((month) => {
+    const filed = blocks[month];
+    return (filed && summarise(filed).byDay.get(day)) ?? [];
+  });
+
+/** Rounded per block, so that chart, log and export add up alike. */
+export const minutesOf = (block: Block): number => Math.round(block.focusSecs / 60);
+
+export const totalMinutes = (blocks: readonly Block[]): number =>
+  blocks.reduce((sum, block) => sum + minutesOf(block), 0);
+
+export const waitingPrompts = cached((blocks: Months<Block>) =>
+  summaries(blocks).flatMap(({ prompts }) => prompts),
+);
+
+export function completedOnTask(blocks: Months<Block>, taskId: string): number {
+  let count = 0;
+  for (const { completedByTask } of summaries(blocks)) count += completedByTask.get(taskId) ?? 0;
+  return count;
+}

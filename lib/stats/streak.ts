@@ -1,0 +1,43 @@
+import { type Day, dayNumber } from "../calendar";
+import { summaries, tally } from "../history";
+import { cached, type Months } from "../months";
+import type { Block } from "../records";
+
+export interface Streaks {
+  current: number;
+  best: number;
+  /** While today is short of the goal: the blocks that it lacks, and the streak that they make. */
+  atStake: { blocks: number; days: number } | null;
+}
+
+const completedByDayNumber = cached((blocks: Months<Block>) => {
+  const counts = new Map<number, number>();
+  for (const month of summaries(blocks)) {
+    month.completedByDayNumber.forEach((count, day) => tally(counts, day, count));
+  }
+  return counts;
+});
+
+export function streaks(blocks: Months<Block>, goal: number, today: Day): Streaks {
+  const counts = completedByDayNumber(blocks);
+  const reached = (day: number): boolean => (counts.get(day) ?? 0) >= goal;
+  const runEndingOn = (day: number): number => {
+    let length = 0;
+    while (reached(day - length)) length += 1;
+    return length;
+  };
+
+  let best = 0;
+  counts.forEach((count, day) => {
+    if (count >= goal && !reached(day + 1)) best = Math.max(best, runEndingOn(day));
+  });
+
+  const doneToday = counts.get(dayNumber(today)) ?? 0;
+  const untilYesterday = runEndingOn(dayNumber(today) - 1);
+  if (doneToday >= goal) return { current: untilYesterday + 1, best, atStake: null };
+  return {
+    current: doneToday === 0 ? untilYesterday : 0,
+    best,
+    atStake: { blocks: goal - doneToday, days: untilYesterday + 1 },
+  };
+}

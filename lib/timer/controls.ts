@@ -1,0 +1,87 @@
+import { MINUTE, SECOND, toIso } from "../calendar";
+import { freeInstant } from "../months";
+import { afterFocus, liveBlock, type Outcome, recordOf, type Surroundings } from "./advance";
+import {
+  type BlockPlan,
+  elapsedMs,
+  isActive,
+  isInFocus,
+  isRunning,
+  remainingMs,
+  restingTimer,
+  runningTimer,
+  type Timer,
+} from "./state";
+
+/** A button of the timer. It expects a timer that is already up to `now`. */
+export type Control = (timer: Timer, now: number, around: Surroundings) => Outcome;
+
+const only = (timer: Timer): Outcome => ({ timer, blocks: [] });
+
+export const start =
+  (plan: BlockPlan | null): Control =>
+  (timer, now, around) => {
+    if (!plan || isActive(timer)) return only(timer);
+    const startedAt = freeInstant(now, (id) => around.findRecorded(id) !== undefined);
+    const run = {
+      ...timer,
+      taskId: plan.taskId,
+      discipline: plan.discipline,
+      block: liveBlock(plan, startedAt, false),
+      touchedAt: toIso(now),
+      autoStartsSinceTouch: 0,
+    };
+    return only(runningTimer(run, "focus", now, plan.cadence.focusMin * MINUTE));
+  };
+
+export const pause: Control = (timer, now) =>
+  only(
+    isRunning(timer)
+      ? {
+          ...timer,
+          phase: "paused",
+          pausedPhase: timer.phase,
+          phaseEndsAt: null,
+          pausedRemainingSecs: remainingMs(timer, now) / SECOND,
+          scheduledNotificationId: null,
+        }
+      : timer,
+  );
+
+export const resume: Control = (timer, now) =>
+  only(
+    timer.phase === "paused"
+      ? runningTimer(timer, timer.pausedPhase, now, remainingMs(timer, now))
+      : timer,
+  );
+
+export const stop: Control = (timer, now) => {
+  if (!isActive(timer)) return only(timer);
+  return {
+    timer: restingTimer(timer, "idle"),
+    blocks: isInFocus(timer) ? [recordOf(timer, now)] : [],
+  };
+};
+
+export const skip: Control = (timer, now, around) => {
+  if (!isActive(timer)) return only(timer);
+  const stopped = stop(timer, now, around);
+  if (isInFocus(timer) && timer.block.breakMin > 0) {
+    return { ...stopped, timer: afterFocus(timer, now, around) };
+  }
+  const findRecorded: Surroundings["findRecorded"] = (id) =>
+    stopped.blocks.find((block) => block.id === id) ?? around.findRecorded(id);
+  const next = start(around.autoStart)(stopped.timer, now, { ...around, findRecorded });
+  return { ...stopped, timer: next.timer };
+};
+
+/** Notes that the user is there, which lets auto-start go on. */
+export function touch(timer: Timer, now: number): Timer {
+  if (!isActive(timer)) return timer;
+  const block = { ...timer.block, unattended: false };
+  return { ...timer, block, touchedAt: toIso(now), autoStartsSinceTouch: 0 };
+}
+
+/** Whether Stop or Skip would give up enough focus to be worth a question. */
+export const needsConfirm = (timer: Timer, now: number): boolean =>
+  isActive(timer) && isInFocus(timer) && elapsedMs(timer, now) >= MINUTE;

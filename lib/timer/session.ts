@@ -1,0 +1,57 @@
+// Joins the timer to the rest of the data: what the next block will be, and where blocks go.
+import { findCadence, SPRINT } from "../cadences";
+import { hasRoomForBlocks } from "../capacity";
+import type { Data } from "../data";
+import { file, findFiled } from "../months";
+import type { Cadence, Discipline, Task } from "../records";
+import {
+  advance,
+  boundariesAhead,
+  type Boundary,
+  type Outcome,
+  type Surroundings,
+} from "./advance";
+import type { Control } from "./controls";
+import { type BlockPlan, isActive } from "./state";
+
+export const chosenCadence = ({ cadences, timer }: Data): Cadence =>
+  findCadence(cadences, timer.cadenceId) ?? SPRINT;
+
+/** A task that is done or deleted is no longer chosen. */
+export function chosenTask({ tasks, timer }: Data): Task | undefined {
+  const task = findFiled(tasks, timer.taskId);
+  return task?.status === "open" ? task : undefined;
+}
+
+export const chosenDiscipline = (data: Data): Discipline | null =>
+  chosenTask(data)?.discipline ?? data.timer.discipline;
+
+export function nextBlock(data: Data): BlockPlan | null {
+  const discipline = chosenDiscipline(data);
+  if (!discipline) return null;
+  return { cadence: chosenCadence(data), taskId: chosenTask(data)?.id ?? null, discipline };
+}
+
+function surroundings(data: Data): Surroundings {
+  const { settings, timer, blocks } = data;
+  const autoStarts =
+    settings.autoStart && isActive(timer) && hasRoomForBlocks(blocks, timer.block.id);
+  return {
+    autoStart: autoStarts ? nextBlock(data) : null,
+    findRecorded: (id) => findFiled(blocks, id),
+  };
+}
+
+const withOutcome = (data: Data, { timer, blocks }: Outcome): Data =>
+  timer === data.timer ? data : { ...data, timer, blocks: blocks.reduce(file, data.blocks) };
+
+export function catchUp(data: Data, now: number): { data: Data; boundaries: Boundary[] } {
+  const outcome = advance(data.timer, now, surroundings(data));
+  return { data: withOutcome(data, outcome), boundaries: outcome.boundaries };
+}
+
+export const press = (data: Data, control: Control, now: number): Data =>
+  withOutcome(data, control(data.timer, now, surroundings(data)));
+
+export const plannedBoundaries = (data: Data): Boundary[] =>
+  boundariesAhead(data.timer, surroundings(data));

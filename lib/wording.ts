@@ -1,0 +1,43 @@
+// Phrases that several screens, the alerts and the export share.
+import { format } from "date-fns/format";
+
+import { type Day, startOf, twoDigits } from "./calendar";
+import type { Deadline } from "./milestone";
+import { findFiled, type Months } from "./months";
+import type { Cadence, Task } from "./records";
+
+import { t } from "@/locales/i18n";
+
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");
+
+/** Minutes never wrap into hours: `5:00`, `90:00`, `180:00`. */
+export const countdownText = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+
+export function durationText(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return t("duration.minutes", { minutes });
+  return minutes === 0 ? t("duration.hours", { hours }) : t("duration.both", { hours, minutes });
+}
+
+export const lengthsText = ({ focusMin, breakMin }: Cadence): string => `${focusMin}/${breakMin}`;
+
+export const cadenceText = (cadence: Cadence): string => `${cadence.name} ${lengthsText(cadence)}`;
+
+export const dayText = (day: Day, pattern = "EEE d MMM yyyy"): string =>
+  format(startOf(day), pattern);
+
+function daysLeftText(daysLeft: number): string {
+  if (daysLeft === 0) return t("deadline.today");
+  return t(daysLeft > 0 ? "deadline.left" : "deadline.overdue", { count: Math.abs(daysLeft) });
+}
+
+export const deadlineText = ({ name, daysLeft }: Deadline): string =>
+  `${name} — ${daysLeftText(daysLeft)}`;
+
+export function taskTitle(tasks: Months<Task>, taskId: string | null): string {
+  if (taskId === null) return t("tasks.none");
+  return findFiled(tasks, taskId)?.title ?? t("tasks.deleted");
+}
