@@ -1,0 +1,25 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { AppState } from "react-native";
+
+import { alerts, tray } from "./alerts";
+import { bell } from "./bell";
+import { storage } from "./storage";
+import type { Device } from "./types";
+
+const KEEP_AWAKE_TAG = "focus-timer";
+
+export const device: Device = {
+  alerts,
+  tray,
+  storage,
+  bell,
+  presence: {
+    // An "inactive" iOS app, as under a permission dialog, is still on screen and still runs.
+    isInFront: () => AppState.currentState !== "background",
+    onChange(listener) {
+      const subscription = AppState.addEventListener("change", listener);
+      return () => subscription.remove();
+    },
+  },
+  keepAwake: (on) => (on ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG),
+};

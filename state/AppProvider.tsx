@@ -1,0 +1,41 @@
+import { createContext, type ReactNode, use, useEffect, useState } from "react";
+import { useStore } from "zustand";
+
+import { type App, createApp } from "./app";
+import type { Commands } from "./commands";
+import type { AppState } from "./store";
+
+import type { Day } from "@/lib/calendar";
+import type { Data } from "@/lib/data";
+import { device } from "@/platform/device";
+import { claimStorage } from "@/platform/storage";
+
+const AppContext = createContext<App | null>(null);
+
+export function AppProvider({ children }: { children: ReactNode }): ReactNode {
+  const [app] = useState(() => createApp(device));
+  useEffect(
+    () => claimStorage((owned) => (owned ? app.lifecycle.launch() : app.lifecycle.close())),
+    [app],
+  );
+  return <AppContext value={app}>{children}</AppContext>;
+}
+
+export function useApp(): App {
+  const app = use(AppContext);
+  if (!app) throw new Error("useApp needs an AppProvider above it");
+  return app;
+}
+
+export const useCommands = (): Commands => useApp().commands;
+
+export const useAppState = <T,>(select: (state: AppState) => T): T =>
+  useStore(useApp().store, select);
+
+export const useData = <T,>(select: (data: Data) => T): T =>
+  useAppState((state) => select(state.data));
+
+export const useToday = (): Day => useAppState((state) => state.today);
+
+/** Renders again only when `select` gives a new value, so select what is shown, not the time. */
+export const useClock = <T,>(select: (now: number) => T): T => useStore(useApp().clock, select);

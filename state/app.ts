@@ -1,0 +1,33 @@
+import type { StoreApi } from "zustand/vanilla";
+
+import { type Commands, createCommands } from "./commands";
+import { createEngine } from "./engine";
+import { createLifecycle, type Lifecycle } from "./lifecycle";
+import { type AlertPermission, createAlertPermission } from "./permission";
+import { createVault } from "./storage/vault";
+import { createAppStore, type Store } from "./store";
+
+import type { Device } from "@/platform/types";
+
+/** The whole app without its screens. */
+export interface App {
+  store: Store;
+  clock: StoreApi<number>;
+  commands: Commands;
+  permission: AlertPermission;
+  lifecycle: Lifecycle;
+}
+
+export function createApp(device: Device): App {
+  const store = createAppStore();
+  const vault = createVault(device.storage, store);
+  const engine = createEngine(device, store, vault);
+  const permission = createAlertPermission(device.alerts, store, engine);
+  return {
+    store,
+    clock: engine.clock,
+    commands: createCommands(store, engine, permission),
+    permission,
+    lifecycle: createLifecycle(device, store, vault, engine, permission),
+  };
+}

@@ -1,0 +1,81 @@
+// Which part of the data lives under which storage key.
+import { bytesOf, isOverCapacity } from "@/lib/capacity";
+import type { Data } from "@/lib/data";
+import { byId, type Identified, oldestFirst } from "@/lib/months";
+
+export const CORE_KEYS = ["timer", "settings", "cadences", "projects"] as const;
+const MONTHLY = ["blocks", "tasks"] as const;
+
+type CoreKey = (typeof CORE_KEYS)[number];
+type Monthly = (typeof MONTHLY)[number];
+export type Key = CoreKey | `${Monthly}:${string}`;
+export type Location =
+  { collection: CoreKey; month: null } | { collection: Monthly; month: string };
+
+const PREFIX = "focus-timer:";
+const KEY_PATTERN = new RegExp(
+  `^${PREFIX}(${CORE_KEYS.join("|")}|(?:${MONTHLY.join("|")}):\\d{4}-\\d\\d)$`,
+);
+
+export const nameOf = (key: Key): string => PREFIX + key;
+
+export const keyNamed = (name: string): Key | undefined =>
+  KEY_PATTERN.exec(name)?.[1] as Key | undefined;
+
+export const backupName = (key: Key, copy: number): string => `backup:${nameOf(key)}:${copy}`;
+
+export const isOurs = (name: string): boolean =>
+  name.startsWith(PREFIX) || name.startsWith(`backup:${PREFIX}`);
+
+export function locate(key: Key): Location {
+  const [collection, month = null] = key.split(":");
+  return { collection, month } as Location;
+}
+
+export function valueAt(data: Data, key: Key): unknown {
+  const { collection, month } = locate(key);
+  return month === null ? data[collection] : data[collection][month];
+}
+
+/** Blocks go before the timer that has moved past them; the rest follows. */
+export const inWriteOrder = (keys: Iterable<Key>): Key[] => {
+  const rank = (key: Key): number => ["timer", "blocks"].indexOf(locate(key).collection);
+  return [...keys].sort((a, b) => rank(b) - rank(a) || (a < b ? -1 : 1));
+};
+
+export function changedKeys(before: Data, after: Data): Key[] {
+  const keys: Key[] = CORE_KEYS.filter((key) => before[key] !== after[key]);
+  for (const collection of MONTHLY) {
+    const [old, current] = [before[collection], after[collection]];
+    if (old === current) continue;
+    for (const month in current)
+      if (old[month] !== current[month]) keys.push(`${collection}:${month}`);
+  }
+  return keys;
+}
+
+/** Whether a change makes some value too large. Shrinking a full one is always allowed. */
+export const outgrowsKey = (before: Data, after: Data): boolean =>
+  changedKeys(before, after).some((key) => {
+    const [old = [], current] = [valueAt(before, key), valueAt(after, key)];
+    if (!Array.isArray(old) || !Array.isArray(current)) return false;
+    return isOverCapacity(current) && bytesOf(current) > bytesOf(old);
+  });
+
+/** Puts a value that was just read into the data, keeping what was changed while it was unread. */
+export function withLoaded(data: Data, key: Key, stored: unknown, wasChanged: boolean): Data {
+  let value = stored;
+  if (wasChanged) {
+    const unsaved = valueAt(data, key);
+    value = Array.isArray(stored)
+      ? [...stored, ...(unsaved as Identified[]).filter(({ id }) => !byId(stored, id))].sort(
+          oldestFirst,
+        )
+      : unsaved;
+  }
+  const { collection, month } = locate(key);
+  return {
+    ...data,
+    [collection]: month === null ? value : { ...data[collection], [month]: value },
+  };
+}

@@ -1,0 +1,59 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Key } from "./storage/keys";
+
+import { type Day, dayOf } from "@/lib/calendar";
+import { type Data, EMPTY_DATA } from "@/lib/data";
+import type { Permission } from "@/platform/types";
+
+/** Why a stored key is not in memory. Nothing is written to it while this lasts. */
+export type Fault = "unreadable" | "newer";
+
+export type Toast = "saveFailed" | "full" | "eraseFailed" | "bellFailed" | "shareFailed";
+
+export interface AppState {
+  /** "blocked": something that the timer needs could not be read. "closed": another tab has it. */
+  status: "opening" | "ready" | "blocked" | "closed";
+  data: Data;
+  today: Day;
+  /** Whether every stored month has been tried. */
+  historyLoaded: boolean;
+  faults: Partial<Record<Key, Fault>>;
+  /** Damaged keys that the user has yet to acknowledge. */
+  repaired: readonly Key[];
+  toasts: readonly Toast[];
+  /** Null until the system has answered. */
+  permission: Permission | null;
+  alertsFailed: boolean;
+}
+
+export type Store = StoreApi<AppState>;
+
+export const initialState = (): AppState => ({
+  status: "opening",
+  data: EMPTY_DATA,
+  today: dayOf(Date.now()),
+  historyLoaded: false,
+  faults: {},
+  repaired: [],
+  toasts: [],
+  permission: null,
+  alertsFailed: false,
+});
+
+export const createAppStore = (): Store => createStore(initialState);
+
+export function setToast(store: Store, toast: Toast, shown: boolean): void {
+  const { toasts } = store.getState();
+  if (toasts.includes(toast) === shown) return;
+  store.setState({
+    toasts: shown ? [...toasts, toast] : toasts.filter((other) => other !== toast),
+  });
+}
+
+/** No figure is shown until it can come from the whole history. */
+export const isHistoryWhole = ({ historyLoaded, faults }: AppState): boolean =>
+  historyLoaded && !Object.keys(faults).some((key) => key.includes(":"));
+
+export const areAlertsOff = ({ permission, data }: AppState): boolean =>
+  permission === "denied" || (permission === "undetermined" && data.settings.alertsAsked);
