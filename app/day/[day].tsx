@@ -1,0 +1,1 @@
+export { DayLogScreen as default } from "@/features/dayLog/DayLogScreen";

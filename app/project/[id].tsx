@@ -1,0 +1,1 @@
+export { ProjectEditScreen as default } from "@/features/projects/ProjectEditScreen";

@@ -1,0 +1,24 @@
+import { type ReactNode, useState } from "react";
+
+import { ActionButton } from "./ActionButton";
+import { Message } from "./Message";
+import { goBack, ModalPage } from "./Page";
+
+import { t } from "@/locales/i18n";
+
+export function Missing({ what }: { what: "task" | "project" | "day" | "page" }): ReactNode {
+  return (
+    <ModalPage title={t("missing.title")}>
+      <Message icon="compass" title={t(`missing.${what}`)}>
+        <ActionButton kind="main" label={t("missing.back")} onPress={goBack} testID="go-back" />
+      </Message>
+    </ModalPage>
+  );
+}
+
+/** Holds on to a record once found, so that deleting it does not flash "not found" on the way out. */
+export function useKept<Found>(found: Found | undefined): Found | undefined {
+  const [kept, setKept] = useState(found);
+  if (kept === undefined && found !== undefined) setKept(found);
+  return found ?? kept;
+}

@@ -1,0 +1,140 @@
+import { type ReactNode, useState } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
+import { useMarkBusy } from "./busy";
+import { GlyphButton } from "./GlyphButton";
+import { layout } from "./layout";
+import { useReducedMotion } from "./Motion";
+
+import { colors, corners, gaps } from "@/constants/theme";
+import { t } from "@/locales/i18n";
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  /** Closing would lose typed text, so it asks first. */
+  isDirty?: boolean;
+  /** The children are a list that scrolls by itself. */
+  holdsList?: boolean;
+}
+
+interface ModalProps {
+  label: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+function SheetModal({ label, onRequestClose, children }: ModalProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isReduced = useReducedMotion();
+  useMarkBusy(true);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isReduced ? "fade" : "slide"}
+      onRequestClose={onRequestClose}
+      aria-label={label}
+      testID="sheet"
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.screen, { paddingTop: insets.top + gaps.md }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.scrim} />
+        <View style={[layout.column, styles.sheet, { paddingBottom: insets.bottom + gaps.sm }]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  isDirty,
+  holdsList,
+}: SheetProps): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  const close = (): void => (isDirty ? setAsking(true) : onClose());
+
+  function discard(): void {
+    setAsking(false);
+    onClose();
+  }
+
+  const question = (
+    <>
+      <AppText variant="strong" role="alert">
+        {t("discard.title")}
+      </AppText>
+      <View style={layout.row}>
+        <ActionButton
+          fills
+          label={t("discard.keep")}
+          onPress={() => setAsking(false)}
+          testID="cancel"
+        />
+        <ActionButton
+          fills
+          kind="danger"
+          label={t("discard.confirm")}
+          onPress={discard}
+          testID="confirm"
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <SheetModal label={title} onRequestClose={close}>
+      <View style={[layout.row, styles.header]}>
+        <AppText variant="heading" role="heading" fills maxFontSizeMultiplier={1.4}>
+          {title}
+        </AppText>
+        <GlyphButton icon="x" label={t("common.close")} onPress={close} testID="close" />
+      </View>
+      {holdsList ? (
+        children
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.content, layout.stack]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={[layout.content, layout.stack]}>
+          {isAsking && isDirty ? question : footer}
+        </View>
+      )}
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: "flex-end" },
+  // Twice the screen's height, so that its top edge is never seen sliding in with the sheet.
+  scrim: { ...StyleSheet.absoluteFill, top: "-100%", backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+  },
+  header: { paddingTop: gaps.smd, paddingLeft: gaps.md, paddingRight: gaps.xs },
+});

@@ -1,0 +1,36 @@
+import { type ReactNode, useMemo } from "react";
+
+import { Notice } from "@/components/Notice";
+import { adviceFor } from "@/lib/milestone";
+import { cadenceText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useAppState, useCommands, useToday } from "@/state/AppProvider";
+import { isHistoryWhole } from "@/state/store";
+
+/** Offers Milestone before a deadline, and a shorter cadence once it has become a habit. */
+export function AdviceLine(): ReactNode {
+  const commands = useCommands();
+  const today = useToday();
+  const data = useAppState((state) => (state.historyLoaded ? state.data : null));
+  const isWhole = useAppState(isHistoryWhole);
+  const advice = useMemo(() => data && adviceFor(data, today), [data, today]);
+  if (!advice || (advice.kind === "easeOff" && !isWhole)) return null;
+
+  return (
+    <Notice
+      kind="quiet"
+      icon={advice.kind === "easeOff" ? "coffee" : "zap"}
+      text={
+        advice.kind === "easeOff"
+          ? t("advice.easeOff", { days: advice.daysUsed })
+          : t("advice.takeMilestone")
+      }
+      action={{
+        label: t("advice.use", { cadence: cadenceText(advice.cadence) }),
+        onPress: () => commands.chooseCadence(advice.cadence.id),
+      }}
+      onDismiss={commands.dismissAdvice}
+      testID="advice"
+    />
+  );
+}

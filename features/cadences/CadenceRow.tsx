@@ -1,0 +1,112 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Glyph } from "@/components/Glyph";
+import { GlyphButton } from "@/components/GlyphButton";
+import { layout } from "@/components/layout";
+import { Tap } from "@/components/Tap";
+import { colors, corners, gaps } from "@/constants/theme";
+import { MILESTONE } from "@/lib/cadences";
+import { activeProject, deadlineOf, milestoneDays, wasMilestoneUsed } from "@/lib/milestone";
+import type { Cadence } from "@/lib/records";
+import { deadlineText, dotted, durationText, lengthsText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useAppState, useData, useToday } from "@/state/AppProvider";
+import { isHistoryWhole } from "@/state/store";
+
+const USAGE_DAYS = 14;
+
+/** What choosing Milestone means today. */
+function MilestoneFacts(): ReactNode {
+  const today = useToday();
+  const deadline = deadlineOf(
+    useData((data) => activeProject(data.projects)),
+    today,
+  );
+  const goal = useData((data) => data.settings.dailyGoal);
+  const blocks = useData((data) => data.blocks);
+  const showsUsage = useAppState(isHistoryWhole) && wasMilestoneUsed(blocks);
+  return (
+    <>
+      {deadline && (
+        <AppText variant="small" color={deadline.isClose ? "danger" : "soft"}>
+          {deadlineText(deadline)}
+        </AppText>
+      )}
+      <AppText variant="small" color="quiet">
+        {dotted(
+          showsUsage &&
+            t("cadences.used", {
+              days: milestoneDays(blocks, today, USAGE_DAYS),
+              span: USAGE_DAYS,
+            }),
+          t("cadences.goalLength", {
+            count: goal,
+            duration: durationText(goal * MILESTONE.focusMin),
+          }),
+        )}
+      </AppText>
+    </>
+  );
+}
+
+interface Props {
+  cadence: Cadence;
+  isChosen: boolean;
+  onChoose: () => void;
+  onEdit: () => void;
+}
+
+export function CadenceRow({ cadence, isChosen, onChoose, onEdit }: Props): ReactNode {
+  const isMilestone = cadence === MILESTONE;
+  return (
+    <View style={[layout.card, styles.card, isChosen && layout.chosen]}>
+      <Tap
+        role="radio"
+        aria-checked={isChosen}
+        onPress={onChoose}
+        testID={`cadence-${cadence.name}`}
+        style={styles.choice}
+      >
+        <View style={layout.row}>
+          <View style={[layout.wrap, styles.name]}>
+            <AppText variant="strong">{cadence.name}</AppText>
+            {isMilestone && (
+              <AppText variant="tiny" color="accent" style={styles.hint}>
+                {t("cadences.milestoneHint")}
+              </AppText>
+            )}
+          </View>
+          {isChosen && <Glyph name="check" color="accent" size={16} />}
+          <AppText variant="figure" maxFontSizeMultiplier={1.4} style={styles.lengths}>
+            {lengthsText(cadence)}
+          </AppText>
+        </View>
+        {isMilestone && <MilestoneFacts />}
+      </Tap>
+      {!cadence.builtIn && (
+        <GlyphButton
+          icon="edit-2"
+          label={t("common.editNamed", { name: cadence.name })}
+          onPress={onEdit}
+          testID={`edit-cadence-${cadence.name}`}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", paddingHorizontal: 0, paddingVertical: 0 },
+  choice: { flex: 1, gap: gaps.xs, paddingHorizontal: gaps.md, paddingVertical: gaps.smd },
+  name: { flex: 1, alignItems: "center", rowGap: gaps.xs },
+  hint: {
+    paddingHorizontal: gaps.sm,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    borderRadius: corners.field,
+  },
+  lengths: { flexShrink: 0 },
+});

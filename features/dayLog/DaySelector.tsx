@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { DateBox } from "@/components/DateBox";
+import { GlyphButton } from "@/components/GlyphButton";
+import { ErrorLine } from "@/components/Labelled";
+import { layout } from "@/components/layout";
+import { type Day, isDay, shiftDay } from "@/lib/calendar";
+import { t } from "@/locales/i18n";
+
+interface Props {
+  day: Day;
+  onChange: (day: Day) => void;
+}
+
+export function DaySelector({ day, onChange }: Props): ReactNode {
+  // In a browser a date is typed, and is not a day until it is complete.
+  const [unfinished, setUnfinished] = useState<string | null>(null);
+
+  function go(to: string): void {
+    setUnfinished(isDay(to) ? null : to);
+    if (isDay(to)) onChange(to);
+  }
+
+  return (
+    <View style={layout.content}>
+      <View style={layout.row}>
+        <GlyphButton
+          icon="chevron-left"
+          label={t("dayLog.previous")}
+          repeats
+          onPress={() => go(shiftDay(day, -1))}
+          testID="previous-day"
+        />
+        <View style={layout.fill}>
+          <DateBox
+            label={t("dayLog.day")}
+            value={unfinished ?? day}
+            onChange={go}
+            testID="log-date"
+          />
+        </View>
+        <GlyphButton
+          icon="chevron-right"
+          label={t("dayLog.next")}
+          repeats
+          onPress={() => go(shiftDay(day, 1))}
+          testID="next-day"
+        />
+      </View>
+      <ErrorLine message={unfinished === null ? undefined : t("invalid.date")} />
+    </View>
+  );
+}

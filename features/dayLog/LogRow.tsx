@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { NoteEditor } from "./useNoteEditor";
+
+import { AppText } from "@/components/AppText";
+import { DisciplinePill } from "@/components/Disciplines";
+import { Glyph } from "@/components/Glyph";
+import { GlyphButton } from "@/components/GlyphButton";
+import { ErrorLine } from "@/components/Labelled";
+import { layout } from "@/components/layout";
+import { PillButton } from "@/components/Pill";
+import { Tap } from "@/components/Tap";
+import { TextBox } from "@/components/TextField";
+import { gaps } from "@/constants/theme";
+import { minutesOf } from "@/lib/history";
+import type { Block } from "@/lib/records";
+import { dotted, taskTitle } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData } from "@/state/AppProvider";
+
+function NoteField({ editor: { form, finish, cancel } }: { editor: NoteEditor }): ReactNode {
+  return (
+    <View style={layout.tightStack}>
+      <TextBox
+        {...form.text("note")}
+        label={t("note.label")}
+        autoFocus
+        onSubmitEditing={finish}
+        testID="log-note-input"
+      />
+      <ErrorLine message={form.errors.note ?? form.problem} />
+      <View style={[layout.wrap, styles.buttons]}>
+        <PillButton label={t("common.cancel")} onPress={cancel} testID="cancel" />
+        <PillButton label={t("common.save")} lit onPress={finish} testID="save" />
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  block: Block;
+  editor: NoteEditor;
+  onDelete: () => void;
+}
+
+export function LogRow({ block, editor, onDelete }: Props): ReactNode {
+  const title = useData((data) => taskTitle(data.tasks, block.taskId));
+  const length = t(block.completed ? "duration.minutes" : "dayLog.stopped", {
+    minutes: minutesOf(block),
+  });
+  return (
+    <View testID="log-row" style={[layout.card, styles.card]}>
+      <View style={[layout.row, styles.top]}>
+        <View style={[layout.wrap, styles.when]}>
+          <AppText variant="figure">{block.time}</AppText>
+          <DisciplinePill discipline={block.discipline} />
+        </View>
+        <GlyphButton
+          icon="trash-2"
+          label={t("dayLog.deleteAt", { time: block.time })}
+          onPress={onDelete}
+          testID="delete-block"
+        />
+      </View>
+      <AppText variant="strong">{title}</AppText>
+      <AppText variant="small" color="quiet">
+        {dotted(block.cadenceName, length)}
+      </AppText>
+      {editor.blockId === block.id ? (
+        <NoteField editor={editor} />
+      ) : (
+        <Tap
+          onPress={() => editor.begin(block)}
+          accessibilityHint={t("dayLog.editNote")}
+          testID="log-note"
+          style={layout.row}
+        >
+          <AppText color={block.note ? "soft" : "quiet"} fills style={styles.note}>
+            {block.note || t("dayLog.addNote")}
+          </AppText>
+          <Glyph name="edit-2" size={16} />
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: gaps.xs, gap: 2 },
+  top: { marginRight: -gaps.smd },
+  when: { flex: 1, alignItems: "center" },
+  note: { paddingVertical: gaps.sm },
+  buttons: { justifyContent: "flex-end" },
+});

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Glyph } from "@/components/Glyph";
+import { layout } from "@/components/layout";
+import { Tap } from "@/components/Tap";
+import { gaps } from "@/constants/theme";
+import { activeProject, deadlineOf } from "@/lib/milestone";
+import { deadlineText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData, useToday } from "@/state/AppProvider";
+
+export function MilestoneBanner(): ReactNode {
+  const project = useData((data) => activeProject(data.projects));
+  const deadline = deadlineOf(project, useToday());
+  const isClose = deadline?.isClose ?? false;
+  const calmColor = deadline ? "text" : "quiet";
+  return (
+    <Tap
+      onPress={() => router.push(`/project/${project?.id ?? "new"}`)}
+      testID="milestone-banner"
+      style={[layout.card, layout.row, styles.banner, isClose && layout.alarming]}
+    >
+      <Glyph
+        name={isClose ? "alert-triangle" : "flag"}
+        color={isClose ? "danger" : "quiet"}
+        size={16}
+      />
+      <AppText variant="strong" color={isClose ? "danger" : calmColor} fills>
+        {deadline ? deadlineText(deadline) : t("deadline.prompt")}
+      </AppText>
+      <Glyph name="chevron-right" size={16} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { paddingVertical: gaps.sm } });

@@ -1,0 +1,91 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { DateBox } from "@/components/DateBox";
+import { FormPage } from "@/components/FormPage";
+import { GlyphButton } from "@/components/GlyphButton";
+import { Labelled } from "@/components/Labelled";
+import { layout } from "@/components/layout";
+import { Missing, useKept } from "@/components/Missing";
+import { TextField } from "@/components/TextField";
+import { ToggleRow } from "@/components/ToggleRow";
+import { useForm } from "@/components/useForm";
+import { projectForm } from "@/lib/forms";
+import { activeProject } from "@/lib/milestone";
+import { byId } from "@/lib/months";
+import type { Project } from "@/lib/records";
+import { t } from "@/locales/i18n";
+import { useCommands, useData } from "@/state/AppProvider";
+
+function ProjectForm({ project }: { project?: Project }): ReactNode {
+  const commands = useCommands();
+  const active = useData((data) => activeProject(data.projects));
+  const form = useForm(projectForm, {
+    name: project?.name ?? "",
+    milestoneName: project?.milestoneName ?? "",
+    milestoneDate: project?.milestoneDate ?? "",
+    active: project?.active ?? !active,
+  });
+  const setDate = form.set("milestoneDate");
+  const replaced = active && active.id !== project?.id ? active : undefined;
+
+  return (
+    <FormPage
+      title={t(project ? "projects.edit" : "projects.new")}
+      isDirty={form.isDirty}
+      problem={form.problem}
+      onSave={() => form.submit((fields) => commands.saveProject(project?.id ?? null, fields))}
+      deletion={
+        project && {
+          title: t("projects.delete"),
+          message: t("projects.deleteMessage"),
+          onDelete: () => commands.deleteProject(project.id),
+        }
+      }
+    >
+      <TextField {...form.text("name")} label={t("projects.name")} testID="project-name" />
+      <TextField
+        {...form.text("milestoneName")}
+        label={t("projects.milestoneName")}
+        placeholder={t("projects.milestoneExample")}
+        testID="milestone-name"
+      />
+      <Labelled label={t("projects.optionalDate")} error={form.errors.milestoneDate}>
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <DateBox
+              label={t("projects.date")}
+              value={form.typed.milestoneDate}
+              onChange={setDate}
+              testID="milestone-date"
+            />
+          </View>
+          {form.typed.milestoneDate !== "" && (
+            <GlyphButton
+              icon="x-circle"
+              label={t("projects.clearDate")}
+              onPress={() => setDate("")}
+              testID="clear-date"
+            />
+          )}
+        </View>
+      </Labelled>
+      <ToggleRow
+        label={t("projects.active")}
+        hint={
+          replaced ? t("projects.activeInstead", { name: replaced.name }) : t("projects.activeHint")
+        }
+        value={form.typed.active}
+        onChange={form.set("active")}
+        testID="project-active"
+      />
+    </FormPage>
+  );
+}
+
+export function ProjectEditScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const project = useKept(useData((data) => byId(data.projects, id)));
+  return project || id === "new" ? <ProjectForm project={project} /> : <Missing what="project" />;
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { Glyph } from "@/components/Glyph";
+import { layout } from "@/components/layout";
+import { Panel } from "@/components/Panel";
+import { t } from "@/locales/i18n";
+import { openAlertSettings } from "@/platform/alerts";
+import { useApp, useAppState } from "@/state/AppProvider";
+import type { TestResult } from "@/state/permission";
+import { areAlertsOff } from "@/state/store";
+
+export function AlertsPanel(): ReactNode {
+  const { permission } = useApp();
+  const status = useAppState((state) => state.permission);
+  const areOff = useAppState(areAlertsOff);
+  const [test, setTest] = useState<TestResult | "untried">("untried");
+  const shownStatus = areOff ? "denied" : (status ?? "undetermined");
+
+  return (
+    <Panel title={t("settings.alerts")}>
+      <View style={layout.row}>
+        <Glyph name={areOff ? "bell-off" : "bell"} color={areOff ? "danger" : "quiet"} />
+        <AppText variant="strong" fills testID="permission-status">
+          {t(`settings.permission.${shownStatus}`)}
+        </AppText>
+      </View>
+      {status === "undetermined" && (
+        <ActionButton
+          label={t("settings.allow")}
+          onPress={permission.request}
+          testID="allow-alerts"
+        />
+      )}
+      {openAlertSettings ? (
+        <ActionButton
+          icon="external-link"
+          label={t("settings.openSystem")}
+          onPress={openAlertSettings}
+          testID="open-system-settings"
+        />
+      ) : (
+        <AppText variant="small" color="quiet">
+          {t("settings.browserAlerts")}
+        </AppText>
+      )}
+      <ActionButton
+        icon="send"
+        label={t("settings.sendTest")}
+        onPress={() => permission.sendTestAlert().then(setTest)}
+        testID="test-alert"
+      />
+      <AppText
+        variant="small"
+        color={test === "untried" || test === "sent" ? "quiet" : "danger"}
+        aria-live="polite"
+      >
+        {t(`settings.test.${test}`)}
+      </AppText>
+    </Panel>
+  );
+}

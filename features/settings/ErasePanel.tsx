@@ -1,0 +1,61 @@
+import { type ReactNode, useState } from "react";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { Panel } from "@/components/Panel";
+import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
+import { useForm } from "@/components/useForm";
+import { eraseForm } from "@/lib/forms";
+import { t } from "@/locales/i18n";
+import { useApp } from "@/state/AppProvider";
+
+function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { lifecycle } = useApp();
+  const form = useForm(eraseForm, { word: "" });
+
+  function erase(): void {
+    if (!form.submit(() => null)) return;
+    void lifecycle.eraseAll();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t("erase.title")}
+      onClose={onClose}
+      footer={
+        <ActionButton kind="danger" label={t("erase.confirm")} onPress={erase} testID="confirm" />
+      }
+    >
+      <AppText color="soft">{t("erase.message")}</AppText>
+      <TextField
+        {...form.text("word")}
+        label={t("erase.label")}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={erase}
+        testID="erase-input"
+      />
+    </Sheet>
+  );
+}
+
+export function ErasePanel(): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <Panel title={t("settings.data")}>
+      <AppText variant="small" color="quiet">
+        {t("settings.dataHint")}
+      </AppText>
+      <ActionButton
+        kind="danger"
+        icon="trash-2"
+        label={t("erase.open")}
+        onPress={() => setAsking(true)}
+        testID="delete-all"
+      />
+      {isAsking && <EraseSheet onClose={() => setAsking(false)} />}
+    </Panel>
+  );
+}

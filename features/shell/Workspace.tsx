@@ -1,0 +1,39 @@
+import { DarkTheme, router, Stack, ThemeProvider } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+
+import { Notices } from "./Notices";
+
+import { useReducedMotion } from "@/components/Motion";
+import { colors } from "@/constants/theme";
+import { NotePrompt } from "@/features/timer/NotePrompt";
+import { PhaseAnnouncer } from "@/features/timer/PhaseAnnouncer";
+import { tray } from "@/platform/alerts";
+import { useApp } from "@/state/AppProvider";
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
+
+function showTimer(): void {
+  if (router.canDismiss()) router.dismissTo("/");
+  else router.navigate("/");
+}
+
+/** The app once it is open: the screens, and what can appear over any of them. */
+export function Workspace(): ReactNode {
+  const { lifecycle } = useApp();
+  const isReduced = useReducedMotion();
+
+  useEffect(() => void lifecycle.loadHistory(), [lifecycle]);
+  useEffect(() => tray.onOpened(showTimer), []);
+
+  return (
+    <ThemeProvider value={THEME}>
+      <Notices />
+      {/* Not native modals: iOS would drop a sheet that is presented from beneath one. */}
+      <Stack
+        screenOptions={{ headerShown: false, animation: isReduced ? "fade" : "slide_from_bottom" }}
+      />
+      <NotePrompt />
+      <PhaseAnnouncer />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,29 @@
+import { dayText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { type Key, locate } from "@/state/storage/keys";
+import type { AppState, Fault } from "@/state/store";
+
+const MOST_NAMED = 3;
+
+function keyText(key: Key): string {
+  const { collection, month } = locate(key);
+  return month === null
+    ? t(`storage.keys.${collection}`)
+    : t(`storage.keys.${collection}`, { month: dayText(`${month}-01`, "MMMM yyyy") });
+}
+
+export function keysText(keys: readonly Key[]): string {
+  const named = keys.slice(0, MOST_NAMED).map(keyText).join(", ");
+  return keys.length > MOST_NAMED
+    ? t("storage.andMore", { named, more: keys.length - MOST_NAMED })
+    : named;
+}
+
+/** A sentence or two for each kind of fault that there is. */
+export const faultsText = (faults: AppState["faults"]): string =>
+  (["unreadable", "newer"] satisfies Fault[])
+    .flatMap((fault) => {
+      const keys = (Object.keys(faults) as Key[]).filter((key) => faults[key] === fault);
+      return keys.length > 0 ? t(`storage.${fault}`, { what: keysText(keys) }) : [];
+    })
+    .join(" ");

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Panel } from "@/components/Panel";
+import { type Streaks, streaks } from "@/lib/stats/streak";
+import { t } from "@/locales/i18n";
+import { useData, useToday } from "@/state/AppProvider";
+
+function Run({ label, days, testID }: { label: string; days: number; testID: string }): ReactNode {
+  return (
+    <View accessible>
+      <AppText variant="label" color="quiet">
+        {label}
+      </AppText>
+      <AppText variant="heading" maxFontSizeMultiplier={1.4} testID={testID}>
+        {t("stats.days", { count: days })}
+      </AppText>
+    </View>
+  );
+}
+
+const stakeText = ({ blocks, days }: NonNullable<Streaks["atStake"]>): string =>
+  t(days === 1 ? "stats.startsStreak" : "stats.atStake", { count: blocks, days });
+
+export function StreakCard(): ReactNode {
+  const goal = useData((data) => data.settings.dailyGoal);
+  const { current, best, atStake } = streaks(
+    useData((data) => data.blocks),
+    goal,
+    useToday(),
+  );
+  return (
+    <Panel style={styles.card}>
+      <Run label={t("stats.streak")} days={current} testID="streak" />
+      <Run label={t("stats.bestStreak")} days={best} testID="best-streak" />
+      {atStake && (
+        <AppText variant="small" color="quiet">
+          {stakeText(atStake)}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 150, justifyContent: "center" },
+});

@@ -1,0 +1,107 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Svg, { Rect } from "react-native-svg";
+
+import { AppText } from "@/components/AppText";
+import { GlyphButton } from "@/components/GlyphButton";
+import { layout } from "@/components/layout";
+import { Panel } from "@/components/Panel";
+import { disciplineColors, gaps } from "@/constants/theme";
+import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
+import { type DisciplineMinutes, weekSplit } from "@/lib/stats/week";
+import { dayText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData, useToday } from "@/state/AppProvider";
+
+const BAR_HEIGHT = 10;
+const LABEL_WIDTH = 58;
+
+function weekText(monday: Day, today: Day): string {
+  const sunday = shiftDay(monday, 6);
+  const first = dayText(monday, monday.slice(0, 7) === sunday.slice(0, 7) ? "d" : "d MMM");
+  return `${first} – ${dayText(sunday, sunday.slice(0, 4) === today.slice(0, 4) ? "d MMM" : "d MMM yyyy")}`;
+}
+
+function Bar({ discipline, minutes, most }: DisciplineMinutes & { most: number }): ReactNode {
+  // Columns of one width keep the bars on one scale.
+  const minWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View accessible style={layout.row} testID={`week-${discipline}`}>
+      <AppText variant="label" style={{ minWidth, flexShrink: 0 }}>
+        {discipline}
+      </AppText>
+      <View aria-hidden style={layout.fill}>
+        <Svg width="100%" height={BAR_HEIGHT}>
+          <Rect
+            width={`${(100 * minutes) / most}%`}
+            height={BAR_HEIGHT}
+            rx={BAR_HEIGHT / 2}
+            fill={disciplineColors[discipline]}
+          />
+        </Svg>
+      </View>
+      <AppText
+        variant="small"
+        color="quiet"
+        style={{ minWidth, flexShrink: 0, textAlign: "right" }}
+      >
+        {t("duration.minutes", { minutes })}
+      </AppText>
+    </View>
+  );
+}
+
+export function WeekCard(): ReactNode {
+  const today = useToday();
+  const [weeksBack, setWeeksBack] = useState(0);
+  const monday = shiftDay(mondayOf(today), -7 * weeksBack);
+  const split = weekSplit(
+    useData((data) => data.blocks),
+    monday,
+  );
+  const most = Math.max(split[0]?.minutes ?? 0, 1);
+  return (
+    <Panel>
+      <View style={[layout.row, styles.selector]}>
+        <GlyphButton
+          icon="chevron-left"
+          label={t("stats.previousWeek")}
+          repeats
+          onPress={() => setWeeksBack(weeksBack + 1)}
+          testID="previous-week"
+        />
+        <AppText
+          variant="strong"
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          centered
+          fills
+          testID="week"
+        >
+          {weekText(monday, today)}
+        </AppText>
+        <GlyphButton
+          icon="chevron-right"
+          label={t("stats.nextWeek")}
+          repeats
+          disabled={weeksBack === 0}
+          onPress={() => setWeeksBack(weeksBack - 1)}
+          testID="next-week"
+        />
+      </View>
+      {split.map((share) => (
+        <Bar key={share.discipline} {...share} most={most} />
+      ))}
+      {split.length === 0 && (
+        <AppText variant="small" color="quiet" centered>
+          {t("stats.emptyWeek")}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { marginHorizontal: -gaps.smd, marginVertical: -gaps.sm },
+});

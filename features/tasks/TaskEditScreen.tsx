@@ -1,0 +1,122 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { AfterHistory } from "@/components/AfterHistory";
+import { DisciplineChoice } from "@/components/Disciplines";
+import { FormPage } from "@/components/FormPage";
+import { Labelled } from "@/components/Labelled";
+import { Missing, useKept } from "@/components/Missing";
+import { PillChoice } from "@/components/PillChoice";
+import { TextField } from "@/components/TextField";
+import { useForm } from "@/components/useForm";
+import { useMultiplier } from "@/features/stats/useMultiplier";
+import { estimateForm, readForm, type TaskFields, taskForm } from "@/lib/forms";
+import { activeProject } from "@/lib/milestone";
+import { byId, findFiled } from "@/lib/months";
+import { LIMITS, type Task } from "@/lib/records";
+import { planFor } from "@/lib/stats/multiplier";
+import { activeFirst } from "@/lib/taskGroups";
+import { t } from "@/locales/i18n";
+import { useCommands, useData } from "@/state/AppProvider";
+
+const STATUSES = (["open", "done"] as const).map((value) => ({
+  value,
+  label: t(`tasks.filter.${value}`),
+}));
+
+function useEstimateHint(typed: string): string {
+  const multiplier = useMultiplier();
+  const estimate = readForm(estimateForm, typed).fields;
+  return multiplier && estimate
+    ? t("stats.planFor", { estimate, plan: planFor(estimate, multiplier) })
+    : t("common.range", LIMITS.estimateBlocks);
+}
+
+function TaskForm({ task }: { task?: Task }): ReactNode {
+  const commands = useCommands();
+  const projects = activeFirst(useData((data) => data.projects));
+  const form = useForm(taskForm, {
+    title: task?.title ?? "",
+    projectId: (task ? byId(projects, task.projectId) : activeProject(projects))?.id ?? null,
+    discipline: task?.discipline ?? null,
+    estimateBlocks: String(task?.estimateBlocks ?? ""),
+    status: task?.status ?? "open",
+  });
+  const estimateHint = useEstimateHint(form.typed.estimateBlocks);
+  const projectOptions = [
+    ...projects.map(({ id, name }) => ({ value: id, label: name })),
+    { value: null, label: t("projects.none") },
+  ];
+
+  const save = (changes?: Partial<TaskFields>): boolean =>
+    form.submit((fields) => commands.saveTask(task?.id ?? null, { ...fields, ...changes }));
+  const flip = task?.status === "done" ? "reopen" : "complete";
+
+  return (
+    <FormPage
+      title={t(task ? "tasks.edit" : "tasks.new")}
+      isDirty={form.isDirty}
+      problem={form.problem}
+      onSave={save}
+      shortcut={
+        task && {
+          label: t(`tasks.${flip}`),
+          testID: flip,
+          onSave: () => save({ status: flip === "reopen" ? "open" : "done" }),
+        }
+      }
+      deletion={
+        task && {
+          title: t("tasks.delete"),
+          message: t("tasks.deleteMessage"),
+          onDelete: () => commands.deleteTask(task.id),
+        }
+      }
+    >
+      <TextField {...form.text("title")} label={t("tasks.title")} testID="task-title" />
+      <TextField
+        {...form.text("estimateBlocks")}
+        label={t("tasks.estimate")}
+        hint={estimateHint}
+        inputMode="numeric"
+        testID="task-estimate"
+      />
+      <Labelled label={t("common.discipline")} error={form.errors.discipline}>
+        <DisciplineChoice
+          value={form.typed.discipline}
+          onChange={form.set("discipline")}
+          testID="task-discipline"
+        />
+      </Labelled>
+      <Labelled label={t("tasks.project")}>
+        <PillChoice
+          label={t("tasks.project")}
+          options={projectOptions}
+          value={form.typed.projectId}
+          onChange={form.set("projectId")}
+          testID="task-project"
+        />
+      </Labelled>
+      <Labelled label={t("tasks.status")}>
+        <PillChoice
+          label={t("tasks.status")}
+          options={STATUSES}
+          value={form.typed.status}
+          onChange={form.set("status")}
+          testID="task-status"
+        />
+      </Labelled>
+    </FormPage>
+  );
+}
+
+export function TaskEditScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const task = useKept(useData((data) => findFiled(data.tasks, id)));
+  if (task || id === "new") return <TaskForm task={task} />;
+  return (
+    <AfterHistory>
+      <Missing what="task" />
+    </AfterHistory>
+  );
+}

@@ -1,0 +1,119 @@
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { SectionList, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { DisciplinePill } from "@/components/Disciplines";
+import { Glyph } from "@/components/Glyph";
+import { layout } from "@/components/layout";
+import { Tap } from "@/components/Tap";
+import { gaps } from "@/constants/theme";
+import { completedOnTask } from "@/lib/history";
+import type { Task } from "@/lib/records";
+import { groupTasks, type TaskFilter } from "@/lib/taskGroups";
+import { dotted } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useAppState, useData } from "@/state/AppProvider";
+import { isHistoryWhole } from "@/state/store";
+
+interface RowProps {
+  task: Task;
+  isChosen: boolean;
+  onPress: (task: Task) => void;
+}
+
+function TaskRow({ task, isChosen, onPress }: RowProps): ReactNode {
+  const blocks = useData((data) => data.blocks);
+  const done = useAppState(isHistoryWhole) ? completedOnTask(blocks, task.id) : "?";
+  const progress = t("tasks.progress", { done, count: task.estimateBlocks });
+  const isDone = task.status === "done";
+  return (
+    <Tap
+      onPress={() => onPress(task)}
+      aria-label={dotted(
+        task.title,
+        task.discipline,
+        progress,
+        isDone && t("tasks.filter.done"),
+        isChosen && t("tasks.chosen"),
+      )}
+      testID="task-row"
+      style={[layout.card, layout.stack, styles.row, isChosen && layout.chosen]}
+    >
+      <View style={[layout.row, styles.top]}>
+        <AppText variant="strong" color={isDone ? "quiet" : "text"} fills>
+          {task.title}
+        </AppText>
+        <AppText
+          variant="figure"
+          maxFontSizeMultiplier={1.4}
+        >{`${done}/${task.estimateBlocks}`}</AppText>
+      </View>
+      <View style={layout.row}>
+        <DisciplinePill discipline={task.discipline} />
+        {(isDone || isChosen) && (
+          <>
+            <Glyph name="check" size={16} />
+            <AppText variant="small" color="quiet">
+              {t(isDone ? "tasks.filter.done" : "tasks.chosen")}
+            </AppText>
+          </>
+        )}
+      </View>
+    </Tap>
+  );
+}
+
+interface Props {
+  filter: TaskFilter;
+  onPress: (task: Task) => void;
+  chosenId?: string;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+export function TaskList({ filter, onPress, chosenId, header, empty }: Props): ReactNode {
+  const tasks = useData((data) => data.tasks);
+  const projects = useData((data) => data.projects);
+  const sections = useMemo(
+    () =>
+      groupTasks(tasks, projects, filter).map(({ project, tasks: data }) => ({
+        key: project?.id ?? "none",
+        title: project
+          ? dotted(project.name, project.active && t("projects.active"))
+          : t("projects.none"),
+        data,
+      })),
+    [tasks, projects, filter],
+  );
+  return (
+    <SectionList
+      sections={sections}
+      renderItem={({ item }) => (
+        <TaskRow task={item} isChosen={item.id === chosenId} onPress={onPress} />
+      )}
+      renderSectionHeader={({ section }) => (
+        <AppText
+          variant="overline"
+          color="quiet"
+          role="heading"
+          aria-level={2}
+          style={styles.group}
+        >
+          {section.title}
+        </AppText>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      stickySectionHeadersEnabled={false}
+      windowSize={5}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: gaps.md },
+  group: { paddingVertical: gaps.sm },
+  row: { marginBottom: gaps.sm },
+  top: { alignItems: "flex-start" },
+});

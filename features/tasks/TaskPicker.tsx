@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { TaskList } from "./TaskList";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AfterHistory } from "@/components/AfterHistory";
+import { AppText } from "@/components/AppText";
+import { DisciplineChoice } from "@/components/Disciplines";
+import { Glyph } from "@/components/Glyph";
+import { layout } from "@/components/layout";
+import { Sheet } from "@/components/Sheet";
+import { Tap } from "@/components/Tap";
+import { gaps } from "@/constants/theme";
+import { chosenTask } from "@/lib/timer/session";
+import { isActive } from "@/lib/timer/state";
+import { t } from "@/locales/i18n";
+import { useCommands, useData } from "@/state/AppProvider";
+
+export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
+  const commands = useCommands();
+  const chosen = useData(chosenTask);
+  const timer = useData((data) => data.timer);
+
+  const thenClose =
+    <Value,>(act: (value: Value) => void) =>
+    (value: Value): void => {
+      act(value);
+      onClose();
+    };
+  const choose = thenClose(commands.chooseTask);
+
+  const noTask = (
+    <View style={[layout.tightStack, { paddingVertical: gaps.sm }]}>
+      <Tap
+        role="radio"
+        aria-checked={!chosen}
+        onPress={() => choose(null)}
+        testID="no-task"
+        style={[layout.card, layout.row, !chosen && layout.chosen]}
+      >
+        <AppText variant="strong" fills>
+          {t("tasks.none")}
+        </AppText>
+        {!chosen && <Glyph name="check" color="accent" size={16} />}
+      </Tap>
+      {/* The Timer has no room for these while a block runs. */}
+      {isActive(timer) && (
+        <DisciplineChoice
+          value={chosen ? null : timer.discipline}
+          onChange={thenClose(commands.chooseDiscipline)}
+          testID="next-discipline"
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Sheet
+      title={t(isActive(timer) ? "tasks.next" : "common.task")}
+      onClose={onClose}
+      footer={
+        <ActionButton
+          icon="plus"
+          label={t("tasks.new")}
+          onPress={() => thenClose(router.push)("/task/new")}
+          testID="new-task"
+        />
+      }
+      holdsList
+    >
+      <AfterHistory>
+        <TaskList
+          filter="open"
+          chosenId={chosen?.id}
+          onPress={({ id }) => choose(id)}
+          header={noTask}
+          empty={
+            <AppText variant="small" color="quiet">
+              {t("tasks.pickerEmpty")}
+            </AppText>
+          }
+        />
+      </AfterHistory>
+    </Sheet>
+  );
+}

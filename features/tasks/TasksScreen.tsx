@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { TaskList } from "./TaskList";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AfterHistory } from "@/components/AfterHistory";
+import { Message } from "@/components/Message";
+import { Page } from "@/components/Page";
+import { PillButton } from "@/components/Pill";
+import { PillChoice } from "@/components/PillChoice";
+import { gaps } from "@/constants/theme";
+import { isEmpty } from "@/lib/months";
+import { TASK_FILTERS, type TaskFilter } from "@/lib/taskGroups";
+import { t } from "@/locales/i18n";
+import { useData } from "@/state/AppProvider";
+
+const FILTERS = TASK_FILTERS.map((value) => ({ value, label: t(`tasks.filter.${value}`) }));
+
+export function TasksScreen(): ReactNode {
+  const [filter, setFilter] = useState<TaskFilter>("open");
+  const hasTasks = useData((data) => !isEmpty(data.tasks));
+  const shown = hasTasks ? filter : "all";
+  return (
+    <Page
+      title={t("tabs.tasks")}
+      action={
+        <PillButton
+          label={t("projects.title")}
+          onPress={() => router.push("/projects")}
+          testID="open-projects"
+        />
+      }
+      footer={
+        <ActionButton
+          kind="main"
+          icon="plus"
+          label={t("tasks.add")}
+          onPress={() => router.push("/task/new")}
+          testID="add-task"
+        />
+      }
+      holdsList
+    >
+      <AfterHistory>
+        {hasTasks && (
+          <View style={{ paddingHorizontal: gaps.md }}>
+            <PillChoice
+              label={t("tasks.status")}
+              options={FILTERS}
+              value={filter}
+              onChange={setFilter}
+              testID="filter"
+            />
+          </View>
+        )}
+        <TaskList
+          filter={shown}
+          onPress={({ id }) => router.push(`/task/${id}`)}
+          empty={
+            <Message
+              icon="check-square"
+              title={t(`tasks.empty.${shown}`)}
+              detail={t(`tasks.emptyDetail.${shown}`)}
+            />
+          }
+        />
+      </AfterHistory>
+    </Page>
+  );
+}

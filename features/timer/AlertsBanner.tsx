@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/Notice";
+import { useAllowAlerts } from "@/features/settings/useAllowAlerts";
+import { t } from "@/locales/i18n";
+import { useAppState, useCommands, useData } from "@/state/AppProvider";
+import { areAlertsOff } from "@/state/store";
+
+export function AlertsBanner(): ReactNode {
+  const commands = useCommands();
+  const areOff = useAppState(areAlertsOff);
+  const hasFailed = useAppState((state) => state.alertsFailed);
+  const isDismissed = useData((data) => data.settings.alertsBannerDismissed);
+  const allow = useAllowAlerts();
+
+  if (!areOff && hasFailed) {
+    return (
+      <Notice kind="problem" icon="bell-off" text={t("alerts.failed")} testID="alerts-failed" />
+    );
+  }
+  if (!areOff || isDismissed) return null;
+  return (
+    <Notice
+      kind="info"
+      icon="bell-off"
+      text={t("alerts.off")}
+      action={allow ? { label: t("alerts.turnOn"), onPress: allow } : undefined}
+      onDismiss={() => commands.changeSettings({ alertsBannerDismissed: true })}
+      testID="alerts-off"
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactNode, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+
+import { Arc, ARC_WIDTH } from "./Arc";
+import { useSecondsLeft } from "./useSecondsLeft";
+
+import { AppText } from "@/components/AppText";
+import { colors, corners, gaps } from "@/constants/theme";
+import { SECOND } from "@/lib/calendar";
+import { blocksOn, countCompleted } from "@/lib/history";
+import { chosenCadence } from "@/lib/timer/session";
+import { isActive, phaseLength, timedPhaseOf } from "@/lib/timer/state";
+import { countdownText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData, useToday } from "@/state/AppProvider";
+
+const SMALLEST = 164;
+const LARGEST = 288;
+
+/** The dial cannot grow with the system's text size, so its text grows only this far. */
+const TEXT_SCALE_CAP = 1.2;
+
+function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
+  const seconds = useSecondsLeft();
+  const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
+  return (
+    <AppText
+      variant="title"
+      role="timer"
+      allowFontScaling={false}
+      centered
+      testID="dial-time"
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2), width: size, flexShrink: 0 }}
+    >
+      {countdownText(seconds)}
+    </AppText>
+  );
+}
+
+function Caption({ size }: { size: number }): ReactNode {
+  const today = useToday();
+  const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
+  const done = useData((data) => countCompleted(blocksOn(data.blocks, today)));
+  const goal = useData((data) => data.settings.dailyGoal);
+  const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: TEXT_SCALE_CAP } as const;
+  return (
+    <View style={[styles.caption, { maxWidth: size * 0.7 }]}>
+      <AppText {...text} numberOfLines={1}>
+        {cadenceName}
+      </AppText>
+      <AppText {...text} aria-hidden style={styles.rigid}>
+        ·
+      </AppText>
+      <AppText {...text} testID="goal-count" style={styles.rigid}>{`${done}/${goal}`}</AppText>
+    </View>
+  );
+}
+
+function Face({ size }: { size: number }): ReactNode {
+  const timer = useData((data) => data.timer);
+  const readyMinutes = useData((data) => chosenCadence(data).focusMin);
+  const fullSeconds = isActive(timer) ? phaseLength(timer) / SECOND : readyMinutes * 60;
+  const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "rest" : "accent";
+  const ink = timer.phase === "paused" ? "quiet" : hue;
+  return (
+    <View testID="dial" style={[styles.face, { width: size, height: size }]}>
+      <LinearGradient colors={[colors[`${hue}Tint`], colors.card]} style={styles.disc} />
+      <Arc size={size} color={colors[ink]} fullSeconds={fullSeconds} blockId={timer.block?.id} />
+      <AppText
+        variant="overline"
+        color={ink}
+        role="heading"
+        maxFontSizeMultiplier={TEXT_SCALE_CAP}
+        testID="dial-phase"
+      >
+        {t(`timer.phase.${timer.phase}`)}
+      </AppText>
+      <Digits size={size} fullSeconds={fullSeconds} />
+      <Caption size={size} />
+    </View>
+  );
+}
+
+/** Takes the height that the rest of the screen leaves, between the lines above and below it. */
+export function Dial({ above, below }: { above: ReactNode; below: ReactNode }): ReactNode {
+  const [size, setSize] = useState(SMALLEST);
+
+  function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab measures zero.
+    if (layout.width > 0) setSize(Math.floor(Math.min(layout.width, layout.height)));
+  }
+
+  return (
+    <View style={styles.group}>
+      {above}
+      <View onLayout={fit} style={styles.room}>
+        <Face size={size} />
+      </View>
+      {below}
+    </View>
+  );
+}
+
+const DISC_INSET = ARC_WIDTH + gaps.smd;
+
+const styles = StyleSheet.create({
+  group: { flexGrow: 1, justifyContent: "center", gap: gaps.sm, paddingVertical: gaps.xs },
+  room: {
+    flexGrow: 1,
+    minHeight: SMALLEST,
+    maxHeight: LARGEST,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  face: { position: "absolute", alignItems: "center", justifyContent: "center" },
+  disc: { position: "absolute", inset: DISC_INSET, borderRadius: corners.pill },
+  caption: { flexDirection: "row", gap: gaps.xs },
+  rigid: { flexShrink: 0 },
+});

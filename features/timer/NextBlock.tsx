@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { DisciplineChoice } from "@/components/Disciplines";
+import { Glyph } from "@/components/Glyph";
+import { layout } from "@/components/layout";
+import { PillButton } from "@/components/Pill";
+import { Tap } from "@/components/Tap";
+import { gaps, sizes } from "@/constants/theme";
+import { CadencePicker } from "@/features/cadences/CadencePicker";
+import { TaskPicker } from "@/features/tasks/TaskPicker";
+import { chosenCadence, chosenTask } from "@/lib/timer/session";
+import { isActive } from "@/lib/timer/state";
+import { cadenceText, dotted } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useCommands, useData } from "@/state/AppProvider";
+
+interface OpenerProps {
+  label: string;
+  value: string;
+  /** While a block runs, the next one is a side matter. */
+  isQuiet: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+function Opener({ label, value, isQuiet, ...tap }: OpenerProps): ReactNode {
+  if (isQuiet)
+    return (
+      <PillButton {...tap} label={value} aria-label={dotted(label, value)} icon="chevron-down" />
+    );
+  return (
+    <Tap {...tap} style={[layout.card, layout.row, styles.opener]}>
+      <View style={layout.fill}>
+        <AppText variant="tiny" color="quiet" numberOfLines={1}>
+          {label}
+        </AppText>
+        <AppText variant="strong" numberOfLines={1}>
+          {value}
+        </AppText>
+      </View>
+      <Glyph name="chevron-down" size={16} />
+    </Tap>
+  );
+}
+
+/** The task, cadence and discipline of the next block. */
+export function NextBlock(): ReactNode {
+  const commands = useCommands();
+  const [open, setOpen] = useState<"tasks" | "cadences" | null>(null);
+  const isQuiet = useData((data) => isActive(data.timer));
+  const task = useData(chosenTask);
+  const cadence = useData(chosenCadence);
+  const discipline = useData((data) => data.timer.discipline);
+  const isShort = useWindowDimensions().height < sizes.shortWindow;
+
+  return (
+    <View style={layout.tightStack}>
+      <View style={[layout.row, styles.openers]}>
+        {isQuiet && (
+          <AppText variant="small" color="quiet" style={styles.next}>
+            {t("timer.next")}
+          </AppText>
+        )}
+        <Opener
+          label={t("common.task")}
+          value={task?.title ?? t("tasks.none")}
+          isQuiet={isQuiet}
+          onPress={() => setOpen("tasks")}
+          testID="open-tasks"
+        />
+        <Opener
+          label={t("common.cadence")}
+          value={cadenceText(cadence)}
+          isQuiet={isQuiet}
+          onPress={() => setOpen("cadences")}
+          testID="open-cadences"
+        />
+      </View>
+      {!isQuiet && !task && (
+        <DisciplineChoice
+          centered
+          compact={isShort}
+          value={discipline}
+          onChange={commands.chooseDiscipline}
+          testID="discipline"
+        />
+      )}
+      {open === "tasks" && <TaskPicker onClose={() => setOpen(null)} />}
+      {open === "cadences" && <CadencePicker onClose={() => setOpen(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  openers: { justifyContent: "center" },
+  opener: {
+    flex: 1,
+    paddingVertical: gaps.sm,
+    paddingLeft: gaps.smd,
+    paddingRight: gaps.sm,
+    gap: 0,
+  },
+  next: { flexShrink: 0 },
+});

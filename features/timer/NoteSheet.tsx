@@ -1,0 +1,112 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useSecondsLeft } from "./useSecondsLeft";
+
+import { ActionButton } from "@/components/ActionButton";
+import { AppText } from "@/components/AppText";
+import { ErrorLine } from "@/components/Labelled";
+import { layout } from "@/components/layout";
+import { PillButton } from "@/components/Pill";
+import { Sheet } from "@/components/Sheet";
+import { TextBox } from "@/components/TextField";
+import { useForm } from "@/components/useForm";
+import { timeOf } from "@/lib/calendar";
+import { noteForm } from "@/lib/forms";
+import { type Block, LIMITS } from "@/lib/records";
+import { lengthOf, oneLine } from "@/lib/text";
+import { countdownText, dayText, dotted, taskTitle } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useCommands, useData, useToday } from "@/state/AppProvider";
+
+const BLANK = { note: "" };
+
+function TimerStatus(): ReactNode {
+  const phase = useData((data) => data.timer.phase);
+  const time = countdownText(useSecondsLeft());
+  return (
+    <AppText variant="label" color={phase === "break" ? "rest" : "quiet"} fills>
+      {(phase === "break" || phase === "focus") && t(`note.running.${phase}`, { time })}
+    </AppText>
+  );
+}
+
+export function NoteSheet({
+  block,
+  waiting,
+}: {
+  block: Block;
+  waiting: readonly Block[];
+}): ReactNode {
+  const commands = useCommands();
+  const today = useToday();
+  const work = useData((data) =>
+    block.taskId ? taskTitle(data.tasks, block.taskId) : block.discipline,
+  );
+  const form = useForm(noteForm, BLANK);
+  const length = lengthOf(oneLine(form.typed.note));
+
+  // The sheet stays up for the next waiting block, so each answer clears it.
+  const answering = (answer: () => void) => (): void => {
+    answer();
+    form.reset(BLANK);
+  };
+  const dismiss = answering(() => commands.dismissPrompts([block.id]));
+
+  function save(): void {
+    if (form.submit(({ note }) => commands.saveNote(block.id, note))) form.reset(BLANK);
+  }
+
+  const buttons = (
+    <View style={layout.row}>
+      <ActionButton fills label={t("note.none")} onPress={dismiss} testID="note-dismiss" />
+      <ActionButton fills kind="main" label={t("common.save")} onPress={save} testID="note-save" />
+    </View>
+  );
+
+  return (
+    <Sheet title={t("note.title")} onClose={dismiss} isDirty={form.isDirty} footer={buttons}>
+      <AppText variant="small" color="quiet" testID="note-block">
+        {dotted(
+          block.day !== today && dayText(block.day, "EEE d MMM"),
+          `${timeOf(block.startedAt)}–${timeOf(block.endedAt)}`,
+          work,
+        )}
+      </AppText>
+      <TextBox
+        {...form.text("note")}
+        label={t("note.label")}
+        placeholder={t("note.placeholder")}
+        autoFocus
+        submitBehavior="submit"
+        onSubmitEditing={save}
+        testID="note-input"
+      />
+      <ErrorLine message={form.errors.note ?? form.problem} />
+      <View style={layout.row}>
+        <TimerStatus />
+        <AppText variant="small" color={length > LIMITS.note.max ? "danger" : "quiet"}>
+          {`${length}/${LIMITS.note.max}`}
+        </AppText>
+      </View>
+      {!form.isDirty && (block.prompt === "unattended" || waiting.length > 1) && (
+        <View style={layout.wrap}>
+          {block.prompt === "unattended" && (
+            <PillButton
+              label={t("note.notWorking")}
+              onPress={answering(() => commands.deleteBlock(block.id))}
+              testID="note-not-working"
+            />
+          )}
+          {waiting.length > 1 && (
+            <PillButton
+              label={t("note.dismissAll", { total: waiting.length })}
+              onPress={answering(() => commands.dismissPrompts(waiting.map(({ id }) => id)))}
+              testID="note-dismiss-all"
+            />
+          )}
+        </View>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Glyph } from "@/components/Glyph";
+import { layout } from "@/components/layout";
+import { Tap } from "@/components/Tap";
+import { colors, corners, gaps } from "@/constants/theme";
+import { blocksOn, countCompleted, totalMinutes } from "@/lib/history";
+import { durationText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData, useToday } from "@/state/AppProvider";
+
+export function TodayCard(): ReactNode {
+  const today = useToday();
+  const blocks = blocksOn(
+    useData((data) => data.blocks),
+    today,
+  );
+  const goal = useData((data) => data.settings.dailyGoal);
+  const done = countCompleted(blocks);
+  return (
+    <Tap
+      onPress={() => router.push(`/day/${today}`)}
+      testID="open-today"
+      style={[layout.card, styles.card]}
+    >
+      <View style={layout.row}>
+        <AppText variant="strong" fills maxFontSizeMultiplier={1.4}>
+          {t("timer.focused", { duration: durationText(totalMinutes(blocks)) })}
+        </AppText>
+        <AppText variant="label" color="accent" maxFontSizeMultiplier={1.4}>
+          {t("common.today")}
+        </AppText>
+        <Glyph name="chevron-right" color="accent" size={16} />
+      </View>
+      <View style={styles.goal}>
+        {Array.from({ length: goal }, (_, index) => (
+          <View key={index} style={[styles.segment, index < done && styles.done]} />
+        ))}
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10, gap: 6 },
+  goal: { flexDirection: "row", gap: gaps.xs },
+  segment: { flex: 1, height: 5, borderRadius: corners.pill, backgroundColor: colors.border },
+  done: { backgroundColor: colors.accent },
+});
