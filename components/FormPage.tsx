@@ -4,7 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { ActionButton } from "./ActionButton";
-import { useMarkBusy } from "./busy";
+import { useMarkBusy } from "./Busy";
 import { ConfirmSheet, type Question } from "./ConfirmSheet";
 import { ErrorLine } from "./Labelled";
 import { layout } from "./layout";

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
-import { useMarkBusy } from "./busy";
+import { useMarkBusy } from "./Busy";
 import { GlyphButton } from "./GlyphButton";
 import { layout } from "./layout";
 import { useReducedMotion } from "./Motion";

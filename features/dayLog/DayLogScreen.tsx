@@ -10,7 +10,7 @@ import { useNoteEditor } from "./useNoteEditor";
 import { ActionButton } from "@/components/ActionButton";
 import { AfterHistory } from "@/components/AfterHistory";
 import { AppText } from "@/components/AppText";
-import { useMarkBusy } from "@/components/busy";
+import { useMarkBusy } from "@/components/Busy";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { layout } from "@/components/layout";
 import { Message } from "@/components/Message";

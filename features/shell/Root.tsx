@@ -7,6 +7,7 @@ import { Frame } from "./Frame";
 import { Blocked, InAnotherTab } from "./Unavailable";
 import { Workspace } from "./Workspace";
 
+import { BusyProvider } from "@/components/Busy";
 import { MotionProvider } from "@/components/Motion";
 import { FONT_FILES } from "@/constants/fontFiles";
 import { AppProvider, useAppState } from "@/state/AppProvider";
@@ -33,7 +34,9 @@ export function Root(): ReactNode {
       <MotionProvider>
         <StatusBar style="light" />
         <Frame>
-          <Content />
+          <BusyProvider>
+            <Content />
+          </BusyProvider>
         </Frame>
       </MotionProvider>
     </AppProvider>

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { NoteSheet } from "./NoteSheet";
 
-import { useIsBusy } from "@/components/busy";
+import { useIsBusy } from "@/components/Busy";
 import { waitingPrompts } from "@/lib/history";
 import { byId } from "@/lib/months";
 import { useData } from "@/state/AppProvider";

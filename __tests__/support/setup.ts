@@ -1,0 +1,47 @@
+// Replaces the native modules, and nothing else.
+import { AccessibilityInfo, AppState, Vibration } from "react-native";
+
+import { listen, phone, resetPhone } from "./phone";
+import { at } from "./time";
+
+jest.mock("expo-notifications", () => jest.requireActual("./notifications"));
+jest.mock("expo-audio", () => jest.requireActual("./audio"));
+jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./asyncStorage"));
+jest.mock("expo-keep-awake", () => {
+  const { nativeCall, phone: system } = jest.requireActual("./phone");
+  return {
+    activateKeepAwakeAsync: nativeCall("keepAwake", (tag) => void system.awakeTags.add(tag)),
+    deactivateKeepAwake: nativeCall("keepAwake", (tag) => void system.awakeTags.delete(tag)),
+  };
+});
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({
+  async open() {
+    const [year, month, day] = jest.requireActual("./phone").phone.pickedDay.split("-");
+    return { action: "dateSetAction", timestamp: new Date(year, month - 1, day).getTime() };
+  },
+}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
+jest.mock("@/assets/sounds/bell_low.wav", () => "bell_low.wav");
+jest.mock("@/assets/sounds/bell_mid.wav", () => "bell_mid.wav");
+jest.mock("@/assets/sounds/bell_high.wav", () => "bell_high.wav");
+
+Object.defineProperty(AppState, "currentState", { get: () => phone.appState });
+AppState.addEventListener = (_event, listener) => listen("appState", listener);
+AccessibilityInfo.isReduceMotionEnabled = async () => phone.reducedMotion;
+AccessibilityInfo.addEventListener = (event, listener) =>
+  event === "reduceMotionChanged" ? listen("reducedMotion", listener) : { remove() {} };
+Vibration.vibrate = () => void (phone.vibrations += 1);
+
+beforeEach(() => {
+  resetPhone();
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: at("09:00") });
+});
