@@ -16,6 +16,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     userInterfaceStyle: "dark",
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {

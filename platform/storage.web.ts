@@ -62,8 +62,5 @@ export function claimStorage(listener: (owned: boolean) => void): Unsubscribe {
   addEventListener("pageshow", ({ persisted }) => persisted && claim(), { signal });
   addEventListener("pagehide", () => isOwner() && setOwner(NOBODY), { signal });
   claim();
-  return () => {
-    listening.abort();
-    listener(false);
-  };
+  return () => listening.abort();
 }

@@ -14,10 +14,14 @@ const AppContext = createContext<App | null>(null);
 
 export function AppProvider({ children }: { children: ReactNode }): ReactNode {
   const [app] = useState(() => createApp(device));
-  useEffect(
-    () => claimStorage((owned) => (owned ? app.lifecycle.launch() : app.lifecycle.close())),
-    [app],
-  );
+  useEffect(() => {
+    const { launch, standDown, close } = app.lifecycle;
+    const release = claimStorage((isOwner) => (isOwner ? launch() : standDown()));
+    return () => {
+      release();
+      close();
+    };
+  }, [app]);
   return <AppContext value={app}>{children}</AppContext>;
 }
 

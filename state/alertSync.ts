@@ -22,6 +22,8 @@ interface Held {
 export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlerts {
   const inTurn = createSerial();
   const held = new Map<string, Held>();
+  // What an earlier process left pending is unknown, whatever prompts the first sync.
+  let isFirstSync = true;
 
   async function schedule(alert: PlannedAlert, afresh: boolean): Promise<void> {
     const { at, tone, message } = alert;
@@ -44,12 +46,14 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
     held.delete(id);
   }
 
-  return (afresh) =>
+  return (asked) =>
     inTurn(async () => {
       const { status, data } = store.getState();
       // Until the timer has been read, whatever is pending may be right.
       if (status === "opening" || status === "blocked") return;
-      const plan = status === "ready" ? planAlerts(data) : [];
+      const afresh = asked || isFirstSync;
+      isFirstSync = false;
+      const plan = status === "elsewhere" ? [] : planAlerts(data);
       const unused = (afresh ? ALERT_IDS : [...held.keys()]).filter(
         (id) => !plan.some(({ message }) => message.id === id),
       );

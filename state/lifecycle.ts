@@ -19,6 +19,9 @@ export interface Lifecycle {
   retry: () => Promise<void>;
   /** Opens a blocked app, leaving the keys that it cannot read untouched. */
   continueWithout: () => Promise<void>;
+  /** Leaves the storage and the alerts to another browser tab. */
+  standDown: () => void;
+  /** Stops running. Saves that are under way finish, and the scheduled alerts stay. */
   close: () => void;
   eraseAll: () => Promise<void>;
 }
@@ -78,7 +81,6 @@ export function createLifecycle(
     stopWatching?.();
     stopWatching = undefined;
     engine.rest();
-    vault.close();
     return ++epoch;
   }
 
@@ -139,10 +141,16 @@ export function createLifecycle(
       engine.step({ isArrival: true, afresh: true });
     },
 
+    standDown() {
+      stop();
+      vault.close();
+      store.setState({ status: "elsewhere" });
+      void engine.syncAlerts(false);
+    },
+
     close() {
       stop();
       store.setState({ status: "closed" });
-      void engine.syncAlerts(false);
     },
 
     async eraseAll() {
@@ -155,6 +163,7 @@ export function createLifecycle(
       await erased.catch(async () => {
         await launch();
         setToast(store, "eraseFailed", true);
+        await load(vault.unreadKeys());
       });
     },
   };

@@ -12,8 +12,11 @@ export type Fault = "unreadable" | "newer";
 export type Toast = "saveFailed" | "full" | "eraseFailed" | "bellFailed" | "shareFailed";
 
 export interface AppState {
-  /** "blocked": something that the timer needs could not be read. "closed": another tab has it. */
-  status: "opening" | "ready" | "blocked" | "closed";
+  /**
+   * "blocked": something that the timer needs could not be read. "elsewhere": another browser tab
+   * has taken over. "closed": the screens are gone, though the process may live on.
+   */
+  status: "opening" | "ready" | "blocked" | "elsewhere" | "closed";
   data: Data;
   today: Day;
   /** Whether every stored month has been tried. */

@@ -42,7 +42,10 @@ export async function setAppState(state) {
 export async function kill() {
   phone.isDead = true;
   await settle();
+  // Clearing the timers also rewinds the fake clock.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   Object.values(phone.listeners).forEach((listeners) => listeners.clear());
   phone.awakeTags.clear();
   phone.lostOnIos.clear();

@@ -24,7 +24,7 @@ function Content(): ReactNode {
   }, [isWaiting]);
 
   if (isWaiting) return null;
-  if (status === "closed") return <InAnotherTab />;
+  if (status === "elsewhere") return <InAnotherTab />;
   return status === "blocked" ? <Blocked /> : <Workspace />;
 }
 

@@ -94,6 +94,15 @@ export const afterFocus = (timer: ActiveTimer, at: number, around: Surroundings)
     ? afterBreak(timer, at, around)
     : runningTimer(timer, "break", at, timer.block.breakMin * MINUTE);
 
+/** A block is saved before the timer, so after a kill its record may be ahead. The record wins. */
+function past(record: Block, timer: ActiveTimer, around: Surroundings): Timer {
+  if (!record.completed) return restingTimer(timer, "idle");
+  // A record never ends before it starts, which hides its true end once the clock is set back.
+  const isClamped = record.endedAt === record.startedAt;
+  const end = (isClamped && timer.phaseEndsAt) || record.endedAt;
+  return afterFocus(timer, Date.parse(end), around);
+}
+
 /** After the clock is set back, a phase never has more time left than it is long. */
 function reanchored(timer: Timer, now: number): Timer {
   if (!isRunning(timer)) return timer;
@@ -113,12 +122,9 @@ export function advance(
   const boundaries: Boundary[] = [];
   let timer = from;
   while (isActive(timer)) {
-    // A block is saved before the timer, so after a kill its record may be ahead. The record wins.
     const recorded = isInFocus(timer) && around.findRecorded(timer.block.id);
     if (recorded) {
-      timer = recorded.completed
-        ? afterFocus(timer, Date.parse(recorded.endedAt), around)
-        : restingTimer(timer, "idle");
+      timer = past(recorded, timer, around);
       continue;
     }
     if (!isRunning(timer)) break;

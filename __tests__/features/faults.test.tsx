@@ -1,0 +1,99 @@
+import { phone } from "../support/phone";
+import { seed } from "../support/process";
+import {
+  dial,
+  has,
+  openApp,
+  press,
+  pressAll,
+  screen,
+  setAppState,
+  textOf,
+  wait,
+} from "../support/screens";
+import { TODAY } from "../support/time";
+
+import { history } from "@/bench/history";
+import * as wording from "@/lib/wording";
+
+test("unreadable settings stop the launch, by name, until Retry", async () => {
+  phone.disk.set("focus-timer:settings", '{"schemaVersion":1,"data":{"dailyGoal":3}}');
+  phone.unreadable.set("focus-timer:settings", 1);
+  await openApp();
+  expect(screen.getByText(/^Could not read your settings\./)).toBeOnTheScreen();
+  await press("retry");
+  expect(textOf("goal-count")).toBe("0/3");
+  expect(textOf("storage-repaired")).toContain("Found damage in your settings.");
+});
+
+test("a newer version's data is explained, and the app can go on without it", async () => {
+  phone.disk.set("focus-timer:projects", '{"schemaVersion":2}');
+  await openApp();
+  await press("continue");
+  expect(dial()).toBe("Ready 25:00");
+  expect(textOf("storage-fault")).toContain("A newer version of this app saved your projects.");
+});
+
+test("storage that does not answer at all can be retried", async () => {
+  phone.broken.add("storage");
+  await openApp();
+  expect([has("retry"), has("continue")]).toEqual([true, false]);
+  phone.broken.clear();
+  await press("retry");
+  expect(dial()).toBe("Ready 25:00");
+});
+
+test("Stats shows no figure while a month is unreadable", async () => {
+  seed(history(600, TODAY));
+  phone.unreadable.set("focus-timer:blocks:2026-11", 1);
+  await openApp("/stats");
+  expect(has("streak")).toBe(false);
+  expect(textOf("storage-fault")).toContain("Could not read the blocks of November 2026.");
+  await press("storage-fault-action");
+  expect([has("streak"), has("storage-fault")]).toEqual([true, false]);
+});
+
+test("a failed write and a failed alert are both shown while the block runs", async () => {
+  await openApp();
+  phone.isDiskFull = true;
+  phone.broken.add("notifications");
+  await pressAll("discipline-Code", "start");
+  expect([dial(), has("alerts-failed")]).toEqual(["Focus 25:00", true]);
+  expect(textOf("toast")).toContain("Could not save.");
+});
+
+test.each([
+  ["/task/gone", "This task does not exist"],
+  ["/project/gone", "This project does not exist"],
+  ["/day/2027-02-30", "This day does not exist"],
+  ["/nowhere", "This page does not exist"],
+])("a link to %s shows a way back", async (link, message) => {
+  await openApp(link);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  await press("go-back");
+  expect(dial()).toBe("Ready 25:00");
+});
+
+test("when Android destroys the screens but not the process, the alerts still ring", async () => {
+  await openApp();
+  await pressAll("discipline-Code", "start");
+  await setAppState("background");
+  screen.unmount();
+  await wait(31 * 60_000);
+  expect(phone.rung).toHaveLength(2);
+});
+
+test("after a crash in a screen, Retry returns to the running block", async () => {
+  await openApp();
+  await pressAll("discipline-Code", "start");
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  jest.spyOn(wording, "lengthsText").mockImplementation(() => {
+    throw new Error("Boom");
+  });
+  await press("open-cadences");
+  expect(screen.getByText(/Boom/)).toBeOnTheScreen();
+  expect(phone.pending.size).toBe(2);
+  jest.restoreAllMocks();
+  await press("retry");
+  expect(dial()).toBe("Focus 25:00");
+});

@@ -1,0 +1,138 @@
+import { onDisk, seed } from "../support/process";
+import {
+  addTask,
+  awayUntil,
+  dial,
+  get,
+  has,
+  openApp,
+  press,
+  pressAll,
+  screen,
+  setMilestone,
+  textOf,
+  type,
+  wait,
+} from "../support/screens";
+import { at, setTimeZone } from "../support/time";
+
+import { filed, finishedBlock, projectDue } from "@/bench/history";
+
+const milestoneOn = (...days) =>
+  filed(days.map((day) => finishedBlock(at("10:00", day), { cadenceId: "milestone" })));
+
+async function addCadence(name) {
+  await pressAll("open-cadences", "new-cadence");
+  await type("cadence-name-input", name);
+  await type("focus-input", "40");
+  await type("break-input", "8");
+  await pressAll("save", `cadence-${name}`);
+}
+
+test.each(["America/Los_Angeles", "Asia/Kolkata", "Pacific/Auckland"])(
+  "in %s, banner and goal roll over at midnight, mid-block",
+  async (zone) => {
+    setTimeZone(zone);
+    jest.setSystemTime(at("23:59:58"));
+    seed({ blocks: milestoneOn("2027-01-06") });
+    await openApp();
+    await setMilestone("2027-01-07");
+    await pressAll("discipline-Ship", "start");
+    expect([textOf("milestone-banner"), textOf("goal-count")]).toEqual([
+      "Vertical Slice — 1 day left",
+      "1/8",
+    ]);
+    await wait(2000);
+    expect([textOf("milestone-banner"), textOf("goal-count")]).toEqual([
+      "Vertical Slice — Due today",
+      "0/8",
+    ]);
+  },
+);
+
+test("clearing the date brings the prompt back, which opens the same project", async () => {
+  seed({ projects: [projectDue("2027-01-08")] });
+  await openApp();
+  await pressAll("milestone-banner", "clear-date", "save");
+  expect(textOf("milestone-banner")).toBe("Set your next milestone");
+  await press("milestone-banner");
+  expect(get("project-name").props.value).toBe("Moth Lantern");
+});
+
+test("one project is active at most, and deleting one asks and frees its tasks", async () => {
+  await openApp();
+  await setMilestone("2027-02-01");
+  await addTask("Credits");
+  await pressAll("tab-tasks", "open-projects", "add-project");
+  expect(get("project-active")).not.toBeChecked();
+  await type("project-name", "Jam game");
+  await pressAll("project-active", "save");
+  expect(onDisk("projects").map((project) => project.active)).toEqual([false, true]);
+
+  await pressAll("project-row", "delete", "cancel");
+  expect(onDisk("projects")).toHaveLength(2);
+  await pressAll("delete", "confirm", "back");
+  expect(onDisk("tasks:2027-01")).toMatchObject([{ projectId: null }]);
+  expect(screen.getByText("No project")).toBeOnTheScreen();
+});
+
+test("closing a form asks before it drops typed text", async () => {
+  await openApp();
+  await press("milestone-banner");
+  await type("project-name", "Moth");
+  await pressAll("close", "cancel");
+  expect(get("project-name").props.value).toBe("Moth");
+  await pressAll("close", "confirm");
+  expect([has("project-name"), onDisk("projects")]).toEqual([false, undefined]);
+});
+
+test("Milestone's row gives the deadline, its recent use and the goal's length", async () => {
+  seed({
+    projects: [projectDue("2027-01-08")],
+    blocks: milestoneOn("2026-12-23", "2026-12-24", "2027-01-05"),
+  });
+  await openApp();
+  await press("open-cadences");
+  expect(textOf("cadence-Milestone")).toContain(
+    "Vertical Slice — 2 days leftUsed on 2 of the last 14 days · 8 blocks = 12 h",
+  );
+  expect(has("edit-cadence-Milestone")).toBe(false);
+});
+
+test("near a deadline Milestone is offered, never taken by itself, and not mid-block", async () => {
+  seed({ projects: [projectDue("2027-01-09")] });
+  await openApp();
+  await pressAll("discipline-Ship", "start");
+  expect([dial(), has("advice")]).toEqual(["Focus 25:00", false]);
+  await pressAll("stop", "advice-action");
+  expect([dial(), has("advice")]).toEqual(["Ready 90:00", false]);
+  await pressAll("open-cadences", "cadence-Sprint", "advice-dismiss");
+  await openApp();
+  expect(has("advice")).toBe(false);
+});
+
+test("as a habit, Milestone gets an offer to ease off", async () => {
+  seed({ blocks: milestoneOn("2026-12-31", "2027-01-02", "2027-01-05") });
+  await openApp();
+  await pressAll("open-cadences", "cadence-Milestone");
+  expect(textOf("advice")).toBe("Milestone on 3 of the last 7 days. Use Sprint 25/5");
+  await press("advice-action");
+  expect(dial()).toBe("Ready 25:00");
+});
+
+test("a cadence in use cannot be deleted; afterwards its blocks keep its name", async () => {
+  await openApp();
+  await addCadence("Jam");
+  await pressAll("discipline-Art", "start", "pause", "open-cadences", "edit-cadence-Jam", "delete");
+  expect(screen.getByText(/The timer is using this cadence/)).toBeOnTheScreen();
+  await type("focus-input", "10");
+  await pressAll("save", "close", "resume");
+  expect(dial()).toBe("Focus 40:00");
+
+  await awayUntil(at("10:00"));
+  await wait(1000);
+  await pressAll("note-dismiss", "open-cadences", "edit-cadence-Jam", "delete", "confirm", "close");
+  expect([dial(), onDisk("cadences")]).toEqual(["Ready 25:00", []]);
+  await press("open-today");
+  expect(textOf("log-row")).toContain("Jam · 40 min");
+});

@@ -1,0 +1,124 @@
+import { Share } from "react-native";
+
+import { blocksOnDisk, onDisk, seed } from "../support/process";
+import {
+  get,
+  has,
+  openApp,
+  pickDate,
+  press,
+  pressAll,
+  screen,
+  textOf,
+  type,
+} from "../support/screens";
+import { at, TODAY } from "../support/time";
+
+import { filed, finishedBlock, history, openTask, projectDue } from "@/bench/history";
+
+const titles = () =>
+  screen.queryAllByTestId("task-row").map((row) => row.props.accessibilityLabel.split(" · ")[0]);
+
+describe("Tasks", () => {
+  const projects = [
+    projectDue(null, { id: "a", name: "Old", active: false }),
+    projectDue(null, { id: "b" }),
+  ];
+  const tasks = [
+    openTask(1, { title: "Loose" }),
+    openTask(2, { title: "Shelved", projectId: "a" }),
+    openTask(3, { title: "Current", projectId: "b", discipline: "Audio" }),
+  ];
+  beforeEach(() =>
+    seed({
+      projects,
+      tasks: filed(tasks),
+      blocks: filed([finishedBlock(at("08:00"), { taskId: tasks[0].id })]),
+    }),
+  );
+
+  test("are grouped with the active project first, and move between filters", async () => {
+    await openApp("/tasks");
+    expect(titles()).toEqual(["Current", "Shelved", "Loose"]);
+    await pressAll("task-row", "complete");
+    expect(titles()).toEqual(["Current", "Shelved"]);
+    await press("filter-done");
+    expect([titles(), textOf("task-row")]).toEqual([["Loose"], "Loose1/4BuildDone"]);
+    await pressAll("task-row", "reopen");
+    expect([titles(), onDisk("tasks:1970-01")[0].completedAt]).toEqual([[], null]);
+  });
+
+  test("the picker gives the block its task and discipline", async () => {
+    await openApp();
+    await press("open-tasks");
+    expect(titles()).toEqual(["Current", "Shelved", "Loose"]);
+    await press(screen.getByText("Current"));
+    expect(has("discipline-Code")).toBe(false);
+    await pressAll("start", "open-tasks", "next-discipline-Art");
+    expect(textOf("dial-work")).toBe("AudioCurrent");
+    await pressAll("stop", "start");
+    expect(textOf("dial-work")).toBe("Art");
+  });
+
+  test("a deleted task's blocks stay", async () => {
+    await openApp("/tasks");
+    await pressAll("task-row", "delete", "confirm", "tab-timer", "open-today");
+    expect(textOf("log-row")).toContain("Deleted task");
+  });
+});
+
+describe("the Day log", () => {
+  beforeEach(() => {
+    const stopped = finishedBlock(at("08:00"), { completed: false, focusSecs: 600 });
+    seed({
+      blocks: filed([finishedBlock(at("07:00", "2025-03-01"), { note: "Long ago" }), stopped]),
+    });
+  });
+
+  test("marks a stopped block, and deletes it after a confirm", async () => {
+    await openApp(`/day/${TODAY}`);
+    expect(textOf("log-row")).toBe("08:00CodeNo taskSprint · Stopped after 10 minAdd a note");
+    await pressAll("delete-block", "cancel", "delete-block", "confirm");
+    expect([has("log-row"), blocksOnDisk().length]).toEqual([false, 1]);
+    expect(get("export")).toBeDisabled();
+  });
+
+  test.each(["save", "next-day", "close"])(
+    "%s saves the note being edited, unless it is too long",
+    async (exit) => {
+      await openApp(`/day/${TODAY}`);
+      await press("log-note");
+      await type("log-note-input", "x".repeat(141));
+      await press(exit);
+      await type("log-note-input", "Pasted\nlines");
+      await press(exit);
+      expect([has("log-note-input"), blocksOnDisk()[1].note]).toEqual([false, "Pasted lines"]);
+    },
+  );
+
+  test("reaches any day", async () => {
+    await openApp(`/day/${TODAY}`);
+    await pickDate("log-date", "2025-03-02");
+    await press("previous-day");
+    expect(textOf("log-row")).toContain("Long ago");
+  });
+
+  test("says so when sharing fails", async () => {
+    jest.spyOn(Share, "share").mockRejectedValue(new Error("No activity"));
+    await openApp(`/day/${TODAY}`);
+    await press("export");
+    expect(textOf("toast")).toContain("could not be shared");
+  });
+});
+
+test("Stats moves by week, and future cells are inert", async () => {
+  seed(history(300, TODAY));
+  await openApp("/stats");
+  expect(textOf("week")).toBe("4 – 10 Jan");
+  expect(get("next-week")).toBeDisabled();
+  await pressAll("previous-week", "heat-2027-01-07");
+  expect(textOf("week")).toBe("28 Dec – 3 Jan");
+  await press("previous-week");
+  expect(textOf("week")).toBe("21 – 27 Dec 2026");
+  expect(get("heat-2027-01-04")).toHaveAccessibleName(/^Monday 4 January · \d+ blocks/);
+});

@@ -1,0 +1,86 @@
+import { cadenceForm, eraseForm, noteForm, projectForm, readForm, taskForm } from "@/lib/forms";
+import { countdownText, durationText } from "@/lib/wording";
+
+const cadence = (changes) =>
+  readForm(cadenceForm([]), { name: "Jam", focusMin: "40", breakMin: "8", ...changes });
+const project = (milestoneDate) =>
+  readForm(projectForm, { name: "Moth", milestoneName: " ", milestoneDate, active: true });
+
+test.each([" 40 ", "040", "+40", "４０", "٤٠", "۴۰", "\u00a040\n"])("%j is 40", (focusMin) => {
+  expect(cadence({ focusMin }).fields.focusMin).toBe(40);
+});
+
+test.each([
+  ["2.5", "Use a whole number, with no decimals."],
+  ["2,5", "Use a whole number, with no decimals."],
+  ["0", "Must be from 1 to 180."],
+  ["181", "Must be from 1 to 180."],
+  ["-5", "Must be from 1 to 180."],
+  ["", "Enter a number from 1 to 180, in digits."],
+  ["1e2", "Enter a number from 1 to 180, in digits."],
+  ["4 0", "Enter a number from 1 to 180, in digits."],
+])("%j focus minutes names its fault", (focusMin, message) => {
+  expect(cadence({ focusMin })).toEqual({ fields: null, errors: { focusMin: message } });
+});
+
+test("a break may be 0 to 60 minutes", () => {
+  expect(["0", "60", "61"].map((breakMin) => cadence({ breakMin }).fields?.breakMin)).toEqual([
+    0,
+    60,
+    undefined,
+  ]);
+});
+
+test("a cadence needs a name of its own", () => {
+  expect(cadence({ name: " \n" }).errors.name).toBe("This cannot be empty.");
+  expect(cadence({ name: "sprint " }).errors.name).toBe("Another cadence already has this name.");
+});
+
+test("text is trimmed to one line, and limits count code points", () => {
+  expect(readForm(noteForm, { note: " one\r\ntwo\u2028three\0 " }).fields.note).toBe(
+    "one two three",
+  );
+  expect(readForm(noteForm, { note: "🎮".repeat(140) }).fields.note).toBe("🎮".repeat(140));
+  expect(readForm(noteForm, { note: "🎮".repeat(142) }).errors.note).toBe(
+    "2 characters too long. The limit is 140.",
+  );
+});
+
+test("a milestone is optional, and its date must exist", () => {
+  expect(project("").fields).toMatchObject({ milestoneName: null, milestoneDate: null });
+  expect(project("2028-02-29").fields.milestoneDate).toBe("2028-02-29");
+  for (const date of ["2027-02-30", "2027-02-29", "0027-01-01", "20270-01-01", "?"]) {
+    expect(project(date).errors.milestoneDate).toBe("That date is incomplete or does not exist.");
+  }
+});
+
+test("a task reports every wrong field at once", () => {
+  const typed = {
+    title: "",
+    projectId: null,
+    discipline: null,
+    estimateBlocks: "41",
+    status: "open",
+  };
+  expect(readForm(taskForm, typed).errors).toEqual({
+    title: "This cannot be empty.",
+    discipline: "Pick a discipline.",
+    estimateBlocks: "Must be from 1 to 40.",
+  });
+});
+
+test("the typed confirm ignores case and surrounding spaces", () => {
+  const isAccepted = (word) => readForm(eraseForm, { word }).fields !== null;
+  expect(["DELETE", " delete ", "Delete", "delet", ""].map(isAccepted)).toEqual([
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+});
+
+test("the dial never wraps into hours; totals do", () => {
+  expect([0, 300, 5400, 10_800].map(countdownText)).toEqual(["0:00", "5:00", "90:00", "180:00"]);
+  expect([0, 45, 75, 720].map(durationText)).toEqual(["0 min", "45 min", "1 h 15 min", "12 h"]);
+});

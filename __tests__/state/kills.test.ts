@@ -1,0 +1,161 @@
+import fc from "fast-check";
+
+import { phone } from "../support/phone";
+import {
+  blocksOnDisk,
+  kill,
+  launch,
+  pendingTimes,
+  seed,
+  setAppState,
+  settle,
+  wait,
+} from "../support/process";
+import { command, tickingTimer, tickUntil } from "../support/tickingTimer";
+import { at } from "../support/time";
+
+import { SPRINT } from "@/lib/cadences";
+import { isActive, remainingMs } from "@/lib/timer/state";
+
+const NO_BREAK = {
+  ...SPRINT,
+  id: "no-break",
+  name: "No break",
+  focusMin: 2,
+  breakMin: 0,
+  builtIn: false,
+};
+
+const duration = fc.oneof(
+  fc.integer({ min: 1, max: 5000 }),
+  fc.constantFrom(2, 5, 15, 25, 30, 90, 110).map((minutes) => minutes * 60_000),
+  fc.integer({ min: 0, max: 3 * 3_600_000 }),
+);
+
+const action = fc.oneof(
+  {
+    weight: 8,
+    arbitrary: fc.tuple(
+      fc.constantFrom("start", "start", "start", "pause", "resume", "resume", "skip", "stop"),
+    ),
+  },
+  { weight: 2, arbitrary: fc.tuple(fc.constant("autoStart"), fc.constantFrom(true, true, false)) },
+  {
+    weight: 1,
+    arbitrary: fc.tuple(
+      fc.constant("cadence"),
+      fc.constantFrom("bug-hunt", "milestone", NO_BREAK.id),
+    ),
+  },
+  { weight: 5, arbitrary: fc.tuple(fc.constantFrom("watch", "pocket", "clockForward"), duration) },
+  {
+    weight: 1,
+    arbitrary: fc.tuple(
+      fc.constant("clockBack"),
+      duration.map((by) => by + 7),
+    ),
+  },
+);
+
+/** The process dies after so many writes and alert calls, and stays dead for a while. */
+const death = fc.option(fc.record({ afterEffects: fc.nat(4), staysDead: duration }), { freq: 2 });
+
+/** Does the action to the app, and returns what it does to the reference. */
+async function perform(app, name, value) {
+  const until = Date.now() + value;
+  const passTime = (timer) => tickUntil(timer, until);
+  if (name === "watch") {
+    await wait(value);
+    return { passTime };
+  }
+  if (name === "clockForward") {
+    jest.setSystemTime(until);
+    await wait(1000);
+    return { passTime: (timer) => tickUntil(timer, until + 1000) };
+  }
+  if (name === "pocket" || name === "clockBack") {
+    await setAppState("background");
+    if (name === "pocket") await wait(value);
+    else jest.setSystemTime(Date.now() - value);
+    await setAppState("active");
+    return name === "pocket" ? { passTime, applied: "touch" } : { applied: name };
+  }
+  if (name === "autoStart") app.commands.changeSettings({ autoStart: value });
+  else if (name === "cadence") app.commands.chooseCadence(value);
+  else app.commands[name]();
+  await settle();
+  return { applied: name };
+}
+
+const sorted = (blocks) =>
+  blocks.map(({ focusSecs, completed }) => `${focusSecs} ${completed}`).sort();
+
+// An alert that is about to ring is left as it is, so only later ones are compared.
+const notImminent = (times) =>
+  times.map((time) => Math.ceil(time / 1000)).filter((second) => second > Date.now() / 1000 + 3);
+
+const viewOfApp = (app) => ({
+  phase: app.timer().phase,
+  left: isActive(app.timer()) ? remainingMs(app.timer(), Date.now()) : null,
+  autoStart: app.data().settings.autoStart,
+  cadence: app.timer().cadenceId,
+  blocks: sorted(app.blocks()),
+  alerts: notImminent(pendingTimes()),
+});
+
+const viewOfReference = (timer) => ({
+  phase: timer.isPaused ? "paused" : timer.phase,
+  left: timer.phase === "focus" || timer.phase === "break" ? timer.left : null,
+  autoStart: timer.autoStart,
+  cadence: timer.cadence,
+  blocks: sorted(timer.blocks),
+  alerts: notImminent(tickUntil({ ...timer, bells: [] }, Infinity).bells),
+});
+
+async function play(steps) {
+  await kill();
+  phone.disk.clear();
+  phone.pending.clear();
+  // Close to the end of a month, so that runs span two storage keys.
+  jest.setSystemTime(at("21:00", "2027-01-31"));
+  seed({ cadences: [NO_BREAK] });
+  let app = await launch();
+  app.commands.chooseDiscipline("Code");
+  await settle();
+  let reference = tickingTimer(Date.now(), NO_BREAK.id);
+
+  for (const [[name, value], dies] of steps) {
+    const isKilled = dies && name !== "clockBack";
+    if (isKilled) phone.effectsUntilKill = dies.afterEffects;
+    const { passTime = (timer) => timer, applied } = await perform(app, name, value);
+    const before = passTime(reference);
+    let outcomes = [applied ? command(before, applied, value) : before];
+
+    if (isKilled) {
+      // A command that was cut short may be lost, or saved only as far as its touch or its block.
+      if (applied && phone.isDead) {
+        outcomes.push(before, command(before, "touch"));
+        if (applied === "skip" && before.phase === "focus") outcomes.push(command(before, "stop"));
+      }
+      await kill();
+      const saved = blocksOnDisk();
+      await wait(dies.staysDead);
+      app = await launch();
+      outcomes = outcomes.map((timer) => command(tickUntil(timer, Date.now()), "touch"));
+      expect(app.blocks()).toEqual(expect.arrayContaining(saved));
+    }
+
+    const views = outcomes.map(viewOfReference);
+    expect(views).toContainEqual(viewOfApp(app));
+    reference =
+      outcomes[views.findIndex((view) => JSON.stringify(view) === JSON.stringify(viewOfApp(app)))];
+    expect(blocksOnDisk()).toEqual(app.blocks());
+    expect(new Set(app.blocks().map(({ id }) => id)).size).toBe(app.blocks().length);
+    expect(app.blocks().filter((block) => block.endedAt < block.startedAt)).toEqual([]);
+  }
+}
+
+test("through any kills, the app matches a timer that ticked every second", async () => {
+  const runs = fc.array(fc.tuple(action, death), { minLength: 8, maxLength: 24 });
+  await fc.assert(fc.asyncProperty(runs, play), { seed: 20270106, numRuns: 120 });
+});
