@@ -38,7 +38,7 @@ const config: ExpoConfig = {
       "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     ],
   },
-  web: { output: "single", favicon: "./assets/images/favicon.png", themeColor: colors.ground },
+  web: { output: "single", themeColor: colors.ground },
   plugins: [
     ["expo-router", { sitemap: false }],
     "./plugins/withExactAlarms",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
 
-import { type Color, colors, textStyles } from "@/constants/theme";
+import { type Color, colors, fonts, TEXT_SCALE_CAP, textStyles } from "@/constants/theme";
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -9,6 +9,8 @@ export interface AppTextProps extends TextProps {
   centered?: boolean;
   /** Takes the spare width of a row, and wraps within it. */
   fills?: boolean;
+  /** Grows only part of the way with the system's text size. Headings and figures always are. */
+  capped?: boolean;
 }
 
 export function AppText({
@@ -16,11 +18,13 @@ export function AppText({
   color = "text",
   centered,
   fills,
+  capped = textStyles[variant].fontFamily === fonts.display,
   style,
   ...rest
 }: AppTextProps): ReactNode {
   return (
     <Text
+      maxFontSizeMultiplier={capped ? TEXT_SCALE_CAP : undefined}
       {...rest}
       style={[
         textStyles[variant],

@@ -21,7 +21,7 @@ export function Message({ icon, title, detail, children }: Props): ReactNode {
       <View style={styles.icon}>
         <Glyph name={icon} color="accent" size={32} />
       </View>
-      <AppText variant="heading" centered maxFontSizeMultiplier={1.4}>
+      <AppText variant="heading" centered>
         {title}
       </AppText>
       {detail && (

@@ -26,7 +26,7 @@ export function Page({ title, action, footer, holdsList, children }: Props): Rea
   return (
     <View style={layout.fill}>
       <View style={[layout.row, styles.header]}>
-        <AppText variant="title" role="heading" fills maxFontSizeMultiplier={1.2}>
+        <AppText variant="title" role="heading" aria-level={1} fills>
           {title}
         </AppText>
         {action}

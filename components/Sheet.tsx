@@ -99,7 +99,7 @@ export function Sheet({
   return (
     <SheetModal label={title} onRequestClose={close}>
       <View style={[layout.row, styles.header]}>
-        <AppText variant="heading" role="heading" fills maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" role="heading" aria-level={1} fills>
           {title}
         </AppText>
         <GlyphButton icon="x" label={t("common.close")} onPress={close} testID="close" />
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, top: "-100%", backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
-    backgroundColor: colors.card,
+    backgroundColor: colors.sheet,
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
     borderWidth: 1,

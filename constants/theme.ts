@@ -37,6 +37,9 @@ export const sizes = {
   shortWindow: 740,
 } as const;
 
+/** How far large or tightly packed text follows the system's text size. All other text has no cap. */
+export const TEXT_SCALE_CAP = 1.4;
+
 export const glow = `0 4px 16px ${colors.accent}47`;
 
 export const fonts = {

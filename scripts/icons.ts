@@ -18,7 +18,6 @@ const ICONS: Icon[] = [
   { name: "icon", pixels: 1024, scale: 0.72, ring: colors.accent, ground: colors.ground },
   { name: "adaptive-icon", pixels: 1024, scale: 0.5, ring: colors.accent },
   { name: "notification-icon", pixels: 96, scale: 0.92, ring: colors.text },
-  { name: "favicon", pixels: 48, scale: 0.86, ring: colors.accent, ground: colors.ground },
 ];
 
 const page = ({ scale, ring, ground = "none" }: Icon): string => `

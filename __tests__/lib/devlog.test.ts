@@ -1,5 +1,5 @@
 import { Parser } from "commonmark";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { at, TODAY } from "../support/time";
 

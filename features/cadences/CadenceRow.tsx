@@ -79,7 +79,7 @@ export function CadenceRow({ cadence, isChosen, onChoose, onEdit }: Props): Reac
             )}
           </View>
           {isChosen && <Glyph name="check" color="accent" size={16} />}
-          <AppText variant="figure" maxFontSizeMultiplier={1.4} style={styles.lengths}>
+          <AppText variant="figure" style={styles.lengths}>
             {lengthsText(cadence)}
           </AppText>
         </View>

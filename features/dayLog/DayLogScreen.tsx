@@ -1,7 +1,7 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { DaySelector } from "./DaySelector";
 import { LogRow } from "./LogRow";
@@ -56,7 +56,6 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
   });
 
   async function share(): Promise<void> {
-    if (!editor.finish()) return;
     setSharing(true);
     await shareMarkdown(`devlog-${day}`, devlog(store.getState().data, day)).then(
       () => commands.setToast("shareFailed", false),
@@ -65,6 +64,18 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
     setSharing(false);
   }
 
+  const noteButtons = (
+    <View style={layout.row}>
+      <ActionButton fills label={t("common.cancel")} onPress={editor.cancel} testID="cancel" />
+      <ActionButton
+        fills
+        kind="main"
+        label={t("common.save")}
+        onPress={editor.finish}
+        testID="save"
+      />
+    </View>
+  );
   const exportButton = (
     <ActionButton
       kind="main"
@@ -77,7 +88,11 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
   );
 
   return (
-    <ModalPage title={t("dayLog.title")} footer={exportButton} holdsList>
+    <ModalPage
+      title={t("dayLog.title")}
+      footer={editor.blockId ? noteButtons : exportButton}
+      holdsList
+    >
       <DaySelector day={day} onChange={(next) => editor.finish() && setDay(next)} />
       <AfterHistory>
         <FlatList

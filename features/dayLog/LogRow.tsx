@@ -9,7 +9,6 @@ import { Glyph } from "@/components/Glyph";
 import { GlyphButton } from "@/components/GlyphButton";
 import { ErrorLine } from "@/components/Labelled";
 import { layout } from "@/components/layout";
-import { PillButton } from "@/components/Pill";
 import { Tap } from "@/components/Tap";
 import { TextBox } from "@/components/TextField";
 import { gaps } from "@/constants/theme";
@@ -19,9 +18,9 @@ import { dotted, taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData } from "@/state/AppProvider";
 
-function NoteField({ editor: { form, finish, cancel } }: { editor: NoteEditor }): ReactNode {
+function NoteField({ editor: { form, finish } }: { editor: NoteEditor }): ReactNode {
   return (
-    <View style={layout.tightStack}>
+    <View style={[layout.tightStack, styles.note]}>
       <TextBox
         {...form.text("note")}
         label={t("note.label")}
@@ -30,10 +29,6 @@ function NoteField({ editor: { form, finish, cancel } }: { editor: NoteEditor })
         testID="log-note-input"
       />
       <ErrorLine message={form.errors.note ?? form.problem} />
-      <View style={[layout.wrap, styles.buttons]}>
-        <PillButton label={t("common.cancel")} onPress={cancel} testID="cancel" />
-        <PillButton label={t("common.save")} lit onPress={finish} testID="save" />
-      </View>
     </View>
   );
 }
@@ -91,5 +86,4 @@ const styles = StyleSheet.create({
   top: { marginRight: -gaps.smd },
   when: { flex: 1, alignItems: "center" },
   note: { paddingVertical: gaps.sm },
-  buttons: { justifyContent: "flex-end" },
 });

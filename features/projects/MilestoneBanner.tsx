@@ -28,7 +28,7 @@ export function MilestoneBanner(): ReactNode {
         color={isClose ? "danger" : "quiet"}
         size={16}
       />
-      <AppText variant="strong" color={isClose ? "danger" : calmColor} fills>
+      <AppText variant="strong" color={isClose ? "danger" : calmColor} fills capped>
         {deadline ? deadlineText(deadline) : t("deadline.prompt")}
       </AppText>
       <Glyph name="chevron-right" size={16} />

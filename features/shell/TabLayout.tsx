@@ -32,7 +32,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           >
             <View style={[styles.dot, isCurrent && styles.currentDot]} />
             <Glyph name={icon} color={color} size={20} />
-            <AppText variant="tiny" color={color} maxFontSizeMultiplier={1.3}>
+            <AppText variant="tiny" color={color} capped>
               {t(`tabs.${name}`)}
             </AppText>
           </Tap>

@@ -13,7 +13,7 @@ function Run({ label, days, testID }: { label: string; days: number; testID: str
       <AppText variant="label" color="quiet">
         {label}
       </AppText>
-      <AppText variant="heading" maxFontSizeMultiplier={1.4} testID={testID}>
+      <AppText variant="heading" testID={testID}>
         {t("stats.days", { count: days })}
       </AppText>
     </View>

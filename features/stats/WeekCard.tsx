@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { GlyphButton } from "@/components/GlyphButton";
 import { layout } from "@/components/layout";
 import { Panel } from "@/components/Panel";
-import { disciplineColors, gaps } from "@/constants/theme";
+import { disciplineColors, gaps, TEXT_SCALE_CAP } from "@/constants/theme";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
 import { type DisciplineMinutes, weekSplit } from "@/lib/stats/week";
 import { dayText } from "@/lib/wording";
@@ -24,10 +24,10 @@ function weekText(monday: Day, today: Day): string {
 
 function Bar({ discipline, minutes, most }: DisciplineMinutes & { most: number }): ReactNode {
   // Columns of one width keep the bars on one scale.
-  const minWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, TEXT_SCALE_CAP);
   return (
     <View accessible style={layout.row} testID={`week-${discipline}`}>
-      <AppText variant="label" style={{ minWidth, flexShrink: 0 }}>
+      <AppText variant="label" capped style={{ minWidth, flexShrink: 0 }}>
         {discipline}
       </AppText>
       <View aria-hidden style={layout.fill}>
@@ -43,6 +43,7 @@ function Bar({ discipline, minutes, most }: DisciplineMinutes & { most: number }
       <AppText
         variant="small"
         color="quiet"
+        capped
         style={{ minWidth, flexShrink: 0, textAlign: "right" }}
       >
         {t("duration.minutes", { minutes })}

@@ -43,10 +43,7 @@ function TaskRow({ task, isChosen, onPress }: RowProps): ReactNode {
         <AppText variant="strong" color={isDone ? "quiet" : "text"} fills>
           {task.title}
         </AppText>
-        <AppText
-          variant="figure"
-          maxFontSizeMultiplier={1.4}
-        >{`${done}/${task.estimateBlocks}`}</AppText>
+        <AppText variant="figure">{`${done}/${task.estimateBlocks}`}</AppText>
       </View>
       <View style={layout.row}>
         <DisciplinePill discipline={task.discipline} />

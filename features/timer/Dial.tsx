@@ -19,7 +19,7 @@ const SMALLEST = 164;
 const LARGEST = 288;
 
 /** The dial cannot grow with the system's text size, so its text grows only this far. */
-const TEXT_SCALE_CAP = 1.2;
+const DIAL_TEXT_CAP = 1.2;
 
 function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
   const seconds = useSecondsLeft();
@@ -43,7 +43,7 @@ function Caption({ size }: { size: number }): ReactNode {
   const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
   const done = useData((data) => countCompleted(blocksOn(data.blocks, today)));
   const goal = useData((data) => data.settings.dailyGoal);
-  const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: TEXT_SCALE_CAP } as const;
+  const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
   return (
     <View style={[styles.caption, { maxWidth: size * 0.7 }]}>
       <AppText {...text} numberOfLines={1}>
@@ -71,7 +71,8 @@ function Face({ size }: { size: number }): ReactNode {
         variant="overline"
         color={ink}
         role="heading"
-        maxFontSizeMultiplier={TEXT_SCALE_CAP}
+        aria-level={1}
+        maxFontSizeMultiplier={DIAL_TEXT_CAP}
         testID="dial-phase"
       >
         {t(`timer.phase.${timer.phase}`)}

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { DisciplineChoice } from "@/components/Disciplines";
@@ -7,7 +7,7 @@ import { Glyph } from "@/components/Glyph";
 import { layout } from "@/components/layout";
 import { PillButton } from "@/components/Pill";
 import { Tap } from "@/components/Tap";
-import { gaps, sizes } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import { CadencePicker } from "@/features/cadences/CadencePicker";
 import { TaskPicker } from "@/features/tasks/TaskPicker";
 import { chosenCadence, chosenTask } from "@/lib/timer/session";
@@ -46,14 +46,13 @@ function Opener({ label, value, isQuiet, ...tap }: OpenerProps): ReactNode {
 }
 
 /** The task, cadence and discipline of the next block. */
-export function NextBlock(): ReactNode {
+export function NextBlock({ compact }: { compact: boolean }): ReactNode {
   const commands = useCommands();
   const [open, setOpen] = useState<"tasks" | "cadences" | null>(null);
   const isQuiet = useData((data) => isActive(data.timer));
   const task = useData(chosenTask);
   const cadence = useData(chosenCadence);
   const discipline = useData((data) => data.timer.discipline);
-  const isShort = useWindowDimensions().height < sizes.shortWindow;
 
   return (
     <View style={layout.tightStack}>
@@ -81,7 +80,7 @@ export function NextBlock(): ReactNode {
       {!isQuiet && !task && (
         <DisciplineChoice
           centered
-          compact={isShort}
+          compact={compact}
           value={discipline}
           onChange={commands.chooseDiscipline}
           testID="discipline"

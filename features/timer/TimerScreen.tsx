@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AlertsBanner } from "./AlertsBanner";
 import { Controls } from "./Controls";
@@ -10,11 +10,12 @@ import { TodayCard } from "./TodayCard";
 import { WorkTag } from "./WorkTag";
 
 import { layout } from "@/components/layout";
-import { gaps } from "@/constants/theme";
+import { gaps, sizes } from "@/constants/theme";
 import { AdviceLine } from "@/features/cadences/AdviceLine";
 import { MilestoneBanner } from "@/features/projects/MilestoneBanner";
 
 export function TimerScreen(): ReactNode {
+  const isShort = useWindowDimensions().height < sizes.shortWindow;
   return (
     <View style={layout.fill}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -22,11 +23,13 @@ export function TimerScreen(): ReactNode {
         <AdviceLine />
         <AlertsBanner />
         <Dial above={<WorkTag />} below={<ScheduleLine />} />
-        <NextBlock />
+        <NextBlock compact={isShort} />
+        {/* Where not everything fits, this gives way before the choices that Start needs. */}
+        {isShort && <TodayCard />}
       </ScrollView>
       <View style={[layout.content, layout.stack]}>
         <Controls />
-        <TodayCard />
+        {!isShort && <TodayCard />}
       </View>
     </View>
   );

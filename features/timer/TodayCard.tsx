@@ -27,10 +27,10 @@ export function TodayCard(): ReactNode {
       style={[layout.card, styles.card]}
     >
       <View style={layout.row}>
-        <AppText variant="strong" fills maxFontSizeMultiplier={1.4}>
+        <AppText variant="strong" fills capped>
           {t("timer.focused", { duration: durationText(totalMinutes(blocks)) })}
         </AppText>
-        <AppText variant="label" color="accent" maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" color="accent" capped>
           {t("common.today")}
         </AppText>
         <Glyph name="chevron-right" color="accent" size={16} />

@@ -20,7 +20,7 @@ export function WorkTag(): ReactNode {
     <View style={[layout.row, { justifyContent: "center" }]} testID="dial-work">
       <DisciplinePill discipline={discipline} lit />
       {title && (
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={2} capped>
           {title}
         </AppText>
       )}

@@ -1,0 +1,154 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+import { expect, test } from "./app";
+import { crowdedData, tour } from "./tour";
+
+async function expectNoViolations(app, name) {
+  await app.page.evaluate(() =>
+    Promise.all(document.getAnimations().map(({ finished }) => finished)),
+  );
+  await app.settle();
+  const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
+  expect
+    .soft(
+      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      name,
+    )
+    .toEqual([]);
+}
+
+test("axe finds no violation on any screen", async ({ app }) => {
+  await app.context.clock.resume();
+  await app.seed(crowdedData());
+  await app.open();
+  await tour(app, (name) => expectNoViolations(app, name));
+});
+
+test.describe(() => {
+  test.use({ permissions: [] });
+
+  test("nor on the empty screens and the problem screens", async ({ app }) => {
+    await app.context.clock.resume();
+    for (const path of [
+      "/",
+      "/tasks",
+      "/stats",
+      "/projects",
+      "/day/2027-01-06",
+      "/task/new",
+      "/nowhere",
+    ]) {
+      await app.open(path);
+      await expectNoViolations(app, path);
+    }
+    await app.page.evaluate(() =>
+      localStorage.setItem("focus-timer:projects", '{"schemaVersion":2}'),
+    );
+    const replaced = app.page;
+    await app.open();
+    await expectNoViolations(app, "blocked");
+    await app.press("continue", "discipline-Code", "start");
+    await expectNoViolations(app, "notices");
+    app.page = replaced;
+    await expectNoViolations(app, "in another tab");
+  });
+});
+
+/** Does what a phone's text size does. The dial and the tab bar cap their own text. */
+function scaleText(scale) {
+  const texts = [...document.querySelectorAll("[dir=auto], input")].filter(
+    (text) =>
+      !text.dataset.scaled &&
+      !text.closest("[data-testid=dial], [role=tablist], [aria-hidden][dir]"),
+  );
+  for (const text of texts) {
+    const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
+    const by = fontFamily.includes("Syne") ? Math.min(scale, 1.4) : scale;
+    Object.assign(text.style, {
+      fontSize: `calc(${fontSize} * ${by})`,
+      lineHeight: `calc(${lineHeight} * ${by})`,
+    });
+    text.dataset.scaled = "yes";
+  }
+}
+
+function layoutFaults() {
+  const top = document.querySelector("[aria-modal]") ?? document.body;
+  const shown = (selector) =>
+    [...top.querySelectorAll(selector)].filter((each) => each.checkVisibility());
+  const isSmall = (control) => Math.min(control.offsetWidth, control.offsetHeight) < 44;
+  const sticksOut = (text) => {
+    const { left, right } = text.getBoundingClientRect();
+    const isCut =
+      text.scrollWidth > text.clientWidth + 1 && getComputedStyle(text).textOverflow !== "ellipsis";
+    return left < 0 || right > innerWidth || isCut;
+  };
+  return [
+    ...shown("button, input, [role=radio], [role=switch], [role=tab]").filter(isSmall),
+    ...shown("[dir=auto]:not(input)").filter(sticksOut),
+  ].map((each) => each.textContent || each.outerHTML);
+}
+
+for (const [width, height, scale] of [
+  [320, 568, 1],
+  [320, 640, 2],
+]) {
+  test(`layouts hold at ${width} × ${height} with ${scale * 100}% text`, async ({ app }, {
+    outputDir,
+  }) => {
+    await app.seed(crowdedData());
+    await app.open();
+    await app.page.setViewportSize({ width, height });
+    let step = 10;
+    await tour(app, async (name) => {
+      await app.page.evaluate(scaleText, scale);
+      await app.context.clock.runFor(600);
+      await app.page.screenshot({
+        path: `${outputDir}/${step++} ${name}.png`,
+        animations: "disabled",
+      });
+      expect.soft(await app.page.evaluate(layoutFaults), name).toEqual([]);
+    });
+  });
+}
+
+test("a block, its note, the heatmap and the settings work by keyboard alone", async ({ app }) => {
+  await app.open();
+  const { keyboard } = app.page;
+  async function use(testID, key) {
+    for (let stops = 0; stops < 60; stops++) {
+      if (await app.id(testID).evaluate((target) => target === document.activeElement))
+        return keyboard.press(key);
+      await keyboard.press("Tab");
+    }
+    throw new Error(`The Tab key does not reach ${testID}`);
+  }
+
+  await use("open-cadences", "Enter");
+  await app.page.getByRole("dialog").waitFor();
+  await keyboard.press("Escape");
+  await expect(app.id("open-cadences")).toBeFocused();
+  await keyboard.press("Space");
+  await use("cadence-Bug Hunt", "Space");
+  await use("discipline-Art", "Space");
+  await use("start", "Enter");
+  await expect(app.id("pause")).toBeFocused();
+  await expect(app.page.locator("body > [aria-live]")).toHaveText("The block is running");
+  await app.awayFor("15:00");
+  await expect(app.id("note-input")).toBeFocused();
+  await keyboard.type("By keyboard\n");
+
+  await use("tab-stats", "Enter");
+  await use("heat-2027-01-06", "ArrowLeft");
+  await expect(app.id("heat-2026-12-30")).toBeFocused();
+  await keyboard.press("ArrowRight");
+  await keyboard.press("Enter");
+  await expect(app.id("log-row")).toContainText("By keyboard");
+  await use("close", "Enter");
+
+  await use("tab-settings", "Space");
+  await use("auto-start", "Space");
+  await expect(app.id("auto-start")).toBeChecked();
+  await use("chime-volume", "ArrowLeft");
+  await expect(app.text("Volume 75%")).toBeVisible();
+});

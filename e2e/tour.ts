@@ -1,0 +1,76 @@
+import { at } from "./app";
+
+import { filed, finishedBlock, history, openTask, projectDue } from "@/bench/history";
+import { SPRINT } from "@/lib/cadences";
+import { file } from "@/lib/months";
+
+const longest = (length) => "Wider words ".repeat(20).slice(0, length - 1) + "W";
+
+/** A year of work, and the longest names that the limits allow. */
+export function crowdedData() {
+  const data = history(3000, "2027-01-06");
+  const task = openTask(at("06:00"), {
+    title: longest(80),
+    estimateBlocks: 40,
+    projectId: data.projects[0].id,
+  });
+  const cadence = {
+    ...SPRINT,
+    id: "long",
+    name: longest(30),
+    focusMin: 180,
+    breakMin: 60,
+    builtIn: false,
+  };
+  const block = finishedBlock(at("06:00"), {
+    day: "2027-01-06",
+    taskId: task.id,
+    cadenceName: cadence.name,
+    note: longest(140),
+  });
+  return {
+    projects: [projectDue("2027-01-08", { name: longest(40), milestoneName: longest(40) })],
+    cadences: [cadence],
+    timer: { ...data.timer, cadenceId: cadence.id, taskId: task.id },
+    tasks: {
+      ...filed(
+        Object.values(data.tasks)
+          .flat()
+          .filter(({ status }) => status === "done"),
+      ),
+      ...filed([task]),
+    },
+    blocks: file(data.blocks, block),
+  };
+}
+
+/** Visits every screen and sheet of an app seeded with `crowdedData`. */
+export async function tour(app, visit) {
+  const see = async (name, ...presses) => {
+    await app.press(...presses);
+    await visit(name);
+  };
+  await see("ready");
+  await see("cadence picker", "open-cadences");
+  await see("cadence form", "new-cadence", "save");
+  await see("task picker", "close", "close", "open-tasks");
+  await see("discipline chips", "no-task");
+  await see("focus", "open-tasks", "task-row", "start");
+  await app.awayFor("01:00");
+  await see("confirm", "stop");
+  await see("paused", "cancel", "pause");
+  await app.press("resume");
+  await app.awayFor("03:00:00");
+  await see("note");
+  await see("break", "note-dismiss");
+  await see("tasks", "tab-tasks");
+  await see("task edit", "task-row");
+  await see("projects", "close", "open-projects");
+  await see("project edit", "project-row");
+  await see("stats", "close", "back", "tab-stats");
+  await see("day log", "heat-2027-01-06");
+  await see("note edit", "log-note");
+  await see("settings", "close", "tab-settings");
+  await see("delete all", "delete-all");
+  await app.press("close");
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from "@playwright/test";
+
+import { launchOptions } from "./scripts/chromium";
+
+const PORT = 8123;
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  reporter: "list",
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    timezoneId: "Asia/Kolkata",
+    permissions: ["notifications"],
+    actionTimeout: 10_000,
+    launchOptions,
+  },
+  webServer: { command: `npm run serve -- --port ${PORT}`, port: PORT },
+});
