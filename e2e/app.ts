@@ -41,7 +41,8 @@ class App {
 
   async seed(data) {
     const page = await this.context.newPage();
-    await page.goto("/metadata.json");
+    await page.goto("/");
+    await page.getByTestId("start").waitFor();
     await page.evaluate(
       (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
       stored(data),

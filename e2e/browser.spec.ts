@@ -60,7 +60,7 @@ test("two tabs take turns, and neither overwrites the other's blocks", async ({ 
   await app.fill({ "note-input": "From the second tab" });
   await app.press("note-save");
   expect(await first.evaluate("rung.length")).toBe(2);
-  await app.page.goto("/metadata.json");
+  await app.page.goto("about:blank");
 
   app.page = first;
   await app.press("open-today");

@@ -68,8 +68,34 @@ export const waitingPrompts = cached((blocks: Months<Block>) =>
   summaries(blocks).flatMap(({ prompts }) => prompts),
 );
 
-export function completedOnTask(blocks: Months<Block>, taskId: string): number {
-  let count = 0;
-  for (const { completedByTask } of summaries(blocks)) count += completedByTask.get(taskId) ?? 0;
-  return count;
+/**
+ * Adds up one of the months' counts over the whole history. The sum is kept, and corrected by
+ * only the months that differ from the last call's.
+ */
+function summed<Key>(
+  countsOf: (month: MonthSummary) => ReadonlyMap<Key, number>,
+): (blocks: Months<Block>) => ReadonlyMap<Key, number> {
+  const sum = new Map<Key, number>();
+  let counted: readonly MonthSummary[] = [];
+  const add = (month: MonthSummary | undefined, sign: number): void => {
+    if (month) countsOf(month).forEach((count, key) => tally(sum, key, sign * count));
+  };
+  return (blocks) => {
+    const months = summaries(blocks);
+    if (months === counted) return sum;
+    for (let at = 0; at < months.length || at < counted.length; at++) {
+      if (months[at] === counted[at]) continue;
+      add(counted[at], -1);
+      add(months[at], 1);
+    }
+    counted = months;
+    return sum;
+  };
 }
+
+export const completedByDayNumber = summed((month) => month.completedByDayNumber);
+
+export const completedByTask = summed((month) => month.completedByTask);
+
+export const completedOnTask = (blocks: Months<Block>, taskId: string): number =>
+  completedByTask(blocks).get(taskId) ?? 0;

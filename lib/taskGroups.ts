@@ -15,6 +15,10 @@ export const byStatus = cached((tasks: readonly Task[]) => ({
   all: tasks,
 }));
 
+export const openTasks = cached((tasks: Months<Task>) =>
+  inOrder(tasks).flatMap((month) => byStatus(month).open),
+);
+
 export const activeFirst = (projects: readonly Project[]): Project[] =>
   [...projects].sort((a, b) => Number(b.active) - Number(a.active));
 
@@ -31,8 +35,13 @@ export function groupTasks(
   const groups = new Map<string | null, TaskGroup>(
     activeFirst(projects).map((project) => [project.id, { project, tasks: [] }]),
   );
-  const listed = inOrder(tasks).flatMap((month) => byStatus(month)[filter]);
-  for (const task of filter === "open" ? listed : listed.reverse()) {
+  const listed =
+    filter === "open"
+      ? openTasks(tasks)
+      : inOrder(tasks)
+          .flatMap((month) => byStatus(month)[filter])
+          .reverse();
+  for (const task of listed) {
     (groups.get(task.projectId) ?? loose).tasks.push(task);
   }
   return [...groups.values(), loose].filter((group) => group.tasks.length > 0);

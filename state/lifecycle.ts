@@ -6,8 +6,9 @@ import type { Vault } from "./storage/vault";
 import { initialState, setToast, type Store } from "./store";
 
 import { dayOf } from "@/lib/calendar";
-import { monthsHolding, summaries } from "@/lib/history";
+import { completedByDayNumber, completedByTask, monthsHolding, summarise } from "@/lib/history";
 import { monthOf } from "@/lib/months";
+import { openTasks } from "@/lib/taskGroups";
 import type { Timer } from "@/lib/timer/state";
 import type { Device, Unsubscribe } from "@/platform/types";
 
@@ -122,8 +123,14 @@ export function createLifecycle(
     for (const key of [...keys].sort(newestFirst)) {
       await vault.load([key]);
       if (started !== epoch) return;
-      summaries(store.getState().data.blocks);
+      const { collection, month } = locate(key);
+      if (collection === "blocks") summarise(store.getState().data.blocks[month] ?? []);
     }
+    // Built now, so that no screen has to on its first opening.
+    const { blocks, tasks } = store.getState().data;
+    completedByTask(blocks);
+    completedByDayNumber(blocks);
+    openTasks(tasks);
     store.setState({ historyLoaded: true });
     await vault.save([]);
   }

@@ -1,6 +1,6 @@
 import { type Day, dayNumber } from "../calendar";
-import { summaries, tally } from "../history";
-import { cached, type Months } from "../months";
+import { completedByDayNumber } from "../history";
+import type { Months } from "../months";
 import type { Block } from "../records";
 
 export interface Streaks {
@@ -9,14 +9,6 @@ export interface Streaks {
   /** While today is short of the goal: the blocks that it lacks, and the streak that they make. */
   atStake: { blocks: number; days: number } | null;
 }
-
-const completedByDayNumber = cached((blocks: Months<Block>) => {
-  const counts = new Map<number, number>();
-  for (const month of summaries(blocks)) {
-    month.completedByDayNumber.forEach((count, day) => tally(counts, day, count));
-  }
-  return counts;
-});
 
 export function streaks(blocks: Months<Block>, goal: number, today: Day): Streaks {
   const counts = completedByDayNumber(blocks);
