@@ -86,11 +86,19 @@ export const deleteProject = (data: Data, id: string): Data => ({
   ),
 });
 
+const newTask = (data: Data, now: number): Created =>
+  created(now, (free) => findFiled(data.tasks, free));
+
 export function saveTask(data: Data, id: string | null, fields: TaskFields, now: number): Data {
   const old = findFiled(data.tasks, id);
-  const identity = old ?? created(now, (free) => findFiled(data.tasks, free));
+  const identity = old ?? newTask(data, now);
   const completedAt = fields.status === "done" ? (old?.completedAt ?? toIso(now)) : null;
   return { ...data, tasks: file(data.tasks, { ...identity, ...fields, completedAt }) };
+}
+
+export function addChosenTask(data: Data, fields: TaskFields, now: number): Data {
+  const { id } = newTask(data, now);
+  return chooseTask(saveTask(data, null, fields, now), id);
 }
 
 export const deleteTask = (data: Data, id: string): Data => ({

@@ -35,6 +35,7 @@ export interface Commands {
   saveCadence: (id: string | null, fields: CadenceFields) => Verdict;
   saveProject: (id: string | null, fields: ProjectFields) => Verdict;
   saveTask: (id: string | null, fields: TaskFields) => Verdict;
+  addChosenTask: (fields: TaskFields) => Verdict;
   deleteCadence: (id: string) => Verdict;
   deleteProject: (id: string) => void;
   deleteTask: (id: string) => void;
@@ -95,6 +96,7 @@ export function createCommands(
     saveCadence: (id, fields) => add((data, now) => edits.saveCadence(data, id, fields, now)),
     saveProject: (id, fields) => add((data, now) => edits.saveProject(data, id, fields, now)),
     saveTask: (id, fields) => add((data, now) => edits.saveTask(data, id, fields, now)),
+    addChosenTask: (fields) => add((data, now) => edits.addChosenTask(data, fields, now)),
     deleteCadence: (id) =>
       run((data) =>
         edits.isCadenceInUse(data, id) ? "cadenceInUse" : edits.deleteCadence(data, id),

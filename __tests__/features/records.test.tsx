@@ -60,6 +60,15 @@ describe("Tasks", () => {
     expect(textOf("dial-work")).toBe("Art");
   });
 
+  test("one that is made from the picker is chosen", async () => {
+    await openApp();
+    await pressAll("open-tasks", "new-task");
+    await type("task-title", "Fresh");
+    await type("task-estimate", "2");
+    await pressAll("task-discipline-Ship", "save");
+    expect(textOf("dial-work")).toBe("ShipFresh");
+  });
+
   test("a deleted task's blocks stay", async () => {
     await openApp("/tasks");
     await pressAll("task-row", "delete", "confirm", "tab-timer", "open-today");

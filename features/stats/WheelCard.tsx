@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Text } from "react-native-svg";
 
 import { Panel } from "@/components/Panel";
-import { colors, fonts } from "@/constants/theme";
+import { colors, fonts, gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
 import { blocksByHour } from "@/lib/stats/wheel";
 import { t } from "@/locales/i18n";
@@ -81,5 +81,5 @@ export function WheelCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: 150 },
-  wheel: { height: 2 * EDGE },
+  wheel: { height: 2 * EDGE, marginHorizontal: -gaps.smd },
 });

@@ -34,6 +34,7 @@ function useEstimateHint(typed: string): string {
 
 function TaskForm({ task }: { task?: Task }): ReactNode {
   const commands = useCommands();
+  const isForTimer = useLocalSearchParams().from === "timer" && !task;
   const projects = activeFirst(useData((data) => data.projects));
   const form = useForm(taskForm, {
     title: task?.title ?? "",
@@ -49,7 +50,11 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
   ];
 
   const save = (changes?: Partial<TaskFields>): boolean =>
-    form.submit((fields) => commands.saveTask(task?.id ?? null, { ...fields, ...changes }));
+    form.submit((fields) =>
+      isForTimer
+        ? commands.addChosenTask(fields)
+        : commands.saveTask(task?.id ?? null, { ...fields, ...changes }),
+    );
   const flip = task?.status === "done" ? "reopen" : "complete";
 
   return (

@@ -64,7 +64,7 @@ export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
         <ActionButton
           icon="plus"
           label={t("tasks.new")}
-          onPress={() => thenClose(router.push)("/task/new")}
+          onPress={() => thenClose(router.push)("/task/new?from=timer")}
           testID="new-task"
         />
       }

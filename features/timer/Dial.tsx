@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Arc, ARC_WIDTH } from "./Arc";
 import { useSecondsLeft } from "./useSecondsLeft";
@@ -17,6 +17,7 @@ import { useData, useToday } from "@/state/AppProvider";
 
 const SMALLEST = 164;
 const LARGEST = 288;
+const REST_OF_SCREEN = 550;
 
 /** The dial cannot grow with the system's text size, so its text grows only this far. */
 const DIAL_TEXT_CAP = 1.2;
@@ -85,7 +86,9 @@ function Face({ size }: { size: number }): ReactNode {
 
 /** Takes the height that the rest of the screen leaves, between the lines above and below it. */
 export function Dial({ above, below }: { above: ReactNode; below: ReactNode }): ReactNode {
-  const [size, setSize] = useState(SMALLEST);
+  // A close guess, so that the dial does not jump when the real measurement arrives.
+  const spareHeight = useWindowDimensions().height - REST_OF_SCREEN;
+  const [size, setSize] = useState(Math.min(Math.max(spareHeight, SMALLEST), LARGEST));
 
   function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab measures zero.

@@ -31,16 +31,16 @@ function Opener({ label, value, isQuiet, ...tap }: OpenerProps): ReactNode {
       <PillButton {...tap} label={value} aria-label={dotted(label, value)} icon="chevron-down" />
     );
   return (
-    <Tap {...tap} style={[layout.card, layout.row, styles.opener]}>
-      <View style={layout.fill}>
-        <AppText variant="tiny" color="quiet" numberOfLines={1}>
+    <Tap {...tap} style={[layout.card, styles.opener]}>
+      <View style={layout.row}>
+        <AppText variant="tiny" color="quiet" numberOfLines={1} fills>
           {label}
         </AppText>
-        <AppText variant="strong" numberOfLines={1}>
-          {value}
-        </AppText>
+        <Glyph name="chevron-down" size={16} />
       </View>
-      <Glyph name="chevron-down" size={16} />
+      <AppText variant="strong" numberOfLines={1}>
+        {value}
+      </AppText>
     </Tap>
   );
 }
@@ -71,7 +71,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
         />
         <Opener
           label={t("common.cadence")}
-          value={cadenceText(cadence)}
+          value={isQuiet ? cadence.name : cadenceText(cadence)}
           isQuiet={isQuiet}
           onPress={() => setOpen("cadences")}
           testID="open-cadences"
@@ -94,12 +94,6 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   openers: { justifyContent: "center" },
-  opener: {
-    flex: 1,
-    paddingVertical: gaps.sm,
-    paddingLeft: gaps.smd,
-    paddingRight: gaps.sm,
-    gap: 0,
-  },
+  opener: { flex: 1, paddingVertical: gaps.sm, paddingHorizontal: gaps.smd },
   next: { flexShrink: 0 },
 });

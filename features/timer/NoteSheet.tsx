@@ -74,6 +74,7 @@ export function NoteSheet({
         )}
       </AppText>
       <TextBox
+        key={block.id}
         {...form.text("note")}
         label={t("note.label")}
         placeholder={t("note.placeholder")}
