@@ -4,20 +4,18 @@ import { Message } from "./Message";
 
 import { t } from "@/locales/i18n";
 import { useAppState } from "@/state/AppProvider";
-import { isHistoryWhole } from "@/state/store";
 
-/** Shows its children once every month has been tried; with `strict`, only if all could be read. */
-export function AfterHistory({
-  strict,
-  children,
-}: {
-  strict?: boolean;
+interface Props {
+  /** False while a month that the children need cannot be read. */
+  isWhole?: boolean;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Shows its children once every month has been tried. */
+export function AfterHistory({ isWhole = true, children }: Props): ReactNode {
   const isLoaded = useAppState((state) => state.historyLoaded);
-  const isWhole = useAppState(isHistoryWhole);
   if (!isLoaded) return <Message icon="clock" title={t("history.loading")} />;
-  if (strict && !isWhole) {
+  if (!isWhole) {
     return (
       <Message
         icon="alert-triangle"

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "./AppText";
 import { layout } from "./layout";
+import { useSpoken } from "./useSpoken";
 
 interface Props {
   label?: string;
@@ -32,6 +33,7 @@ export function Labelled({ label, error, hint, children }: Props): ReactNode {
 }
 
 export function ErrorLine({ message }: { message?: string }): ReactNode {
+  useSpoken(message);
   if (!message) return null;
   return (
     <AppText variant="small" color="danger" role="alert" aria-live="polite">

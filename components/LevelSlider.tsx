@@ -1,5 +1,5 @@
 import Slider from "@react-native-community/slider";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 
 import { colors, sizes } from "@/constants/theme";
 
@@ -12,13 +12,21 @@ export interface LevelSliderProps {
 }
 
 export function LevelSlider({ label, value, onChange, testID }: LevelSliderProps): ReactNode {
+  const isDragging = useRef(false);
+  const report = (percent: number): void => onChange(Math.round(percent) / 100);
   return (
     <Slider
       accessibilityLabel={label}
       value={value * 100}
       maximumValue={100}
       step={5}
-      onSlidingComplete={(percent) => onChange(Math.round(percent) / 100)}
+      onSlidingStart={() => (isDragging.current = true)}
+      // A screen reader moves the thumb without dragging it.
+      onValueChange={(percent) => isDragging.current || report(percent)}
+      onSlidingComplete={(percent) => {
+        isDragging.current = false;
+        report(percent);
+      }}
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.outline}
       thumbTintColor={colors.accent}

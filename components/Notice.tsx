@@ -6,6 +6,7 @@ import { Glyph, type GlyphName } from "./Glyph";
 import { GlyphButton } from "./GlyphButton";
 import { layout } from "./layout";
 import { Tap } from "./Tap";
+import { useSpoken } from "./useSpoken";
 
 import { gaps } from "@/constants/theme";
 import { t } from "@/locales/i18n";
@@ -22,6 +23,7 @@ interface Props {
 
 export function Notice({ icon, text, kind, action, onDismiss, testID }: Props): ReactNode {
   const isProblem = kind === "problem";
+  useSpoken(isProblem ? text : undefined);
   const words = (
     <>
       <Glyph name={icon} color={isProblem ? "danger" : "quiet"} size={16} />

@@ -66,6 +66,7 @@ export function Sheet({
   holdsList,
 }: SheetProps): ReactNode {
   const [isAsking, setAsking] = useState(false);
+  if (isAsking && !isDirty) setAsking(false);
   const close = (): void => (isDirty ? setAsking(true) : onClose());
 
   function discard(): void {
@@ -114,11 +115,7 @@ export function Sheet({
           {children}
         </ScrollView>
       )}
-      {footer && (
-        <View style={[layout.content, layout.stack]}>
-          {isAsking && isDirty ? question : footer}
-        </View>
-      )}
+      {footer && <View style={[layout.content, layout.stack]}>{isAsking ? question : footer}</View>}
     </SheetModal>
   );
 }

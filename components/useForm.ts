@@ -48,9 +48,11 @@ export function useForm<Typed extends object, Fields>(
     typed,
     errors,
     problem: refusal ? t(`refusal.${refusal}`) : undefined,
-    isDirty: Object.entries(typed).some(
-      ([name, value]) => value !== initial[name as keyof Typed] && String(value).trim() !== "",
-    ),
+    isDirty: (Object.keys(typed) as (keyof Typed)[]).some((name) => {
+      // A required field that was emptied holds nothing that could have been saved.
+      const isEmptied = String(typed[name]).trim() === "" && name in found;
+      return typed[name] !== initial[name] && !isEmptied;
+    }),
     set,
     text: (name) => ({ value: String(typed[name]), onChangeText: set(name), error: errors[name] }),
     submit(save) {

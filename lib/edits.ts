@@ -106,17 +106,18 @@ export const deleteTask = (data: Data, id: string): Data => ({
   tasks: unfile(data.tasks, id),
 });
 
-export function saveNote(data: Data, id: string, note: string): Data {
+export function changeBlock(
+  data: Data,
+  id: string,
+  changes: Partial<Pick<Block, "note" | "prompt">>,
+): Data {
   const block = findFiled(data.blocks, id);
-  return block ? { ...data, blocks: file(data.blocks, { ...block, note, prompt: null }) } : data;
+  return block ? { ...data, blocks: file(data.blocks, { ...block, ...changes }) } : data;
 }
 
-export const dismissPrompts = (data: Data, ids: readonly string[]): Data => ({
-  ...data,
-  blocks: ids
-    .flatMap((id): Block | Block[] => findFiled(data.blocks, id) ?? [])
-    .reduce((blocks, block) => file(blocks, { ...block, prompt: null }), data.blocks),
-});
+/** While its prompt is unanswered a block's note is only a draft, so this drops it. */
+export const dismissPrompts = (data: Data, ids: readonly string[]): Data =>
+  ids.reduce((changed, id) => changeBlock(changed, id, { note: "", prompt: null }), data);
 
 export const deleteBlock = (data: Data, id: string): Data => ({
   ...data,

@@ -25,5 +25,7 @@ export const bell: Bell = {
     player.play();
   },
 
+  silence: () => Object.values(players).forEach((player) => (player.volume = 0)),
+
   vibrate: () => Vibration.vibrate(VIBRATION_PATTERN),
 };

@@ -22,5 +22,6 @@ export const bell: Bell = {
     await player.play();
   },
 
+  silence: () => undefined,
   vibrate: () => undefined,
 };

@@ -29,5 +29,5 @@ export interface GridCell {
 export const gridCellProps = ({ label, onPress }: GridCell): object => ({
   accessible: true,
   accessibilityLabel: label,
-  onPress,
+  onPress: (event: GestureResponderEvent) => isSecondTap(event) || onPress(),
 });

@@ -22,7 +22,7 @@ export const gridCellProps = ({ label, onPress, isEntry, rows }: GridCell): obje
   cursor: "pointer",
   // A null onPress keeps react-native-svg from replacing onClick with its touch handlers.
   onPress: null,
-  onClick: onPress,
+  onClick: (event: GestureResponderEvent) => isSecondTap(event) || onPress(),
   onKeyDown(event: KeyboardEvent<SVGElement>) {
     const step = { ArrowUp: -1, ArrowDown: 1, ArrowLeft: -rows, ArrowRight: rows }[event.key];
     if (!step && event.key !== "Enter" && event.key !== " ") return;

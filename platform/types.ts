@@ -36,6 +36,8 @@ export interface KeyValueStorage {
 
 export interface Bell {
   play: (tone: Tone, volume: number) => Promise<void>;
+  /** For leaving the app: expo-audio would play the rest of a cut-off bell on return. */
+  silence: () => void;
   vibrate: () => void;
 }
 

@@ -7,13 +7,13 @@ import { serve } from "./serve";
 import { history, openTask, projectDue, stored } from "@/bench/history";
 import { file } from "@/lib/months";
 
-const TODAY = "2027-01-08";
+const TODAY = "2027-01-06";
 const MORNING = new Date(`${TODAY}T09:00`).getTime();
 
 async function photograph(): Promise<void> {
   const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage({
-    viewport: { width: 390, height: 800 },
+    viewport: { width: 390, height: 844 },
     deviceScaleFactor: 1.5,
     permissions: ["notifications"],
     reducedMotion: "reduce",
@@ -26,7 +26,7 @@ async function photograph(): Promise<void> {
   const task = openTask(MORNING);
   const entries = stored({
     ...past,
-    projects: [projectDue("2027-01-10")],
+    projects: [projectDue("2027-01-08")],
     tasks: file(past.tasks, task),
     timer: { ...past.timer, taskId: task.id },
   });

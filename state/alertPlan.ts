@@ -29,7 +29,7 @@ function whatComesNext(data: Data, { after }: Boundary): string {
     : dotted(t("alerts.nextBlock", { time }), workOf(data, after.block));
 }
 
-function messageFor(data: Data, boundary: Boundary): AlertMessage {
+export function messageFor(data: Data, boundary: Boundary): AlertMessage {
   const { phase, block, scheduledNotificationId: id } = boundary.before;
   const deadline =
     block.cadenceId === MILESTONE.id &&

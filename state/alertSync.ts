@@ -8,7 +8,7 @@ import { ALERT_IDS } from "@/lib/timer/state";
 import type { AlertScheduler } from "@/platform/types";
 
 /** The systems reject or drop an alert whose time has passed by the time that it reaches them. */
-const LEAD = 2 * SECOND;
+export const LEAD = 2 * SECOND;
 
 /** `afresh` trusts nothing scheduled before: a force-stop clears alarms without a trace. */
 export type SyncAlerts = (afresh: boolean) => Promise<void>;
@@ -48,9 +48,10 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
 
   return (asked) =>
     inTurn(async () => {
-      const { status, data } = store.getState();
+      const { status, data, faults } = store.getState();
       // Until the timer has been read, whatever is pending may be right.
-      if (status === "opening" || status === "blocked") return;
+      const isTimerUnknown = faults.timer && !data.timer.block && held.size === 0;
+      if (status === "opening" || status === "blocked" || isTimerUnknown) return;
       const afresh = asked || isFirstSync;
       isFirstSync = false;
       const plan = status === "elsewhere" ? [] : planAlerts(data);

@@ -29,6 +29,8 @@ export interface Commands {
   chooseDiscipline: (discipline: Discipline) => void;
   dismissAdvice: () => void;
   saveNote: (blockId: string, note: string) => Verdict;
+  /** Keeps a half-typed note, and its prompt with it. */
+  saveDraft: (blockId: string, note: string) => Verdict;
   dismissPrompts: (blockIds: readonly string[]) => void;
   deleteBlock: (id: string) => void;
   /** A null id makes a new record. */
@@ -89,7 +91,8 @@ export function createCommands(
       run((data) => edits.choose(data, { discipline, taskId: null })),
     dismissAdvice: () => run((data, { now }) => dismissAdvice(data, dayOf(now))),
 
-    saveNote: (id, note) => add((data) => edits.saveNote(data, id, note)),
+    saveNote: (id, note) => add((data) => edits.changeBlock(data, id, { note, prompt: null })),
+    saveDraft: (id, note) => add((data) => edits.changeBlock(data, id, { note })),
     dismissPrompts: (ids) => run((data) => edits.dismissPrompts(data, ids)),
     deleteBlock: (id) => run((data) => edits.deleteBlock(data, id)),
 
@@ -105,10 +108,7 @@ export function createCommands(
     deleteTask: (id) => run((data) => edits.deleteTask(data, id)),
 
     changeSettings: (changes) => run((data) => edits.changeSettings(data, changes)),
-    previewChime() {
-      const { chimeTone, chimeVolume } = store.getState().data.settings;
-      engine.chime(chimeTone, chimeVolume);
-    },
+    previewChime: engine.chime,
 
     setToast: (toast, shown) => setToast(store, toast, shown),
     acknowledgeRepairs: () => store.setState({ repaired: [] }),

@@ -1,7 +1,8 @@
 // The one path by which the data changes: catch up, run the rules, save, then sync the alerts.
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createAlertSync } from "./alertSync";
+import { messageFor } from "./alertPlan";
+import { createAlertSync, LEAD } from "./alertSync";
 import { createHeartbeat } from "./heartbeat";
 import { createSerial } from "./serial";
 import { changedKeys } from "./storage/keys";
@@ -10,7 +11,7 @@ import { setToast, type Store } from "./store";
 
 import { dayOf, SECOND } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
-import type { Tone } from "@/lib/records";
+import type { Boundary } from "@/lib/timer/advance";
 import { touch } from "@/lib/timer/controls";
 import { catchUp } from "@/lib/timer/session";
 import { isRunning } from "@/lib/timer/state";
@@ -46,7 +47,8 @@ export interface Engine {
   /** Stops ticking and lets the screen sleep, until the next step in front. */
   rest: () => void;
   syncAlerts: (afresh: boolean) => Promise<void>;
-  chime: (tone: Tone, volume: number) => void;
+  /** Resolves to whether the bell could be played. */
+  chime: () => Promise<boolean>;
 }
 
 export function createEngine(device: Device, store: Store, vault: Vault): Engine {
@@ -65,14 +67,28 @@ export function createEngine(device: Device, store: Store, vault: Vault): Engine
 
   function rest(): void {
     heartbeat.stop();
+    device.bell.silence();
     keepAwake(false);
   }
 
-  function chime(tone: Tone, volume: number): void {
-    device.bell.play(tone, volume).then(
-      () => setToast(store, "bellFailed", false),
-      () => setToast(store, "bellFailed", true),
+  async function chime(): Promise<boolean> {
+    const { chimeTone, chimeVolume } = store.getState().data.settings;
+    const hasPlayed = await device.bell.play(chimeTone, chimeVolume).then(
+      () => true,
+      () => false,
     );
+    setToast(store, "bellFailed", !hasPlayed);
+    return hasPlayed;
+  }
+
+  /** The boundary's own alert is not shown in front, so a chime that fails needs another. */
+  async function ring(data: Data, boundary: Boundary): Promise<void> {
+    device.bell.vibrate();
+    if (await chime()) return;
+    const message = { ...messageFor(data, boundary), id: "failed-chime" };
+    await device.alerts
+      .schedule(Date.now() + LEAD, data.settings.chimeTone, message)
+      .catch(() => null);
   }
 
   function step({ change, isTouch, isArrival, afresh = false }: Step = {}): Refusal | null {
@@ -97,8 +113,7 @@ export function createEngine(device: Device, store: Store, vault: Vault): Engine
       heartbeat.follow(data.timer, now);
       keepAwake(data.settings.keepAwake && isRunning(data.timer));
       if (lastBoundary && !isArrival && now - lastBoundary.at < LATEST_CHIME) {
-        chime(data.settings.chimeTone, data.settings.chimeVolume);
-        device.bell.vibrate();
+        void ring(data, lastBoundary);
       }
     }
     return typeof result === "string" ? result : null;

@@ -9,7 +9,7 @@ import { dayOf } from "@/lib/calendar";
 import { completedByDayNumber, completedByTask, monthsHolding, summarise } from "@/lib/history";
 import { monthOf } from "@/lib/months";
 import { openTasks } from "@/lib/taskGroups";
-import type { Timer } from "@/lib/timer/state";
+import { ALERT_IDS, type Timer } from "@/lib/timer/state";
 import type { Device, Unsubscribe } from "@/platform/types";
 
 export interface Lifecycle {
@@ -73,7 +73,7 @@ export function createLifecycle(
   }
 
   function shouldShowAlert(id: string): boolean {
-    if (id === TEST_ALERT_ID || !wasInFront || store.getState().status !== "ready") return true;
+    if (!ALERT_IDS.includes(id) || !wasInFront || store.getState().status !== "ready") return true;
     engine.step();
     return false;
   }
@@ -85,23 +85,25 @@ export function createLifecycle(
     return ++epoch;
   }
 
-  async function becomeReady(): Promise<void> {
+  /** What the catch-up depends on. An unreadable month of blocks can be merged in later. */
+  function isEssentialUnread(): boolean {
+    const { faults, data } = store.getState();
+    return (Object.keys(faults) as Key[]).some((key) => {
+      const { collection, month } = locate(key);
+      return month === null || (collection === "tasks" && data.timer.block !== null);
+    });
+  }
+
+  async function open({ despiteFaults = false } = {}): Promise<void> {
     const started = epoch;
+    if (!despiteFaults) await vault.load(CORE_KEYS);
     await vault.load(neededAtLaunch(vault.unreadKeys(), store.getState().data.timer));
     if (started !== epoch || store.getState().status === "ready") return;
+    if (!despiteFaults && isEssentialUnread()) return store.setState({ status: "blocked" });
     store.setState({ status: "ready" });
     wasInFront = device.presence.isInFront();
     stopWatching = device.presence.onChange(followPresence);
     arrive();
-  }
-
-  async function loadCore(): Promise<void> {
-    const started = epoch;
-    await vault.load(CORE_KEYS);
-    if (started !== epoch) return;
-    if (CORE_KEYS.some((key) => store.getState().faults[key]))
-      store.setState({ status: "blocked" });
-    else await becomeReady();
   }
 
   async function launch(): Promise<void> {
@@ -113,7 +115,7 @@ export function createLifecycle(
       () => false,
     );
     if (started !== epoch) return;
-    if (isOpen) await loadCore();
+    if (isOpen) await open();
     else store.setState({ status: "blocked" });
   }
 
@@ -137,13 +139,13 @@ export function createLifecycle(
 
   return {
     launch,
-    continueWithout: becomeReady,
+    continueWithout: () => open({ despiteFaults: true }),
 
     loadHistory: () => load(vault.unreadKeys().filter((key) => !store.getState().faults[key])),
 
     async retry() {
       const { status, faults } = store.getState();
-      if (status === "blocked") return Object.keys(faults).length > 0 ? loadCore() : launch();
+      if (status === "blocked") return Object.keys(faults).length > 0 ? open() : launch();
       await load(vault.unreadKeys());
       engine.step({ isArrival: true, afresh: true });
     },

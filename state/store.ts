@@ -4,6 +4,8 @@ import type { Key } from "./storage/keys";
 
 import { type Day, dayOf } from "@/lib/calendar";
 import { type Data, EMPTY_DATA } from "@/lib/data";
+import { blocksOn, monthsHolding } from "@/lib/history";
+import { monthOf } from "@/lib/months";
 import type { Permission } from "@/platform/types";
 
 /** Why a stored key is not in memory. Nothing is written to it while this lasts. */
@@ -57,6 +59,12 @@ export function setToast(store: Store, toast: Toast, shown: boolean): void {
 /** No figure is shown until it can come from the whole history. */
 export const isHistoryWhole = ({ historyLoaded, faults }: AppState): boolean =>
   historyLoaded && !Object.keys(faults).some((key) => key.includes(":"));
+
+/** Whether a day's blocks, and the tasks that they name, have all been read. */
+export const isDayWhole = ({ historyLoaded, faults, data }: AppState, day: Day): boolean =>
+  historyLoaded &&
+  !monthsHolding(day).some((month) => faults[`blocks:${month}`]) &&
+  !blocksOn(data.blocks, day).some(({ taskId }) => taskId && faults[`tasks:${monthOf(taskId)}`]);
 
 export const areAlertsOff = ({ permission, data }: AppState): boolean =>
   permission === "denied" || (permission === "undetermined" && data.settings.alertsAsked);

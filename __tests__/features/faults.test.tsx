@@ -53,6 +53,16 @@ test("Stats shows no figure while a month is unreadable", async () => {
   expect([has("streak"), has("storage-fault")]).toEqual([true, false]);
 });
 
+test("a day whose tasks are unreadable is not shown or exported as if they were deleted", async () => {
+  seed(history(30, TODAY));
+  phone.unreadable.set("focus-timer:tasks:2027-01", 1);
+  await openApp("/day/2027-01-04");
+  expect(has("log-row")).toBe(false);
+  expect(screen.getByTestId("export")).toBeDisabled();
+  await press("storage-fault-action");
+  expect(has("log-row")).toBe(true);
+});
+
 test("a failed write and a failed alert are both shown while the block runs", async () => {
   await openApp();
   phone.isDiskFull = true;

@@ -1,3 +1,5 @@
+import { AccessibilityInfo, Platform, ScrollView } from "react-native";
+
 import { onDisk, seed } from "../support/process";
 import {
   addTask,
@@ -74,6 +76,25 @@ test("one project is active at most, and deleting one asks and frees its tasks",
   await pressAll("delete", "confirm", "back");
   expect(onDisk("tasks:2027-01")).toMatchObject([{ projectId: null }]);
   expect(screen.getByText("No project")).toBeOnTheScreen();
+});
+
+test("clearing the date is a change, so closing asks", async () => {
+  seed({ projects: [projectDue("2027-01-08")] });
+  await openApp();
+  await pressAll("milestone-banner", "clear-date", "close");
+  expect(has("confirm")).toBe(true);
+});
+
+test("the cadence form takes taps with the keyboard up, and its errors are spoken", async () => {
+  await openApp();
+  await pressAll("open-cadences", "new-cadence", "save");
+  const scrollViews = screen.UNSAFE_getAllByType(ScrollView);
+  expect(scrollViews.map((view) => view.props.keyboardShouldPersistTaps)).toEqual([
+    "handled",
+    "handled",
+  ]);
+  const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+  expect(spoken.includes("This cannot be empty.")).toBe(Platform.OS === "ios");
 });
 
 test("closing a form asks before it drops typed text", async () => {

@@ -9,6 +9,7 @@ import {
   press,
   pressAll,
   screen,
+  setAppState,
   textOf,
   type,
 } from "../support/screens";
@@ -104,6 +105,14 @@ describe("the Day log", () => {
       expect([has("log-note-input"), blocksOnDisk()[1].note]).toEqual([false, "Pasted lines"]);
     },
   );
+
+  test("leaving the app saves the note being edited", async () => {
+    await openApp(`/day/${TODAY}`);
+    await press("log-note");
+    await type("log-note-input", "Half a");
+    await setAppState("background");
+    expect(blocksOnDisk()[1].note).toBe("Half a");
+  });
 
   test("reaches any day", async () => {
     await openApp(`/day/${TODAY}`);

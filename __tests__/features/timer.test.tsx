@@ -12,6 +12,7 @@ import {
   press,
   pressAll,
   screen,
+  setAppState,
   settle,
   textOf,
   type,
@@ -144,6 +145,17 @@ describe("the note sheet", () => {
     expect(has("note-input")).toBe(false);
   });
 
+  test("keeps half a note through a kill in the background, until No note drops it", async () => {
+    await startBlock();
+    await awayUntil(at("09:26"));
+    await type("note-input", "Half a");
+    await setAppState("background");
+    await openApp();
+    expect(get("note-input").props.value).toBe("Half a");
+    await press("note-dismiss");
+    expect(blocksOnDisk()).toMatchObject([{ note: "", prompt: null }]);
+  });
+
   test("keeps a note that is too long, and asks before closing drops it", async () => {
     await startBlock();
     await awayUntil(at("09:26"));
@@ -227,6 +239,14 @@ describe("Settings", () => {
     );
     await pressAll("tone-high", "preview-chime");
     expect(phone.chimes).toMatchObject(Array(2).fill({ source: "bell_high.wav", volume: 0.35 }));
+  });
+
+  test("a screen reader can change the volume", async () => {
+    await openApp("/settings");
+    await settle(() =>
+      get("chime-volume").props.onRNCSliderValueChange({ nativeEvent: { value: 60 } }),
+    );
+    expect(onDisk("settings").chimeVolume).toBe(0.6);
   });
 
   test("with alerts off, it says so and leads to the system's settings", async () => {

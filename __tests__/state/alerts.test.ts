@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { players } from "../support/audio";
 import { phone } from "../support/phone";
 import {
   kill,
@@ -202,6 +203,20 @@ describe("one bell per boundary", () => {
     await setAppState("background");
     await wait(5000);
     expect([phone.chimes.length, phone.rung.length]).toEqual([1, 0]);
+  });
+
+  test("a chime that cannot play becomes a notification", async () => {
+    phone.broken.add("audio");
+    await startBlock();
+    await wait(26 * MINUTE);
+    expect(phone.rung).toMatchObject([{ at: at("09:25:02"), title: "Block finished · Debug" }]);
+  });
+
+  test("a chime that is cut off stays silent on return", async () => {
+    await startBlock();
+    await wait(25 * MINUTE);
+    await setAppState("background");
+    expect(Math.max(...players.map((player) => player.volume))).toBe(0);
   });
 
   test("the test alert shows even in front, and a sync leaves it alone", async () => {

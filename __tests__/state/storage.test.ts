@@ -171,6 +171,60 @@ test("a second repair does not overwrite the first backup", async () => {
   expect(backups()).toEqual(["first", "second"]);
 });
 
+describe("continuing without a key that then reads", () => {
+  async function continueWithout(key) {
+    phone.unreadable.set(nameOf(key), 1);
+    const app = await launch();
+    await app.lifecycle.continueWithout();
+    await settle();
+    return app;
+  }
+
+  test("keeps the stored settings and the one that was changed", async () => {
+    seed(DATA);
+    const app = await continueWithout("settings");
+    app.commands.changeSettings({ keepAwake: false });
+    await app.lifecycle.retry();
+    expect(onDisk("settings")).toEqual({ ...DATA.settings, keepAwake: false });
+  });
+
+  test("keeps the stored block running, and its alerts throughout", async () => {
+    await startBlock();
+    const app = await continueWithout("timer");
+    app.commands.chooseDiscipline("Art");
+    await settle();
+    expect(pendingTimes()).toHaveLength(2);
+    await app.lifecycle.retry();
+    expect(onDisk("timer").block.discipline).toBe("Debug");
+  });
+
+  test("records the stored block if another has started since", async () => {
+    await startBlock();
+    await wait(10 * MINUTE);
+    const app = await continueWithout("timer");
+    app.commands.chooseDiscipline("Art");
+    app.commands.start();
+    await app.lifecycle.retry();
+    expect(blocksOnDisk()).toMatchObject([{ discipline: "Debug", focusSecs: 600 }]);
+    expect(onDisk("timer").block.discipline).toBe("Art");
+  });
+});
+
+test("the catch-up waits for the running block's task", async () => {
+  const [task] = DATA.tasks["2026-12"];
+  seed({ ...DATA, blocks: {}, settings: { ...DATA.settings, autoStart: true } });
+  const { commands } = await launch();
+  commands.chooseTask(task.id);
+  commands.start();
+  await settle();
+  await kill();
+  await wait(5 * HOUR);
+  phone.unreadable.set(nameOf("tasks:2026-12"), 1);
+  const app = await launch();
+  await app.lifecycle.retry();
+  expect(app.blocks().map((block) => block.taskId)).toEqual([task.id, task.id]);
+});
+
 test("an unreadable timer leaves its pending alerts alone", async () => {
   await startBlock();
   phone.unreadable.set(nameOf("timer"), 1);

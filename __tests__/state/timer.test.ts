@@ -131,6 +131,24 @@ describe("auto-start", () => {
     expect(app.blocks().at(-1).prompt).toBe("note");
   });
 
+  test("a Skip meant for the break does not skip the block that has just begun", async () => {
+    const app = await startBlock({ autoStart: true });
+    await waitUntil(at("09:30:00.300"));
+    app.commands.skip();
+    expect([app.timer().phase, app.blocks().length]).toEqual(["focus", 1]);
+  });
+
+  test("a finished task leaves the discipline of its last block", async () => {
+    const app = await startBlock({ autoStart: true });
+    app.commands.addChosenTask(TASK);
+    const { taskId } = app.timer();
+    app.commands.saveTask(taskId, { ...TASK, discipline: "Art" });
+    await waitUntil(at("09:31"));
+    app.commands.saveTask(taskId, { ...TASK, discipline: "Art", status: "done" });
+    await waitUntil(at("10:01"));
+    expect(app.timer().block).toMatchObject({ taskId: null, discipline: "Art" });
+  });
+
   test("edits apply from the next block, which drops a task that is done", async () => {
     const app = await launch();
     app.commands.saveTask(null, TASK);

@@ -3,9 +3,11 @@ import { nativeCall, phone } from "./phone";
 
 export const setAudioModeAsync = nativeCall("audio", (mode) => void (phone.audioMode = mode));
 
+export const players = [];
+
 export function createAudioPlayer(source) {
   let isAtEnd = false;
-  return {
+  const player = {
     volume: 1,
     seekTo: nativeCall("audio", (seconds) => void (isAtEnd = seconds > 0)),
     play() {
@@ -14,4 +16,6 @@ export function createAudioPlayer(source) {
       isAtEnd = true;
     },
   };
+  players.push(player);
+  return player;
 }

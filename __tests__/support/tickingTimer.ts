@@ -58,6 +58,7 @@ const COMMANDS = {
   },
   skip(timer) {
     if (!isActive(timer)) return;
+    if (timer.phase === "focus" && timer.autoStarts > 0 && timer.focus - timer.left < 1000) return;
     const hasBreak = timer.phase === "focus" && timer.rest > 0;
     COMMANDS.stop(timer);
     if (hasBreak) Object.assign(timer, { phase: "break", left: timer.rest });

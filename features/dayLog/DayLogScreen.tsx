@@ -24,6 +24,7 @@ import { dayText, dotted, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { shareMarkdown } from "@/platform/share";
 import { useApp, useAppState, useData } from "@/state/AppProvider";
+import { isDayWhole } from "@/state/store";
 
 function Summary({ day, blocks }: { day: Day; blocks: readonly Block[] }): ReactNode {
   return (
@@ -47,7 +48,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
     useData((data) => data.blocks),
     day,
   );
-  const isLoaded = useAppState((state) => state.historyLoaded);
+  const isWhole = useAppState((state) => isDayWhole(state, day));
   const editor = useNoteEditor();
 
   useMarkBusy(editor.blockId !== null || isSharing);
@@ -81,7 +82,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       kind="main"
       icon="share"
       label={t("dayLog.export")}
-      disabled={!isLoaded || blocks.length === 0}
+      disabled={!isWhole || blocks.length === 0}
       onPress={share}
       testID="export"
     />
@@ -94,7 +95,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       holdsList
     >
       <DaySelector day={day} onChange={(next) => editor.finish() && setDay(next)} />
-      <AfterHistory>
+      <AfterHistory isWhole={isWhole}>
         <FlatList
           data={blocks}
           renderItem={({ item }) => (

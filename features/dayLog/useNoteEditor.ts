@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { type FormState, useForm } from "@/components/useForm";
+import { useOnLeave } from "@/components/useOnLeave";
 import { noteForm } from "@/lib/forms";
 import type { Block } from "@/lib/records";
 import { useCommands } from "@/state/AppProvider";
@@ -32,6 +33,8 @@ export function useNoteEditor(): NoteEditor {
     form.reset({ note });
     setBlockId(id);
   }
+
+  useOnLeave(() => blockId && form.submit(({ note }) => commands.saveNote(blockId, note)));
 
   return { blockId, form, begin, finish, cancel };
 }

@@ -16,9 +16,11 @@ import { PillButton } from "@/components/Pill";
 import { gaps } from "@/constants/theme";
 import { isEmpty } from "@/lib/months";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useAppState, useData, useToday } from "@/state/AppProvider";
+import { isHistoryWhole } from "@/state/store";
 
 export function StatsScreen(): ReactNode {
+  const isWhole = useAppState(isHistoryWhole);
   const today = useToday();
   const hasBlocks = useData((data) => !isEmpty(data.blocks));
   return (
@@ -32,7 +34,7 @@ export function StatsScreen(): ReactNode {
         />
       }
     >
-      <AfterHistory strict>
+      <AfterHistory isWhole={isWhole}>
         {hasBlocks ? (
           <>
             <WeekCard />

@@ -26,10 +26,13 @@ interface OpenerProps {
 }
 
 function Opener({ label, value, isQuiet, ...tap }: OpenerProps): ReactNode {
-  if (isQuiet)
+  if (isQuiet) {
     return (
-      <PillButton {...tap} label={value} aria-label={dotted(label, value)} icon="chevron-down" />
+      <View style={styles.quietOpener}>
+        <PillButton {...tap} label={value} aria-label={dotted(label, value)} icon="chevron-down" />
+      </View>
     );
+  }
   return (
     <Tap {...tap} style={[layout.card, styles.opener]}>
       <View style={layout.row}>
@@ -95,5 +98,6 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
 const styles = StyleSheet.create({
   openers: { justifyContent: "center" },
   opener: { flex: 1, paddingVertical: gaps.sm, paddingHorizontal: gaps.smd },
+  quietOpener: { maxWidth: "42%" },
   next: { flexShrink: 0 },
 });

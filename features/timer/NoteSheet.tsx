@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useSecondsLeft } from "./useSecondsLeft";
@@ -11,6 +11,7 @@ import { PillButton } from "@/components/Pill";
 import { Sheet } from "@/components/Sheet";
 import { TextBox } from "@/components/TextField";
 import { useForm } from "@/components/useForm";
+import { useOnLeave } from "@/components/useOnLeave";
 import { timeOf } from "@/lib/calendar";
 import { noteForm } from "@/lib/forms";
 import { type Block, LIMITS } from "@/lib/records";
@@ -18,8 +19,6 @@ import { lengthOf, oneLine } from "@/lib/text";
 import { countdownText, dayText, dotted, taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands, useData, useToday } from "@/state/AppProvider";
-
-const BLANK = { note: "" };
 
 function TimerStatus(): ReactNode {
   const phase = useData((data) => data.timer.phase);
@@ -43,19 +42,19 @@ export function NoteSheet({
   const work = useData((data) =>
     block.taskId ? taskTitle(data.tasks, block.taskId) : block.discipline,
   );
-  const form = useForm(noteForm, BLANK);
+  const form = useForm(noteForm, { note: block.note });
   const length = lengthOf(oneLine(form.typed.note));
 
-  // The sheet stays up for the next waiting block, so each answer clears it.
-  const answering = (answer: () => void) => (): void => {
-    answer();
-    form.reset(BLANK);
-  };
-  const dismiss = answering(() => commands.dismissPrompts([block.id]));
-
-  function save(): void {
-    if (form.submit(({ note }) => commands.saveNote(block.id, note))) form.reset(BLANK);
+  // The sheet stays up for the next waiting block, so the form has to be started again for it.
+  const [formBlockId, setFormBlockId] = useState(block.id);
+  if (formBlockId !== block.id) {
+    setFormBlockId(block.id);
+    form.reset({ note: block.note });
   }
+
+  const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
+  const dismiss = (): void => commands.dismissPrompts([block.id]);
+  useOnLeave(() => form.submit(({ note }) => commands.saveDraft(block.id, note)));
 
   const buttons = (
     <View style={layout.row}>
@@ -65,7 +64,7 @@ export function NoteSheet({
   );
 
   return (
-    <Sheet title={t("note.title")} onClose={dismiss} isDirty={form.isDirty} footer={buttons}>
+    <Sheet title={t("note.title")} onClose={dismiss} isDirty={length > 0} footer={buttons}>
       <AppText variant="small" color="quiet" testID="note-block">
         {dotted(
           block.day !== today && dayText(block.day, "EEE d MMM"),
@@ -90,19 +89,19 @@ export function NoteSheet({
           {`${length}/${LIMITS.note.max}`}
         </AppText>
       </View>
-      {!form.isDirty && (block.prompt === "unattended" || waiting.length > 1) && (
+      {length === 0 && (block.prompt === "unattended" || waiting.length > 1) && (
         <View style={layout.wrap}>
           {block.prompt === "unattended" && (
             <PillButton
               label={t("note.notWorking")}
-              onPress={answering(() => commands.deleteBlock(block.id))}
+              onPress={() => commands.deleteBlock(block.id)}
               testID="note-not-working"
             />
           )}
           {waiting.length > 1 && (
             <PillButton
               label={t("note.dismissAll", { total: waiting.length })}
-              onPress={answering(() => commands.dismissPrompts(waiting.map(({ id }) => id)))}
+              onPress={() => commands.dismissPrompts(waiting.map(({ id }) => id))}
               testID="note-dismiss-all"
             />
           )}

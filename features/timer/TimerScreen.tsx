@@ -18,7 +18,8 @@ export function TimerScreen(): ReactNode {
   const isShort = useWindowDimensions().height < sizes.shortWindow;
   return (
     <View style={layout.fill}>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* Its sheets are its children, so it would take their first tap to close the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <MilestoneBanner />
         <AdviceLine />
         <AlertsBanner />

@@ -83,6 +83,7 @@ function afterBreak(timer: ActiveTimer, at: number, { autoStart }: Surroundings)
   if (!autoStart || !mayAutoStart(timer, at)) return restingTimer(timer, "breakDone");
   const run = {
     ...timer,
+    discipline: autoStart.discipline,
     block: liveBlock(autoStart, at, true),
     autoStartsSinceTouch: timer.autoStartsSinceTouch + 1,
   };

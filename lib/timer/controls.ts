@@ -65,6 +65,9 @@ export const stop: Control = (timer, now) => {
 
 export const skip: Control = (timer, now, around) => {
   if (!isActive(timer)) return only(timer);
+  // A tap this early in an auto-started block was aimed at the break before it.
+  if (timer.block.unattended && isInFocus(timer) && elapsedMs(timer, now) < SECOND)
+    return only(timer);
   const stopped = stop(timer, now, around);
   if (isInFocus(timer) && timer.block.breakMin > 0) {
     return { ...stopped, timer: afterFocus(timer, now, around) };

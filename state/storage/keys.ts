@@ -1,7 +1,6 @@
 // Which part of the data lives under which storage key.
 import { bytesOf, isOverCapacity } from "@/lib/capacity";
 import type { Data } from "@/lib/data";
-import { byId, type Identified, oldestFirst } from "@/lib/months";
 
 export const CORE_KEYS = ["timer", "settings", "cadences", "projects"] as const;
 const MONTHLY = ["blocks", "tasks"] as const;
@@ -62,17 +61,7 @@ export const outgrowsKey = (before: Data, after: Data): boolean =>
     return isOverCapacity(current) && bytesOf(current) > bytesOf(old);
   });
 
-/** Puts a value that was just read into the data, keeping what was changed while it was unread. */
-export function withLoaded(data: Data, key: Key, stored: unknown, wasChanged: boolean): Data {
-  let value = stored;
-  if (wasChanged) {
-    const unsaved = valueAt(data, key);
-    value = Array.isArray(stored)
-      ? [...stored, ...(unsaved as Identified[]).filter(({ id }) => !byId(stored, id))].sort(
-          oldestFirst,
-        )
-      : unsaved;
-  }
+export function withValue(data: Data, key: Key, value: unknown): Data {
   const { collection, month } = locate(key);
   return {
     ...data,

@@ -4,6 +4,7 @@ import { type Fault, setToast, type Store } from "../store";
 import { decode, encode } from "./codec";
 import {
   backupName,
+  changedKeys,
   inWriteOrder,
   isOurs,
   type Key,
@@ -11,8 +12,9 @@ import {
   locate,
   nameOf,
   valueAt,
-  withLoaded,
+  withValue,
 } from "./keys";
+import { merge } from "./merge";
 
 import type { KeyValueStorage } from "@/platform/types";
 
@@ -64,7 +66,9 @@ export function createVault(storage: KeyValueStorage, store: Store): Vault {
     if (decoded === "newer") return setFault(key, "newer");
 
     ledger.unread.delete(key);
-    const loaded = withLoaded(data, key, decoded.value, ledger.unsaved.has(key));
+    const wasChanged = ledger.unsaved.has(key);
+    const loaded = (wasChanged ? merge : withValue)(data, key, decoded.value);
+    if (wasChanged) changedKeys(data, loaded).forEach((changed) => ledger.unsaved.add(changed));
     if (decoded.isDamaged) {
       ledger.damaged.set(key, text);
       ledger.unsaved.add(key);
