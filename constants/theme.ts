@@ -24,7 +24,7 @@ export const heatColors = [colors.border, "#54301A", "#8A4718", "#C25F19", color
 
 export const tinted = (color: string): string => `${color}24`;
 
-export const gaps = { xs: 4, sm: 8, smd: 12, md: 16, lg: 24, xl: 32 } as const;
+export const gaps = { xs: 4, sm: 8, smd: 12, md: 16, lg: 24 } as const;
 
 export const corners = { field: 12, card: 16, sheet: 24, pill: 999 } as const;
 

@@ -14,7 +14,7 @@ import {
 /** More than the longest chain of alerts, so that no two pending alerts share an id. */
 export const ALERT_IDS: readonly string[] = Array.from({ length: 10 }, (_, n) => `phase-${n}`);
 
-export const alertIdAfter = (id: string | null): string =>
+const alertIdAfter = (id: string | null): string =>
   `phase-${(ALERT_IDS.indexOf(id ?? "") + 1) % ALERT_IDS.length}`;
 
 /** What the user has picked for the next block. */

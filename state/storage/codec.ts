@@ -15,7 +15,7 @@ import {
 } from "@/lib/records";
 import { timerSchema } from "@/lib/timer/state";
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 export interface Decoded {
   value: unknown;
