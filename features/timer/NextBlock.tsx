@@ -98,6 +98,6 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
 const styles = StyleSheet.create({
   openers: { justifyContent: "center" },
   opener: { flex: 1, paddingVertical: gaps.sm, paddingHorizontal: gaps.smd },
-  quietOpener: { maxWidth: "42%" },
+  quietOpener: { maxWidth: "42%", flexShrink: 1 },
   next: { flexShrink: 0 },
 });
