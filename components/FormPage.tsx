@@ -20,7 +20,7 @@ interface Props {
   onSave: () => boolean;
   /** A second way to save, beside Save. */
   shortcut?: { label: string; testID: string; onSave: () => boolean };
-  deletion?: Omit<Question, "confirmLabel"> & { onDelete: () => void };
+  deletion?: Question & { onDelete: () => void };
   children: ReactNode;
 }
 

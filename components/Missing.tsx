@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
 import { ActionButton } from "./ActionButton";
 import { Message } from "./Message";
@@ -14,11 +14,4 @@ export function Missing({ what }: { what: "task" | "project" | "day" | "page" })
       </Message>
     </ModalPage>
   );
-}
-
-/** Holds on to a record once found, so that deleting it does not flash "not found" on the way out. */
-export function useKept<Found>(found: Found | undefined): Found | undefined {
-  const [kept, setKept] = useState(found);
-  if (kept === undefined && found !== undefined) setKept(found);
-  return found ?? kept;
 }

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ActionButton } from "./ActionButton";
 import { AppText } from "./AppText";
 import { useMarkBusy } from "./Busy";
+import { ConfirmButtons } from "./ConfirmButtons";
 import { GlyphButton } from "./GlyphButton";
 import { layout } from "./layout";
 import { useReducedMotion } from "./Motion";
@@ -79,21 +79,12 @@ export function Sheet({
       <AppText variant="strong" role="alert">
         {t("discard.title")}
       </AppText>
-      <View style={layout.row}>
-        <ActionButton
-          fills
-          label={t("discard.keep")}
-          onPress={() => setAsking(false)}
-          testID="cancel"
-        />
-        <ActionButton
-          fills
-          kind="danger"
-          label={t("discard.confirm")}
-          onPress={discard}
-          testID="confirm"
-        />
-      </View>
+      <ConfirmButtons
+        cancelLabel={t("discard.keep")}
+        confirmLabel={t("discard.confirm")}
+        onCancel={() => setAsking(false)}
+        onConfirm={discard}
+      />
     </>
   );
 

@@ -44,7 +44,7 @@ export interface Engine {
   /** The time, apart from the store so that a tick wakes only what shows it. */
   clock: StoreApi<number>;
   step: (step?: Step) => Refusal | null;
-  /** Stops ticking and lets the screen sleep, until the next step in front. */
+  /** Stops ticking, silences the bell and lets the screen sleep, until the next step in front. */
   rest: () => void;
   syncAlerts: (afresh: boolean) => Promise<void>;
   /** Resolves to whether the bell could be played. */

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Key } from "./storage/keys";
+import { type Key, locate } from "./storage/keys";
 
 import { type Day, dayOf } from "@/lib/calendar";
 import { type Data, EMPTY_DATA } from "@/lib/data";
@@ -58,7 +58,7 @@ export function setToast(store: Store, toast: Toast, shown: boolean): void {
 
 /** No figure is shown until it can come from the whole history. */
 export const isHistoryWhole = ({ historyLoaded, faults }: AppState): boolean =>
-  historyLoaded && !Object.keys(faults).some((key) => key.includes(":"));
+  historyLoaded && (Object.keys(faults) as Key[]).every((key) => locate(key).month === null);
 
 /** Whether a day's blocks, and the tasks that they name, have all been read. */
 export const isDayWhole = ({ historyLoaded, faults, data }: AppState, day: Day): boolean =>

@@ -21,9 +21,11 @@ export function useNoteEditor(): NoteEditor {
   const [blockId, setBlockId] = useState<string | null>(null);
   const form = useForm(noteForm, { note: "" });
   const cancel = (): void => setBlockId(null);
+  const save = (): boolean =>
+    blockId === null || form.submit(({ note }) => commands.saveNote(blockId, note));
 
   function finish(): boolean {
-    const isSaved = blockId === null || form.submit(({ note }) => commands.saveNote(blockId, note));
+    const isSaved = save();
     if (isSaved) cancel();
     return isSaved;
   }
@@ -34,7 +36,7 @@ export function useNoteEditor(): NoteEditor {
     setBlockId(id);
   }
 
-  useOnLeave(() => blockId && form.submit(({ note }) => commands.saveNote(blockId, note)));
+  useOnLeave(save);
 
   return { blockId, form, begin, finish, cancel };
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
+import { useAllowAlerts } from "./useAllowAlerts";
+
 import { Notice } from "@/components/Notice";
-import { useAllowAlerts } from "@/features/settings/useAllowAlerts";
 import { t } from "@/locales/i18n";
 import { useAppState, useCommands, useData } from "@/state/AppProvider";
 import { areAlertsOff } from "@/state/store";

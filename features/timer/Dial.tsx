@@ -3,14 +3,13 @@ import { type ReactNode, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Arc, ARC_WIDTH } from "./Arc";
-import { useSecondsLeft } from "./useSecondsLeft";
+import { useFullSeconds, useSecondsLeft } from "./useSecondsLeft";
 
 import { AppText } from "@/components/AppText";
 import { colors, corners, gaps } from "@/constants/theme";
-import { SECOND } from "@/lib/calendar";
 import { blocksOn, countCompleted } from "@/lib/history";
 import { chosenCadence } from "@/lib/timer/session";
-import { isActive, phaseLength, timedPhaseOf } from "@/lib/timer/state";
+import { isActive, timedPhaseOf } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData, useToday } from "@/state/AppProvider";
@@ -60,8 +59,7 @@ function Caption({ size }: { size: number }): ReactNode {
 
 function Face({ size }: { size: number }): ReactNode {
   const timer = useData((data) => data.timer);
-  const readyMinutes = useData((data) => chosenCadence(data).focusMin);
-  const fullSeconds = isActive(timer) ? phaseLength(timer) / SECOND : readyMinutes * 60;
+  const fullSeconds = useFullSeconds();
   const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "rest" : "accent";
   const ink = timer.phase === "paused" ? "quiet" : hue;
   return (
