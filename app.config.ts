@@ -1,6 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 
-import colors from "./constants/colors.json";
+import palette from "./constants/palette.json";
 import { version } from "./package.json";
 
 const APP_ID = "app.gamedevfocustimer";
@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   version,
   orientation: "portrait",
   icon: "./assets/images/icon.png",
-  backgroundColor: colors.ground,
+  backgroundColor: palette.ground,
   ios: {
     bundleIdentifier: APP_ID,
     userInterfaceStyle: "dark",
@@ -25,7 +25,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/adaptive-icon.png",
-      backgroundColor: colors.ground,
+      backgroundColor: palette.ground,
     },
     permissions: ["android.permission.VIBRATE"],
     blockedPermissions: [
@@ -38,7 +38,7 @@ const config: ExpoConfig = {
       "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     ],
   },
-  web: { output: "single", themeColor: colors.ground },
+  web: { output: "single", themeColor: palette.ground },
   plugins: [
     ["expo-router", { sitemap: false }],
     "./plugins/withExactAlarms",
@@ -50,7 +50,7 @@ const config: ExpoConfig = {
       "expo-notifications",
       {
         icon: "./assets/images/notification-icon.png",
-        color: colors.accent,
+        color: palette.accent,
         sounds: ["low", "mid", "high"].map((tone) => `./assets/sounds/bell_${tone}.wav`),
       },
     ],
@@ -63,7 +63,7 @@ const config: ExpoConfig = {
       {
         image: "./assets/images/adaptive-icon.png",
         imageWidth: 220,
-        backgroundColor: colors.ground,
+        backgroundColor: palette.ground,
       },
     ],
   ],

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import { Missing } from "@/components/Missing";
+import { NotFound } from "@/components/states/NotFound";
 
 export default function UnknownRoute(): ReactNode {
-  return <Missing what="page" />;
+  return <NotFound what="page" />;
 }

@@ -1,10 +1,10 @@
 import type { TextStyle } from "react-native";
 
 // The colours are JSON so that the app's config and the icon script can read them too.
-import palette from "./colors.json";
+import paletteJson from "./palette.json";
 
-export const colors = palette;
-export type Color = keyof typeof colors;
+export const palette = paletteJson;
+export type Color = keyof typeof palette;
 
 export const disciplineColors = {
   Code: "#5AA9FF",
@@ -20,7 +20,13 @@ export const disciplineColors = {
 } as const;
 
 /** From no blocks to the goal reached. */
-export const heatColors = [colors.border, "#54301A", "#8A4718", "#C25F19", colors.accent] as const;
+export const heatColors = [
+  palette.border,
+  "#54301A",
+  "#8A4718",
+  "#C25F19",
+  palette.accent,
+] as const;
 
 export const tinted = (color: string): string => `${color}24`;
 
@@ -40,7 +46,7 @@ export const sizes = {
 /** How far large or tightly packed text follows the system's text size. All other text has no cap. */
 export const TEXT_SCALE_CAP = 1.4;
 
-export const glow = `0 4px 16px ${colors.accent}47`;
+export const glow = `0 4px 16px ${palette.accent}47`;
 
 export const fonts = {
   display: "Syne_700Bold",

@@ -1,7 +1,7 @@
 // The exported app in Chromium, on a clock that only the test moves. A kill is a closed page.
 import { test as base, expect } from "@playwright/test";
 
-import { stored } from "@/bench/history";
+import { stored } from "@/__tests__/support/factories";
 
 export { expect };
 

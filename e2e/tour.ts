@@ -1,8 +1,14 @@
 import { at } from "./app";
 
-import { filed, finishedBlock, history, openTask, projectDue } from "@/bench/history";
+import {
+  byMonth,
+  finishedBlock,
+  history,
+  openTask,
+  projectDue,
+} from "@/__tests__/support/factories";
 import { SPRINT } from "@/lib/cadences";
-import { file } from "@/lib/months";
+import { upsert } from "@/lib/months";
 
 const longest = (length) => "Wider words ".repeat(20).slice(0, length - 1) + "W";
 
@@ -33,14 +39,14 @@ export function crowdedData() {
     cadences: [cadence],
     timer: { ...data.timer, cadenceId: cadence.id, taskId: task.id },
     tasks: {
-      ...filed(
+      ...byMonth(
         Object.values(data.tasks)
           .flat()
           .filter(({ status }) => status === "done"),
       ),
-      ...filed([task]),
+      ...byMonth([task]),
     },
-    blocks: file(data.blocks, block),
+    blocks: upsert(data.blocks, block),
   };
 }
 

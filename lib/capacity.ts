@@ -1,4 +1,4 @@
-import { cached, monthOf, type Months } from "./months";
+import { memoizeWeak, monthOf, type ByMonth } from "./months";
 import type { Block } from "./records";
 
 /**
@@ -10,7 +10,7 @@ const MOST_BYTES = 990_000;
 /** No record is this large, so a short list needs no measuring. */
 const RECORD_BYTES_BOUND = 2000;
 
-export const bytesOf = cached(
+export const bytesOf = memoizeWeak(
   (records: readonly unknown[]) => new TextEncoder().encode(JSON.stringify(records)).length,
 );
 
@@ -18,5 +18,5 @@ export const isOverCapacity = (records: readonly unknown[]): boolean =>
   records.length * RECORD_BYTES_BOUND > MOST_BYTES && bytesOf(records) > MOST_BYTES;
 
 /** Whether another block may start in the month of this id. */
-export const hasRoomForBlocks = (blocks: Months<Block>, id: string): boolean =>
+export const hasRoomForBlocks = (blocks: ByMonth<Block>, id: string): boolean =>
   !isOverCapacity(blocks[monthOf(id)] ?? []);

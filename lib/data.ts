@@ -1,5 +1,5 @@
 import { SPRINT } from "./cadences";
-import type { Months } from "./months";
+import type { ByMonth } from "./months";
 import {
   type Block,
   type Cadence,
@@ -8,7 +8,7 @@ import {
   type Settings,
   type Task,
 } from "./records";
-import { restingTimer, type Timer } from "./timer/state";
+import { idleTimer, type Timer } from "./timer/state";
 
 /** Everything that is stored. */
 export interface Data {
@@ -17,15 +17,15 @@ export interface Data {
   cadences: readonly Cadence[];
   projects: readonly Project[];
   timer: Timer;
-  blocks: Months<Block>;
-  tasks: Months<Task>;
+  blocks: ByMonth<Block>;
+  tasks: ByMonth<Task>;
 }
 
 export const EMPTY_DATA: Data = {
   settings: DEFAULT_SETTINGS,
   cadences: [],
   projects: [],
-  timer: restingTimer({ cadenceId: SPRINT.id, taskId: null, discipline: null }, "idle"),
+  timer: idleTimer({ cadenceId: SPRINT.id, taskId: null, discipline: null }, "idle"),
   blocks: {},
   tasks: {},
 };

@@ -5,13 +5,13 @@ import type { Data } from "./data";
 import type { CadenceFields, ProjectFields, TaskFields } from "./forms";
 import {
   byId,
-  file,
-  findFiled,
+  upsert,
+  findById,
   freeInstant,
   idAt,
   type Identified,
-  mapFiled,
-  unfile,
+  mapRecords,
+  remove,
   withoutRecord,
   withRecord,
 } from "./months";
@@ -41,7 +41,7 @@ export const choose = (data: Data, choice: Partial<Choice>): Data => ({
 export const chooseTask = (data: Data, taskId: string | null): Data =>
   choose(data, {
     taskId,
-    discipline: findFiled(data.tasks, taskId)?.discipline ?? data.timer.discipline,
+    discipline: findById(data.tasks, taskId)?.discipline ?? data.timer.discipline,
   });
 
 export function saveCadence(
@@ -81,19 +81,19 @@ export function saveProject(
 export const deleteProject = (data: Data, id: string): Data => ({
   ...data,
   projects: withoutRecord(data.projects, id),
-  tasks: mapFiled(data.tasks, (task) =>
+  tasks: mapRecords(data.tasks, (task) =>
     task.projectId === id ? { ...task, projectId: null } : task,
   ),
 });
 
 const newTask = (data: Data, now: number): Created =>
-  created(now, (free) => findFiled(data.tasks, free));
+  created(now, (free) => findById(data.tasks, free));
 
 export function saveTask(data: Data, id: string | null, fields: TaskFields, now: number): Data {
-  const old = findFiled(data.tasks, id);
+  const old = findById(data.tasks, id);
   const identity = old ?? newTask(data, now);
   const completedAt = fields.status === "done" ? (old?.completedAt ?? toIso(now)) : null;
-  return { ...data, tasks: file(data.tasks, { ...identity, ...fields, completedAt }) };
+  return { ...data, tasks: upsert(data.tasks, { ...identity, ...fields, completedAt }) };
 }
 
 export function addChosenTask(data: Data, fields: TaskFields, now: number): Data {
@@ -103,7 +103,7 @@ export function addChosenTask(data: Data, fields: TaskFields, now: number): Data
 
 export const deleteTask = (data: Data, id: string): Data => ({
   ...data,
-  tasks: unfile(data.tasks, id),
+  tasks: remove(data.tasks, id),
 });
 
 export function changeBlock(
@@ -111,8 +111,8 @@ export function changeBlock(
   id: string,
   changes: Partial<Pick<Block, "note" | "prompt">>,
 ): Data {
-  const block = findFiled(data.blocks, id);
-  return block ? { ...data, blocks: file(data.blocks, { ...block, ...changes }) } : data;
+  const block = findById(data.blocks, id);
+  return block ? { ...data, blocks: upsert(data.blocks, { ...block, ...changes }) } : data;
 }
 
 /** While its prompt is unanswered a block's note is only a draft, so this drops it. */
@@ -121,5 +121,5 @@ export const dismissPrompts = (data: Data, ids: readonly string[]): Data =>
 
 export const deleteBlock = (data: Data, id: string): Data => ({
   ...data,
-  blocks: unfile(data.blocks, id),
+  blocks: remove(data.blocks, id),
 });

@@ -1,6 +1,6 @@
 // Looks up blocks through a summary of each month, so that no screen walks the whole history.
 import { type Day, dayNumber, shiftDay } from "./calendar";
-import { cached, inOrder, monthOf, type Months } from "./months";
+import { memoizeWeak, inOrder, monthOf, type ByMonth } from "./months";
 import type { Block } from "./records";
 
 interface MonthSummary {
@@ -21,7 +21,7 @@ export const countCompleted = (blocks: readonly Block[]): number =>
 /** A block that was stopped within its first minute was a slip, not a use of its cadence. */
 export const wasWorked = (block: Block): boolean => block.focusSecs >= 60;
 
-export const summarise = cached((blocks: readonly Block[]): MonthSummary => {
+export const summarise = memoizeWeak((blocks: readonly Block[]): MonthSummary => {
   const summary: MonthSummary = {
     byDay: new Map(),
     completedByDayNumber: new Map(),
@@ -43,19 +43,19 @@ export const summarise = cached((blocks: readonly Block[]): MonthSummary => {
   return summary;
 });
 
-export const summaries = cached((blocks: Months<Block>) => inOrder(blocks).map(summarise));
+export const summaries = memoizeWeak((blocks: ByMonth<Block>) => inOrder(blocks).map(summarise));
 
-/** Months are filed by UTC, so a local day at a month's edge can reach into the next or the last. */
+/** ByMonth are byMonth by UTC, so a local day at a month's edge can reach into the next or the last. */
 export function monthsHolding(day: Day): string[] {
   const date = day.slice(8);
   const near = date === "01" || date >= "28" ? [shiftDay(day, -1), shiftDay(day, 1)] : [day];
   return [...new Set(near.map(monthOf))];
 }
 
-export const blocksOn = (blocks: Months<Block>, day: Day): Block[] =>
+export const blocksOn = (blocks: ByMonth<Block>, day: Day): Block[] =>
   monthsHolding(day).flatMap((month) => {
-    const filed = blocks[month];
-    return (filed && summarise(filed).byDay.get(day)) ?? [];
+    const byMonth = blocks[month];
+    return (byMonth && summarise(byMonth).byDay.get(day)) ?? [];
   });
 
 /** Rounded per block, so that chart, log and export add up alike. */
@@ -64,7 +64,7 @@ export const minutesOf = (block: Block): number => Math.round(block.focusSecs / 
 export const totalMinutes = (blocks: readonly Block[]): number =>
   blocks.reduce((sum, block) => sum + minutesOf(block), 0);
 
-export const waitingPrompts = cached((blocks: Months<Block>) =>
+export const waitingPrompts = memoizeWeak((blocks: ByMonth<Block>) =>
   summaries(blocks).flatMap(({ prompts }) => prompts),
 );
 
@@ -74,7 +74,7 @@ export const waitingPrompts = cached((blocks: Months<Block>) =>
  */
 function summed<Key>(
   countsOf: (month: MonthSummary) => ReadonlyMap<Key, number>,
-): (blocks: Months<Block>) => ReadonlyMap<Key, number> {
+): (blocks: ByMonth<Block>) => ReadonlyMap<Key, number> {
   const sum = new Map<Key, number>();
   let counted: readonly MonthSummary[] = [];
   const add = (month: MonthSummary | undefined, sign: number): void => {
@@ -97,5 +97,5 @@ export const completedByDayNumber = summed((month) => month.completedByDayNumber
 
 export const completedByTask = summed((month) => month.completedByTask);
 
-export const completedOnTask = (blocks: Months<Block>, taskId: string): number =>
+export const completedOnTask = (blocks: ByMonth<Block>, taskId: string): number =>
   completedByTask(blocks).get(taskId) ?? 0;

@@ -4,7 +4,7 @@ import { type Day, dayNumber, daysUpTo } from "./calendar";
 import type { Data } from "./data";
 import { changeSettings } from "./edits";
 import { blocksOn, summaries, wasWorked } from "./history";
-import { inOrder, type Months, withRecord } from "./months";
+import { inOrder, type ByMonth, withRecord } from "./months";
 import type { Block, Cadence, Project } from "./records";
 import { isActive } from "./timer/state";
 
@@ -38,10 +38,10 @@ export function deadlineOf(project: Project | undefined, today: Day): Deadline |
   };
 }
 
-export const wasMilestoneUsed = (blocks: Months<Block>): boolean =>
+export const wasMilestoneUsed = (blocks: ByMonth<Block>): boolean =>
   summaries(blocks).some(({ cadenceIds }) => cadenceIds.has(MILESTONE.id));
 
-export const milestoneDays = (blocks: Months<Block>, today: Day, span: number): number =>
+export const milestoneDays = (blocks: ByMonth<Block>, today: Day, span: number): number =>
   daysUpTo(today, span).filter((day) =>
     blocksOn(blocks, day).some((block) => block.cadenceId === MILESTONE.id && wasWorked(block)),
   ).length;

@@ -5,10 +5,10 @@ export interface Identified {
 }
 
 /**
- * Records filed under the UTC month of their creation, oldest first. A change replaces only its
+ * Records byMonth under the UTC month of their creation, oldest first. A change replaces only its
  * own month's array, so an unchanged month needs neither a write nor a new summary.
  */
-export type Months<T> = Readonly<Record<string, readonly T[]>>;
+export type ByMonth<T> = Readonly<Record<string, readonly T[]>>;
 
 /** An id is its record's creation instant: it sorts by age and names its month. */
 export const idAt = (instant: number): string => toIso(instant).replace(/[:.]/g, "");
@@ -33,23 +33,23 @@ export const withoutRecord = <T extends Identified>(list: readonly T[], id: stri
 
 export const oldestFirst = (a: Identified, b: Identified): number => (a.id < b.id ? -1 : 1);
 
-export const findFiled = <T extends Identified>(
-  months: Months<T>,
+export const findById = <T extends Identified>(
+  months: ByMonth<T>,
   id: string | null,
 ): T | undefined => (id === null ? undefined : byId(months[monthOf(id)] ?? [], id));
 
-export function file<T extends Identified>(months: Months<T>, record: T): Months<T> {
+export function upsert<T extends Identified>(months: ByMonth<T>, record: T): ByMonth<T> {
   const month = monthOf(record.id);
   return { ...months, [month]: withRecord(months[month] ?? [], record) };
 }
 
-export function unfile<T extends Identified>(months: Months<T>, id: string): Months<T> {
+export function remove<T extends Identified>(months: ByMonth<T>, id: string): ByMonth<T> {
   const month = monthOf(id);
   return { ...months, [month]: withoutRecord(months[month] ?? [], id) };
 }
 
 /** Replaces the records for which `change` returns a new object, and only their months. */
-export function mapFiled<T>(months: Months<T>, change: (record: T) => T): Months<T> {
+export function mapRecords<T>(months: ByMonth<T>, change: (record: T) => T): ByMonth<T> {
   return Object.fromEntries(
     Object.entries(months).map(([month, records]) => {
       const changed = records.map(change);
@@ -58,16 +58,16 @@ export function mapFiled<T>(months: Months<T>, change: (record: T) => T): Months
   );
 }
 
-export const isEmpty = (months: Months<unknown>): boolean =>
+export const isEmpty = (months: ByMonth<unknown>): boolean =>
   Object.values(months).every((records) => records.length === 0);
 
-export const inOrder = <T>(months: Months<T>): (readonly T[])[] =>
+export const inOrder = <T>(months: ByMonth<T>): (readonly T[])[] =>
   Object.keys(months)
     .sort()
     .map((month) => months[month] ?? []);
 
 /** Remembers a result for as long as its input, which is never mutated, is in use. */
-export function cached<Input extends object, Result>(
+export function memoizeWeak<Input extends object, Result>(
   compute: (input: Input) => Result,
 ): (input: Input) => Result {
   const results = new WeakMap<Input, Result>();

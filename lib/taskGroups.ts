@@ -1,4 +1,4 @@
-import { cached, inOrder, type Months } from "./months";
+import { memoizeWeak, inOrder, type ByMonth } from "./months";
 import type { Project, Task } from "./records";
 
 export const TASK_FILTERS = ["open", "done", "all"] as const;
@@ -9,13 +9,13 @@ export interface TaskGroup {
   tasks: Task[];
 }
 
-export const byStatus = cached((tasks: readonly Task[]) => ({
+export const byStatus = memoizeWeak((tasks: readonly Task[]) => ({
   open: tasks.filter((task) => task.status === "open"),
   done: tasks.filter((task) => task.status === "done"),
   all: tasks,
 }));
 
-export const openTasks = cached((tasks: Months<Task>) =>
+export const openTasks = memoizeWeak((tasks: ByMonth<Task>) =>
   inOrder(tasks).flatMap((month) => byStatus(month).open),
 );
 
@@ -27,7 +27,7 @@ export const activeFirst = (projects: readonly Project[]): Project[] =>
  * oldest first; the other lists are history, newest first.
  */
 export function groupTasks(
-  tasks: Months<Task>,
+  tasks: ByMonth<Task>,
   projects: readonly Project[],
   filter: TaskFilter,
 ): TaskGroup[] {

@@ -3,12 +3,12 @@ import { format } from "date-fns/format";
 
 import { type Day, startOf, twoDigits } from "./calendar";
 import type { Deadline } from "./milestone";
-import { findFiled, type Months } from "./months";
+import { findById, type ByMonth } from "./months";
 import type { Cadence, Task } from "./records";
 
 import { t } from "@/locales/i18n";
 
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+export const joinWithDot = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
 
 /** Minutes never wrap into hours: `5:00`, `90:00`, `180:00`. */
@@ -37,7 +37,7 @@ function daysLeftText(daysLeft: number): string {
 export const deadlineText = ({ name, daysLeft }: Deadline): string =>
   `${name} — ${daysLeftText(daysLeft)}`;
 
-export function taskTitle(tasks: Months<Task>, taskId: string | null): string {
+export function taskTitle(tasks: ByMonth<Task>, taskId: string | null): string {
   if (taskId === null) return t("tasks.none");
-  return findFiled(tasks, taskId)?.title ?? t("tasks.deleted");
+  return findById(tasks, taskId)?.title ?? t("tasks.deleted");
 }

@@ -3,7 +3,7 @@ import { chromium } from "@playwright/test";
 
 import { launchOptions } from "./chromium";
 
-import colors from "@/constants/colors.json";
+import palette from "@/constants/palette.json";
 
 interface Icon {
   name: string;
@@ -15,15 +15,15 @@ interface Icon {
 }
 
 const ICONS: Icon[] = [
-  { name: "icon", pixels: 1024, scale: 0.72, ring: colors.accent, ground: colors.ground },
-  { name: "adaptive-icon", pixels: 1024, scale: 0.5, ring: colors.accent },
-  { name: "notification-icon", pixels: 96, scale: 0.92, ring: colors.text },
+  { name: "icon", pixels: 1024, scale: 0.72, ring: palette.accent, ground: palette.ground },
+  { name: "adaptive-icon", pixels: 1024, scale: 0.5, ring: palette.accent },
+  { name: "notification-icon", pixels: 96, scale: 0.92, ring: palette.text },
 ];
 
 const page = ({ scale, ring, ground = "none" }: Icon): string => `
   <body style="margin:0;background:${ground}">
     <svg viewBox="-50 -50 100 100" style="display:block">
-      <g transform="scale(${scale})" fill="${colors.text}">
+      <g transform="scale(${scale})" fill="${palette.text}">
         <path d="M0-44A44 44 0 1 1-38.1-22" fill="none" stroke="${ring}" stroke-width="12" stroke-linecap="round"/>
         <mask id="buttons">
           <rect x="-50" y="-50" width="100" height="100"/>

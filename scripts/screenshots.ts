@@ -4,8 +4,8 @@ import { chromium } from "@playwright/test";
 import { launchOptions } from "./chromium";
 import { serve } from "./serve";
 
-import { history, openTask, projectDue, stored } from "@/bench/history";
-import { file } from "@/lib/months";
+import { history, openTask, projectDue, stored } from "@/__tests__/support/factories";
+import { upsert } from "@/lib/months";
 
 const TODAY = "2027-01-06";
 const MORNING = new Date(`${TODAY}T09:00`).getTime();
@@ -27,7 +27,7 @@ async function photograph(): Promise<void> {
   const entries = stored({
     ...past,
     projects: [projectDue("2027-01-08")],
-    tasks: file(past.tasks, task),
+    tasks: upsert(past.tasks, task),
     timer: { ...past.timer, taskId: task.id },
   });
   await page.clock.install({ time: MORNING - 60_000 });

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { type App, createApp } from "./app";
 import type { Commands } from "./commands";
-import type { AppState } from "./store";
+import type { StoreState } from "./store";
 
 import type { Day } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
@@ -15,8 +15,8 @@ const AppContext = createContext<App | null>(null);
 export function AppProvider({ children }: { children: ReactNode }): ReactNode {
   const [app] = useState(() => createApp(device));
   useEffect(() => {
-    const { launch, standDown, close } = app.lifecycle;
-    const release = claimStorage((isOwner) => (isOwner ? launch() : standDown()));
+    const { launch, yieldToOtherTab, close } = app.lifecycle;
+    const release = claimStorage((isOwner) => (isOwner ? launch() : yieldToOtherTab()));
     return () => {
       release();
       close();
@@ -33,13 +33,13 @@ export function useApp(): App {
 
 export const useCommands = (): Commands => useApp().commands;
 
-export const useAppState = <T,>(select: (state: AppState) => T): T =>
+export const useStoreState = <T,>(select: (state: StoreState) => T): T =>
   useStore(useApp().store, select);
 
 export const useData = <T,>(select: (data: Data) => T): T =>
-  useAppState((state) => select(state.data));
+  useStoreState((state) => select(state.data));
 
-export const useToday = (): Day => useAppState((state) => state.today);
+export const useToday = (): Day => useStoreState((state) => state.today);
 
 /** Renders again only when `select` gives a new value, so select what is shown, not the time. */
 export const useClock = <T,>(select: (now: number) => T): T => useStore(useApp().clock, select);

@@ -1,10 +1,10 @@
 import type { StoreApi } from "zustand/vanilla";
 
+import { type AlertPermission, createAlertPermission } from "./alerts/permission";
 import { type Commands, createCommands } from "./commands";
-import { createEngine } from "./engine";
-import { createLifecycle, type Lifecycle } from "./lifecycle";
-import { type AlertPermission, createAlertPermission } from "./permission";
-import { createVault } from "./storage/vault";
+import { createEngine } from "./engine/engine";
+import { createLifecycle, type Lifecycle } from "./lifecycle/lifecycle";
+import { createVault } from "./storage/persistence";
 import { createAppStore, type Store } from "./store";
 
 import type { Device } from "@/platform/types";

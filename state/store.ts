@@ -13,12 +13,12 @@ export type Fault = "unreadable" | "newer";
 
 export type Toast = "saveFailed" | "full" | "eraseFailed" | "bellFailed" | "shareFailed";
 
-export interface AppState {
+export interface StoreState {
   /**
-   * "blocked": something that the timer needs could not be read. "elsewhere": another browser tab
+   * "blocked": something that the timer needs could not be read. "otherTab": another browser tab
    * has taken over. "closed": the screens are gone, though the process may live on.
    */
-  status: "opening" | "ready" | "blocked" | "elsewhere" | "closed";
+  status: "opening" | "ready" | "blocked" | "otherTab" | "closed";
   data: Data;
   today: Day;
   /** Whether every stored month has been tried. */
@@ -32,9 +32,9 @@ export interface AppState {
   alertsFailed: boolean;
 }
 
-export type Store = StoreApi<AppState>;
+export type Store = StoreApi<StoreState>;
 
-export const initialState = (): AppState => ({
+export const initialState = (): StoreState => ({
   status: "opening",
   data: EMPTY_DATA,
   today: dayOf(Date.now()),
@@ -57,14 +57,14 @@ export function setToast(store: Store, toast: Toast, shown: boolean): void {
 }
 
 /** No figure is shown until it can come from the whole history. */
-export const isHistoryWhole = ({ historyLoaded, faults }: AppState): boolean =>
+export const isHistoryComplete = ({ historyLoaded, faults }: StoreState): boolean =>
   historyLoaded && (Object.keys(faults) as Key[]).every((key) => locate(key).month === null);
 
 /** Whether a day's blocks, and the tasks that they name, have all been read. */
-export const isDayWhole = ({ historyLoaded, faults, data }: AppState, day: Day): boolean =>
+export const isDayComplete = ({ historyLoaded, faults, data }: StoreState, day: Day): boolean =>
   historyLoaded &&
   !monthsHolding(day).some((month) => faults[`blocks:${month}`]) &&
   !blocksOn(data.blocks, day).some(({ taskId }) => taskId && faults[`tasks:${monthOf(taskId)}`]);
 
-export const areAlertsOff = ({ permission, data }: AppState): boolean =>
+export const areAlertsOff = ({ permission, data }: StoreState): boolean =>
   permission === "denied" || (permission === "undetermined" && data.settings.alertsAsked);

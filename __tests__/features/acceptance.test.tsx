@@ -26,7 +26,7 @@ import {
 } from "../support/screens";
 import { at } from "../support/time";
 
-import { colors } from "@/constants/theme";
+import { palette } from "@/constants/theme";
 import { MINUTE } from "@/lib/calendar";
 
 const cadenceIds = () => screen.getAllByTestId(/^cadence-/).map((row) => row.props.testID);
@@ -126,11 +126,11 @@ test("check 5: three tasks of 4 that took 6 give a multiplier of 1.5", async () 
 test("check 6: the banner is plain at 12 days left and red at 2", async () => {
   await openApp();
   await setMilestone("2027-01-18");
-  expect(screen.getByText("Vertical Slice — 12 days left")).toHaveStyle({ color: colors.text });
+  expect(screen.getByText("Vertical Slice — 12 days left")).toHaveStyle({ color: palette.text });
   await press("milestone-banner");
   await pickDate("milestone-date", "2027-01-08");
   await press("save");
-  expect(screen.getByText("Vertical Slice — 2 days left")).toHaveStyle({ color: colors.danger });
+  expect(screen.getByText("Vertical Slice — 2 days left")).toHaveStyle({ color: palette.danger });
 });
 
 test("check 7: Export shares the day as Markdown", async () => {
@@ -165,9 +165,9 @@ test("check 8: two days at a goal of 2 make a streak of 2 and two full cells", a
   expect(textOf("streak")).toBe("2 days");
   const fillOf = (day) => screen.UNSAFE_getAllByProps({ testID: `heat-${day}` })[0].props.fill;
   expect(["2027-01-05", "2027-01-06", "2027-01-07"].map(fillOf)).toEqual([
-    colors.border,
-    colors.accent,
-    colors.accent,
+    palette.border,
+    palette.accent,
+    palette.accent,
   ]);
   expect(screen.getAllByTestId(/^heat-/)).toHaveLength(126);
 });

@@ -1,3 +1,4 @@
+import { history } from "../support/factories";
 import { phone } from "../support/phone";
 import { seed } from "../support/process";
 import {
@@ -13,7 +14,6 @@ import {
 } from "../support/screens";
 import { TODAY } from "../support/time";
 
-import { history } from "@/bench/history";
 import * as wording from "@/lib/wording";
 
 test("unreadable settings stop the launch, by name, until Retry", async () => {

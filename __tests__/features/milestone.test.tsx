@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Platform, ScrollView } from "react-native";
 
+import { byMonth, finishedBlock, projectDue } from "../support/factories";
 import { onDisk, seed } from "../support/process";
 import {
   addTask,
@@ -18,10 +19,8 @@ import {
 } from "../support/screens";
 import { at, setTimeZone } from "../support/time";
 
-import { filed, finishedBlock, projectDue } from "@/bench/history";
-
 const milestoneOn = (...days) =>
-  filed(days.map((day) => finishedBlock(at("10:00", day), { cadenceId: "milestone" })));
+  byMonth(days.map((day) => finishedBlock(at("10:00", day), { cadenceId: "milestone" })));
 
 async function addCadence(name) {
   await pressAll("open-cadences", "new-cadence");

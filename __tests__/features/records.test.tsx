@@ -1,5 +1,6 @@
 import { Share } from "react-native";
 
+import { byMonth, finishedBlock, history, openTask, projectDue } from "../support/factories";
 import { blocksOnDisk, onDisk, seed } from "../support/process";
 import {
   get,
@@ -15,8 +16,6 @@ import {
   type,
 } from "../support/screens";
 import { at, TODAY } from "../support/time";
-
-import { filed, finishedBlock, history, openTask, projectDue } from "@/bench/history";
 
 const titles = () =>
   screen.queryAllByTestId("task-row").map((row) => row.props.accessibilityLabel.split(" · ")[0]);
@@ -34,8 +33,8 @@ describe("Tasks", () => {
   beforeEach(() =>
     seed({
       projects,
-      tasks: filed(tasks),
-      blocks: filed([finishedBlock(at("08:00"), { taskId: tasks[0].id })]),
+      tasks: byMonth(tasks),
+      blocks: byMonth([finishedBlock(at("08:00"), { taskId: tasks[0].id })]),
     }),
   );
 
@@ -82,7 +81,7 @@ describe("the Day log", () => {
   beforeEach(() => {
     const stopped = finishedBlock(at("08:00"), { completed: false, focusSecs: 600 });
     seed({
-      blocks: filed([finishedBlock(at("07:00", "2025-03-01"), { note: "Long ago" }), stopped]),
+      blocks: byMonth([finishedBlock(at("07:00", "2025-03-01"), { note: "Long ago" }), stopped]),
     });
   });
 

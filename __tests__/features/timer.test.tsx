@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Linking, Platform } from "react-native";
 
+import { byMonth, finishedBlock } from "../support/factories";
 import { emit, phone } from "../support/phone";
 import { blocksOnDisk, onDisk, seed } from "../support/process";
 import {
@@ -21,8 +22,7 @@ import {
 } from "../support/screens";
 import { at } from "../support/time";
 
-import { filed, finishedBlock } from "@/bench/history";
-import * as appText from "@/components/AppText";
+import * as appText from "@/components/ui/AppText";
 import { HOUR, MINUTE } from "@/lib/calendar";
 
 async function startBlock() {
@@ -203,7 +203,7 @@ describe("the note sheet", () => {
   });
 
   test("one from an old month comes up once the history has loaded", async () => {
-    seed({ blocks: filed([finishedBlock(at("09:00", "2026-08-03"), { prompt: "note" })]) });
+    seed({ blocks: byMonth([finishedBlock(at("09:00", "2026-08-03"), { prompt: "note" })]) });
     await openApp();
     expect(textOf("note-block")).toBe("Mon 3 Aug · 09:00–09:25 · Code");
   });

@@ -1,6 +1,6 @@
+import { byMonth, finishedBlock, projectDue } from "../support/factories";
 import { at, setTimeZone, TODAY, ZONES } from "../support/time";
 
-import { filed, finishedBlock, projectDue } from "@/bench/history";
 import { dayOf, shiftDay } from "@/lib/calendar";
 import { EMPTY_DATA } from "@/lib/data";
 import { adviceFor, deadlineOf, dismissAdvice, milestoneDays } from "@/lib/milestone";
@@ -13,7 +13,7 @@ const dataWith = ({ cadenceId = "sprint", dueIn = null, blocks = [] }) => ({
   ...EMPTY_DATA,
   timer: { ...EMPTY_DATA.timer, cadenceId },
   projects: dueIn === null ? [] : [projectDue(inDays(dueIn))],
-  blocks: filed(blocks),
+  blocks: byMonth(blocks),
 });
 const offered = (data, day = TODAY) => adviceFor(data, day)?.cadence.name;
 
@@ -51,7 +51,7 @@ describe.each(ZONES)("in %s", (zone) => {
 
   test("use is counted in days, without blocks stopped in their first minute", () => {
     const slip = worked(2, "milestone", { completed: false, focusSecs: 5 });
-    const blocks = filed([
+    const blocks = byMonth([
       worked(0, "milestone"),
       worked(1, "sprint"),
       slip,

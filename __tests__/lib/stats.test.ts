@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
+import { byMonth, finishedBlock, openTask } from "../support/factories";
 import { at, setTimeZone, TODAY, ZONES } from "../support/time";
 
-import { filed, finishedBlock, openTask } from "@/bench/history";
 import { mondayOf, shiftDay } from "@/lib/calendar";
 import { DISCIPLINES } from "@/lib/records";
 import { heatmap, shadeOf } from "@/lib/stats/heatmap";
@@ -62,7 +62,7 @@ test.each(ZONES)("in %s, every figure agrees with a naive count", (zone) => {
         ...(kind === 0 && { completed: false, focusSecs: secs }),
       }),
     );
-    const months = filed(blocks);
+    const months = byMonth(blocks);
     const dayOfBlock = new Map(blocks.map((block) => [block, localDay(block.startedAt)]));
     const on = (day) => blocks.filter((block) => dayOfBlock.get(block) === day);
     const done = (day) => on(day).filter((block) => block.completed);
@@ -112,7 +112,7 @@ test.each(ZONES)("in %s, every figure agrees with a naive count", (zone) => {
     const tenths = Math.round(
       (10 * actual) / sum(recent.map((task) => task.estimateBlocks)) + 1e-9,
     );
-    expect(multiplierOf(filed(tasks), months, today)).toEqual(
+    expect(multiplierOf(byMonth(tasks), months, today)).toEqual(
       recent.length < 3 ? null : expect.objectContaining({ tenths, samples: recent.length }),
     );
   });
@@ -129,7 +129,7 @@ test("the heatmap tests the goal first", () => {
 test("five good days and 3 of 8 today read 0, with 6 days at stake", () => {
   const day = (ago, count) =>
     range(count).map((n) => finishedBlock(at("09:00", shiftDay(TODAY, -ago)) + n));
-  const blocks = filed([...range(5).flatMap((n) => day(n + 1, 8)), ...day(0, 3)]);
+  const blocks = byMonth([...range(5).flatMap((n) => day(n + 1, 8)), ...day(0, 3)]);
   expect(streaks(blocks, 8, TODAY)).toEqual({
     current: 0,
     best: 5,
@@ -146,7 +146,7 @@ test("the multiplier rounds half up, and a plan is at least 1", () => {
     }),
   );
   const blocks = range(23).map((n) => finishedBlock(n, { taskId: tasks[0].id }));
-  expect(multiplierOf(filed(tasks), filed(blocks), TODAY)).toEqual({
+  expect(multiplierOf(byMonth(tasks), byMonth(blocks), TODAY)).toEqual({
     tenths: 12,
     samples: 4,
     typicalEstimate: 4,

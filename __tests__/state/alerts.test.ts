@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { players } from "../support/audio";
+import { projectDue } from "../support/factories";
 import { phone } from "../support/phone";
 import {
   kill,
@@ -17,7 +18,6 @@ import {
 } from "../support/process";
 import { at } from "../support/time";
 
-import { projectDue } from "@/bench/history";
 import { MINUTE } from "@/lib/calendar";
 
 describe("the plan", () => {

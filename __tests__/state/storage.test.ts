@@ -2,6 +2,7 @@ import { Buffer } from "node:buffer";
 
 import { Platform } from "react-native";
 
+import { byMonth, finishedBlock, history, openTask, projectDue } from "../support/factories";
 import { phone } from "../support/phone";
 import {
   blocksOnDisk,
@@ -18,14 +19,13 @@ import {
 } from "../support/process";
 import { at, TODAY } from "../support/time";
 
-import { filed, finishedBlock, history, openTask, projectDue } from "@/bench/history";
 import { SPRINT } from "@/lib/cadences";
 import { HOUR, MINUTE } from "@/lib/calendar";
 import { EMPTY_DATA } from "@/lib/data";
 import { device } from "@/platform/device";
 import { CORE_KEYS, nameOf, valueAt } from "@/state/storage/keys";
-import { createVault } from "@/state/storage/vault";
-import { createAppStore, isHistoryWhole } from "@/state/store";
+import { createVault } from "@/state/storage/persistence";
+import { createAppStore, isHistoryComplete } from "@/state/store";
 
 const twoOf = (make) => [make(0), make(1)];
 const DECEMBER = at("09:00", "2026-12-01");
@@ -35,12 +35,12 @@ const DATA = {
   timer: { ...EMPTY_DATA.timer, cadenceId: "milestone", discipline: "Ship" },
   cadences: twoOf((n) => ({ ...SPRINT, id: `c${n}`, name: `Jam {${n}`, builtIn: false })),
   projects: twoOf((n) => projectDue(TODAY, { id: `p${n}`, active: n === 0 })),
-  blocks: filed(
+  blocks: byMonth(
     [DECEMBER, at("06:00")].flatMap((start) =>
       twoOf((n) => finishedBlock(start + n * HOUR, { note: '{"a"}' })),
     ),
   ),
-  tasks: filed(twoOf((n) => openTask(DECEMBER + n))),
+  tasks: byMonth(twoOf((n) => openTask(DECEMBER + n))),
 };
 const LIST_KEYS = ["cadences", "projects", "blocks:2026-12", "blocks:2027-01", "tasks:2026-12"];
 const KEYS = ["settings", "timer", ...LIST_KEYS];
@@ -123,7 +123,7 @@ describe.each(KEYS)("%s", (key) => {
       status: CORE_KEYS.includes(key) ? "blocked" : "ready",
       faults: { [key]: "unreadable" },
     });
-    expect(isHistoryWhole(app.state())).toBe(false);
+    expect(isHistoryComplete(app.state())).toBe(false);
     await app.lifecycle.retry();
     await app.lifecycle.loadHistory();
     expect([app.state().status, app.state().faults, app.data(), phone.writes]).toEqual([
@@ -247,7 +247,7 @@ test("a block that ends while its month is unreadable joins that month after Ret
 });
 
 test("a task added before its month has loaded joins that month", async () => {
-  seed({ tasks: filed([openTask(at("06:00"))]) });
+  seed({ tasks: byMonth([openTask(at("06:00"))]) });
   const app = await launch({ withHistory: false });
   app.commands.saveTask(null, {
     title: "New",
@@ -301,7 +301,7 @@ test("a month that is full refuses more, ends its running block, and can be trim
   const blocks = Array.from({ length: Math.floor(989_999 / size) }, (_, n) =>
     finishedBlock(at("01:00") + n, { note }),
   );
-  seed({ blocks: filed(blocks) });
+  seed({ blocks: byMonth(blocks) });
   const app = await startBlock({ autoStart: true });
   for (let round = 0; round < 4; round++) {
     await setAppState("background");
@@ -367,6 +367,6 @@ describe("Delete all data", () => {
     jest.spyOn(device.storage, "multiRemove").mockRejectedValueOnce(new Error("I/O error"));
     await app.lifecycle.eraseAll();
     expect([app.state().toasts, app.data().projects]).toEqual([["eraseFailed"], DATA.projects]);
-    expect([app.data(), isHistoryWhole(app.state())]).toEqual([DATA, true]);
+    expect([app.data(), isHistoryComplete(app.state())]).toEqual([DATA, true]);
   });
 });

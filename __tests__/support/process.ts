@@ -1,10 +1,10 @@
 // Time passing, and the app's process coming and going, without its screens.
 import { setImmediate } from "node:timers/promises";
 
+import { stored } from "./factories";
 import { deliver } from "./notifications";
 import { emit, phone } from "./phone";
 
-import { stored } from "@/bench/history";
 import { inOrder } from "@/lib/months";
 import { device } from "@/platform/device";
 import { createApp } from "@/state/app";

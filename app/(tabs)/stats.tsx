@@ -1,1 +1,1 @@
-export { StatsScreen as default } from "@/features/stats/StatsScreen";
+export { StatisticsScreen as default } from "@/features/stats/StatisticsScreen";

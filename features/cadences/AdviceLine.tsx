@@ -1,20 +1,20 @@
 import { type ReactNode, useMemo } from "react";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { adviceFor } from "@/lib/milestone";
 import { cadenceText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useAppState, useCommands, useToday } from "@/state/AppProvider";
-import { isHistoryWhole } from "@/state/store";
+import { useStoreState, useCommands, useToday } from "@/state/AppProvider";
+import { isHistoryComplete } from "@/state/store";
 
 /** Offers Milestone before a deadline, and a shorter cadence once it has become a habit. */
 export function AdviceLine(): ReactNode {
   const commands = useCommands();
   const today = useToday();
-  const data = useAppState((state) => (state.historyLoaded ? state.data : null));
-  const isWhole = useAppState(isHistoryWhole);
+  const data = useStoreState((state) => (state.historyLoaded ? state.data : null));
+  const isComplete = useStoreState(isHistoryComplete);
   const advice = useMemo(() => data && adviceFor(data, today), [data, today]);
-  if (!advice || (advice.kind === "easeOff" && !isWhole)) return null;
+  if (!advice || (advice.kind === "easeOff" && !isComplete)) return null;
 
   return (
     <Notice

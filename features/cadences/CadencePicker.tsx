@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { CadenceRow } from "./CadenceRow";
 import { useCadenceEditor } from "./useCadenceEditor";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AppText } from "@/components/AppText";
-import { Sheet } from "@/components/Sheet";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Sheet } from "@/components/ui/Sheet";
 import { BUILT_IN_CADENCES } from "@/lib/cadences";
 import type { Cadence } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";

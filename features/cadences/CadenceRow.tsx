@@ -1,19 +1,19 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Glyph } from "@/components/Glyph";
-import { GlyphButton } from "@/components/GlyphButton";
-import { layout } from "@/components/layout";
-import { Tap } from "@/components/Tap";
-import { colors, corners, gaps } from "@/constants/theme";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
+import { palette, corners, gaps } from "@/constants/theme";
 import { MILESTONE } from "@/lib/cadences";
 import { activeProject, deadlineOf, milestoneDays, wasMilestoneUsed } from "@/lib/milestone";
 import type { Cadence } from "@/lib/records";
-import { deadlineText, dotted, durationText, lengthsText } from "@/lib/wording";
+import { deadlineText, joinWithDot, durationText, lengthsText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useAppState, useData, useToday } from "@/state/AppProvider";
-import { isHistoryWhole } from "@/state/store";
+import { useStoreState, useData, useToday } from "@/state/AppProvider";
+import { isHistoryComplete } from "@/state/store";
 
 const USAGE_DAYS = 14;
 
@@ -26,7 +26,7 @@ function MilestoneFacts(): ReactNode {
   );
   const goal = useData((data) => data.settings.dailyGoal);
   const blocks = useData((data) => data.blocks);
-  const showsUsage = useAppState(isHistoryWhole) && wasMilestoneUsed(blocks);
+  const showsUsage = useStoreState(isHistoryComplete) && wasMilestoneUsed(blocks);
   return (
     <>
       {deadline && (
@@ -35,7 +35,7 @@ function MilestoneFacts(): ReactNode {
         </AppText>
       )}
       <AppText variant="small" color="quiet">
-        {dotted(
+        {joinWithDot(
           showsUsage &&
             t("cadences.used", {
               days: milestoneDays(blocks, today, USAGE_DAYS),
@@ -62,7 +62,7 @@ export function CadenceRow({ cadence, isChosen, onChoose, onEdit }: Props): Reac
   const isMilestone = cadence === MILESTONE;
   return (
     <View style={[layout.card, styles.card, isChosen && layout.chosen]}>
-      <Tap
+      <Touchable
         role="radio"
         aria-checked={isChosen}
         onPress={onChoose}
@@ -78,15 +78,15 @@ export function CadenceRow({ cadence, isChosen, onChoose, onEdit }: Props): Reac
               </AppText>
             )}
           </View>
-          {isChosen && <Glyph name="check" color="accent" size={16} />}
+          {isChosen && <Icon name="check" color="accent" size={16} />}
           <AppText variant="figure" style={styles.lengths}>
             {lengthsText(cadence)}
           </AppText>
         </View>
         {isMilestone && <MilestoneFacts />}
-      </Tap>
+      </Touchable>
       {!cadence.builtIn && (
-        <GlyphButton
+        <IconAction
           icon="edit-2"
           label={t("common.editNamed", { name: cadence.name })}
           onPress={onEdit}
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gaps.sm,
     paddingVertical: 2,
     borderWidth: 1,
-    borderColor: colors.accent,
+    borderColor: palette.accent,
     borderRadius: corners.field,
   },
   lengths: { flexShrink: 0 },

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { ActionButton } from "@/components/ActionButton";
-import { confirmContent } from "@/components/ConfirmSheet";
-import { ErrorLine } from "@/components/Labelled";
-import { layout } from "@/components/layout";
-import type { SheetProps } from "@/components/Sheet";
-import { TextField } from "@/components/TextField";
-import { useForm } from "@/components/useForm";
+import { ErrorLine } from "@/components/forms/Labelled";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { confirmContent } from "@/components/ui/ConfirmSheet";
+import { layout } from "@/components/ui/layout";
+import type { SheetProps } from "@/components/ui/Sheet";
 import { isCadenceInUse } from "@/lib/edits";
 import { cadenceForm, type TypedCadence } from "@/lib/forms";
 import { type Cadence, LIMITS } from "@/lib/records";

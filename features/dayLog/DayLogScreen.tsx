@@ -7,29 +7,29 @@ import { DaySelector } from "./DaySelector";
 import { LogRow } from "./LogRow";
 import { useNoteEditor } from "./useNoteEditor";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AfterHistory } from "@/components/AfterHistory";
-import { AppText } from "@/components/AppText";
-import { useMarkBusy } from "@/components/Busy";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { layout } from "@/components/layout";
-import { Message } from "@/components/Message";
-import { Missing } from "@/components/Missing";
-import { ModalPage } from "@/components/Page";
+import { HistoryGate } from "@/components/states/HistoryGate";
+import { NotFound } from "@/components/states/NotFound";
+import { Placeholder } from "@/components/states/Placeholder";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { layout } from "@/components/ui/layout";
+import { useModalLock } from "@/components/ui/ModalLock";
+import { ModalPage } from "@/components/ui/Page";
 import { type Day, isDay } from "@/lib/calendar";
 import { devlog } from "@/lib/devlog";
 import { blocksOn, countCompleted, totalMinutes } from "@/lib/history";
 import type { Block } from "@/lib/records";
-import { dayText, dotted, durationText } from "@/lib/wording";
+import { dayText, joinWithDot, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { shareMarkdown } from "@/platform/share";
-import { useApp, useAppState, useData } from "@/state/AppProvider";
-import { isDayWhole } from "@/state/store";
+import { useApp, useStoreState, useData } from "@/state/AppProvider";
+import { isDayComplete } from "@/state/store";
 
 function Summary({ day, blocks }: { day: Day; blocks: readonly Block[] }): ReactNode {
   return (
     <AppText variant="small" color="quiet" centered testID="log-summary">
-      {dotted(
+      {joinWithDot(
         dayText(day, "EEEE"),
         t("dayLog.finished", { count: countCompleted(blocks) }),
         t("timer.focused", { duration: durationText(totalMinutes(blocks)) }),
@@ -42,16 +42,16 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
   const { commands, store } = useApp();
   const navigation = useNavigation();
   const [day, setDay] = useState(firstDay);
-  const [doomed, setDoomed] = useState<Block | null>(null);
+  const [pendingDelete, setPendingDelete] = useState<Block | null>(null);
   const [isSharing, setSharing] = useState(false);
   const blocks = blocksOn(
     useData((data) => data.blocks),
     day,
   );
-  const isWhole = useAppState((state) => isDayWhole(state, day));
+  const isComplete = useStoreState((state) => isDayComplete(state, day));
   const editor = useNoteEditor();
 
-  useMarkBusy(editor.blockId !== null || isSharing);
+  useModalLock(editor.blockId !== null || isSharing);
   usePreventRemove(editor.blockId !== null, ({ data }) => {
     if (editor.finish()) navigation.dispatch(data.action);
   });
@@ -82,7 +82,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       kind="main"
       icon="share"
       label={t("dayLog.export")}
-      disabled={!isWhole || blocks.length === 0}
+      disabled={!isComplete || blocks.length === 0}
       onPress={share}
       testID="export"
     />
@@ -95,34 +95,38 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       holdsList
     >
       <DaySelector day={day} onChange={(next) => editor.finish() && setDay(next)} />
-      <AfterHistory isWhole={isWhole}>
+      <HistoryGate isComplete={isComplete}>
         <FlatList
           data={blocks}
           renderItem={({ item }) => (
             <LogRow
               block={item}
               editor={editor}
-              onDelete={() => editor.finish() && setDoomed(item)}
+              onDelete={() => editor.finish() && setPendingDelete(item)}
             />
           )}
           ListHeaderComponent={blocks.length > 0 ? <Summary day={day} blocks={blocks} /> : null}
           ListEmptyComponent={
-            <Message icon="book-open" title={t("dayLog.empty")} detail={t("dayLog.emptyDetail")} />
+            <Placeholder
+              icon="book-open"
+              title={t("dayLog.empty")}
+              detail={t("dayLog.emptyDetail")}
+            />
           }
           keyboardShouldPersistTaps="handled"
           removeClippedSubviews={false}
           contentContainerStyle={[layout.content, layout.stack, { flexGrow: 1 }]}
         />
-      </AfterHistory>
-      {doomed && (
+      </HistoryGate>
+      {pendingDelete && (
         <ConfirmSheet
           title={t("dayLog.delete")}
-          message={t("dayLog.deleteMessage", { time: doomed.time })}
+          message={t("dayLog.deleteMessage", { time: pendingDelete.time })}
           confirmLabel={t("common.delete")}
-          onCancel={() => setDoomed(null)}
+          onCancel={() => setPendingDelete(null)}
           onConfirm={() => {
-            commands.deleteBlock(doomed.id);
-            setDoomed(null);
+            commands.deleteBlock(pendingDelete.id);
+            setPendingDelete(null);
           }}
         />
       )}
@@ -132,5 +136,5 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
 
 export function DayLogScreen(): ReactNode {
   const { day } = useLocalSearchParams<{ day: string }>();
-  return isDay(day) ? <DayLog firstDay={day} /> : <Missing what="day" />;
+  return isDay(day) ? <DayLog firstDay={day} /> : <NotFound what="day" />;
 }

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { DateBox } from "@/components/DateBox";
-import { GlyphButton } from "@/components/GlyphButton";
-import { ErrorLine } from "@/components/Labelled";
-import { layout } from "@/components/layout";
+import { DateBox } from "@/components/forms/DateBox";
+import { ErrorLine } from "@/components/forms/Labelled";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout } from "@/components/ui/layout";
 import { type Day, isDay, shiftDay } from "@/lib/calendar";
 import { t } from "@/locales/i18n";
 
@@ -25,7 +25,7 @@ export function DaySelector({ day, onChange }: Props): ReactNode {
   return (
     <View style={layout.content}>
       <View style={layout.row}>
-        <GlyphButton
+        <IconAction
           icon="chevron-left"
           label={t("dayLog.previous")}
           repeats
@@ -40,7 +40,7 @@ export function DaySelector({ day, onChange }: Props): ReactNode {
             testID="log-date"
           />
         </View>
-        <GlyphButton
+        <IconAction
           icon="chevron-right"
           label={t("dayLog.next")}
           repeats

@@ -3,18 +3,18 @@ import { StyleSheet, View } from "react-native";
 
 import type { NoteEditor } from "./useNoteEditor";
 
-import { AppText } from "@/components/AppText";
-import { DisciplinePill } from "@/components/Disciplines";
-import { Glyph } from "@/components/Glyph";
-import { GlyphButton } from "@/components/GlyphButton";
-import { ErrorLine } from "@/components/Labelled";
-import { layout } from "@/components/layout";
-import { Tap } from "@/components/Tap";
-import { TextBox } from "@/components/TextField";
+import { ErrorLine } from "@/components/forms/Labelled";
+import { TextBox } from "@/components/forms/TextField";
+import { AppText } from "@/components/ui/AppText";
+import { DisciplinePill } from "@/components/ui/Disciplines";
+import { Icon } from "@/components/ui/Icon";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { minutesOf } from "@/lib/history";
 import type { Block } from "@/lib/records";
-import { dotted, taskTitle } from "@/lib/wording";
+import { joinWithDot, taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData } from "@/state/AppProvider";
 
@@ -51,7 +51,7 @@ export function LogRow({ block, editor, onDelete }: Props): ReactNode {
           <AppText variant="figure">{block.time}</AppText>
           <DisciplinePill discipline={block.discipline} />
         </View>
-        <GlyphButton
+        <IconAction
           icon="trash-2"
           label={t("dayLog.deleteAt", { time: block.time })}
           onPress={onDelete}
@@ -60,12 +60,12 @@ export function LogRow({ block, editor, onDelete }: Props): ReactNode {
       </View>
       <AppText variant="strong">{title}</AppText>
       <AppText variant="small" color="quiet">
-        {dotted(block.cadenceName, length)}
+        {joinWithDot(block.cadenceName, length)}
       </AppText>
       {editor.blockId === block.id ? (
         <NoteField editor={editor} />
       ) : (
-        <Tap
+        <Touchable
           onPress={() => editor.begin(block)}
           accessibilityHint={t("dayLog.editNote")}
           testID="log-note"
@@ -74,8 +74,8 @@ export function LogRow({ block, editor, onDelete }: Props): ReactNode {
           <AppText color={block.note ? "soft" : "quiet"} fills style={styles.note}>
             {block.note || t("dayLog.addNote")}
           </AppText>
-          <Glyph name="edit-2" size={16} />
-        </Tap>
+          <Icon name="edit-2" size={16} />
+        </Touchable>
       )}
     </View>
   );

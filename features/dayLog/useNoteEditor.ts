@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { type FormState, useForm } from "@/components/useForm";
-import { useOnLeave } from "@/components/useOnLeave";
+import { type FormState, useForm } from "@/components/forms/useForm";
+import { useOnBackground } from "@/components/forms/useOnBackground";
 import { noteForm } from "@/lib/forms";
 import type { Block } from "@/lib/records";
 import { useCommands } from "@/state/AppProvider";
@@ -36,7 +36,7 @@ export function useNoteEditor(): NoteEditor {
     setBlockId(id);
   }
 
-  useOnLeave(save);
+  useOnBackground(save);
 
   return { blockId, form, begin, finish, cancel };
 }

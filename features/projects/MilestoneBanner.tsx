@@ -2,10 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Glyph } from "@/components/Glyph";
-import { layout } from "@/components/layout";
-import { Tap } from "@/components/Tap";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { activeProject, deadlineOf } from "@/lib/milestone";
 import { deadlineText } from "@/lib/wording";
@@ -18,12 +18,12 @@ export function MilestoneBanner(): ReactNode {
   const isClose = deadline?.isClose ?? false;
   const calmColor = deadline ? "text" : "quiet";
   return (
-    <Tap
+    <Touchable
       onPress={() => router.push(`/project/${project?.id ?? "new"}`)}
       testID="milestone-banner"
       style={[layout.card, layout.row, styles.banner, isClose && layout.alarming]}
     >
-      <Glyph
+      <Icon
         name={isClose ? "alert-triangle" : "flag"}
         color={isClose ? "danger" : "quiet"}
         size={16}
@@ -31,8 +31,8 @@ export function MilestoneBanner(): ReactNode {
       <AppText variant="strong" color={isClose ? "danger" : calmColor} fills capped>
         {deadline ? deadlineText(deadline) : t("deadline.prompt")}
       </AppText>
-      <Glyph name="chevron-right" size={16} />
-    </Tap>
+      <Icon name="chevron-right" size={16} />
+    </Touchable>
   );
 }
 

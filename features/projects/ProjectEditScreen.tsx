@@ -2,16 +2,16 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { DateBox } from "@/components/DateBox";
-import { FormPage } from "@/components/FormPage";
-import { GlyphButton } from "@/components/GlyphButton";
-import { Labelled } from "@/components/Labelled";
-import { layout } from "@/components/layout";
-import { Missing } from "@/components/Missing";
-import { TextField } from "@/components/TextField";
-import { ToggleRow } from "@/components/ToggleRow";
-import { useForm } from "@/components/useForm";
-import { useKept } from "@/components/useKept";
+import { DateBox } from "@/components/forms/DateBox";
+import { FormPage } from "@/components/forms/FormPage";
+import { Labelled } from "@/components/forms/Labelled";
+import { TextField } from "@/components/forms/TextField";
+import { ToggleRow } from "@/components/forms/ToggleRow";
+import { useForm } from "@/components/forms/useForm";
+import { NotFound } from "@/components/states/NotFound";
+import { useLastDefined } from "@/components/states/useLastDefined";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout } from "@/components/ui/layout";
 import { projectForm } from "@/lib/forms";
 import { activeProject } from "@/lib/milestone";
 import { byId } from "@/lib/months";
@@ -63,7 +63,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
             />
           </View>
           {form.typed.milestoneDate !== "" && (
-            <GlyphButton
+            <IconAction
               icon="x-circle"
               label={t("projects.clearDate")}
               onPress={() => setDate("")}
@@ -87,6 +87,6 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
 
 export function ProjectEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const project = useKept(useData((data) => byId(data.projects, id)));
-  return project || id === "new" ? <ProjectForm project={project} /> : <Missing what="project" />;
+  const project = useLastDefined(useData((data) => byId(data.projects, id)));
+  return project || id === "new" ? <ProjectForm project={project} /> : <NotFound what="project" />;
 }

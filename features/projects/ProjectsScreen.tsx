@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AppText } from "@/components/AppText";
-import { layout } from "@/components/layout";
-import { Message } from "@/components/Message";
-import { ModalPage } from "@/components/Page";
-import { Pill } from "@/components/Pill";
-import { Tap } from "@/components/Tap";
+import { Placeholder } from "@/components/states/Placeholder";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { ModalPage } from "@/components/ui/Page";
+import { Pill } from "@/components/ui/Pill";
+import { Touchable } from "@/components/ui/Touchable";
 import { deadlineOf } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
 import { activeFirst } from "@/lib/taskGroups";
@@ -19,7 +19,7 @@ import { useData, useToday } from "@/state/AppProvider";
 function ProjectRow({ project }: { project: Project }): ReactNode {
   const deadline = deadlineOf(project, useToday());
   return (
-    <Tap
+    <Touchable
       onPress={() => router.push(`/project/${project.id}`)}
       testID="project-row"
       style={[layout.card, layout.row]}
@@ -30,8 +30,8 @@ function ProjectRow({ project }: { project: Project }): ReactNode {
           {deadline ? deadlineText(deadline) : t("projects.noDate")}
         </AppText>
       </View>
-      {project.active && <Pill label={t("projects.active")} lit />}
-    </Tap>
+      {project.active && <Pill label={t("projects.active")} selected />}
+    </Touchable>
   );
 }
 
@@ -49,7 +49,7 @@ export function ProjectsScreen(): ReactNode {
   return (
     <ModalPage title={t("projects.title")} footer={add} closeID="back">
       {projects.length === 0 && (
-        <Message icon="flag" title={t("projects.empty")} detail={t("projects.emptyDetail")} />
+        <Placeholder icon="flag" title={t("projects.empty")} detail={t("projects.emptyDetail")} />
       )}
       {projects.map((project) => (
         <ProjectRow key={project.id} project={project} />

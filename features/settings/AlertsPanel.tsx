@@ -1,28 +1,28 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AppText } from "@/components/AppText";
-import { Glyph } from "@/components/Glyph";
-import { layout } from "@/components/layout";
-import { Panel } from "@/components/Panel";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Panel } from "@/components/ui/Panel";
 import { t } from "@/locales/i18n";
 import { openAlertSettings } from "@/platform/alerts";
-import { useApp, useAppState } from "@/state/AppProvider";
-import type { TestResult } from "@/state/permission";
+import type { TestResult } from "@/state/alerts/permission";
+import { useApp, useStoreState } from "@/state/AppProvider";
 import { areAlertsOff } from "@/state/store";
 
 export function AlertsPanel(): ReactNode {
   const { permission } = useApp();
-  const status = useAppState((state) => state.permission);
-  const areOff = useAppState(areAlertsOff);
+  const status = useStoreState((state) => state.permission);
+  const areOff = useStoreState(areAlertsOff);
   const [test, setTest] = useState<TestResult | "untried">("untried");
   const shownStatus = areOff ? "denied" : (status ?? "undetermined");
 
   return (
     <Panel title={t("settings.alerts")}>
       <View style={layout.row}>
-        <Glyph name={areOff ? "bell-off" : "bell"} color={areOff ? "danger" : "quiet"} />
+        <Icon name={areOff ? "bell-off" : "bell"} color={areOff ? "danger" : "quiet"} />
         <AppText variant="strong" fills testID="permission-status">
           {t(`settings.permission.${shownStatus}`)}
         </AppText>

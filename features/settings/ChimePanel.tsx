@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Labelled } from "@/components/Labelled";
-import { layout } from "@/components/layout";
-import { LevelSlider } from "@/components/LevelSlider";
-import { Panel } from "@/components/Panel";
-import { PillButton } from "@/components/Pill";
-import { PillChoice } from "@/components/PillChoice";
+import { Labelled } from "@/components/forms/Labelled";
+import { LevelSlider } from "@/components/forms/LevelSlider";
+import { layout } from "@/components/ui/layout";
+import { Panel } from "@/components/ui/Panel";
+import { PillButton } from "@/components/ui/Pill";
+import { PillChoice } from "@/components/ui/PillChoice";
 import { type Tone, TONES } from "@/lib/records";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";

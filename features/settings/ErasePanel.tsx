@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AppText } from "@/components/AppText";
-import { Panel } from "@/components/Panel";
-import { Sheet } from "@/components/Sheet";
-import { TextField } from "@/components/TextField";
-import { useForm } from "@/components/useForm";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { Sheet } from "@/components/ui/Sheet";
 import { eraseForm } from "@/lib/forms";
 import { t } from "@/locales/i18n";
 import { useApp } from "@/state/AppProvider";

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { GlyphButton } from "@/components/GlyphButton";
-import { Labelled } from "@/components/Labelled";
-import { layout } from "@/components/layout";
-import { TextBox } from "@/components/TextField";
+import { Labelled } from "@/components/forms/Labelled";
+import { TextBox } from "@/components/forms/TextField";
+import { AppText } from "@/components/ui/AppText";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout } from "@/components/ui/layout";
 import { gaps } from "@/constants/theme";
 import { goalForm, readForm } from "@/lib/forms";
 import { LIMITS } from "@/lib/records";
@@ -39,7 +39,7 @@ export function GoalStepper({ goal, onChange }: Props): ReactNode {
           {t("settings.goal")}
         </AppText>
         <View style={[layout.row, layout.tightStack]}>
-          <GlyphButton
+          <IconAction
             icon="minus"
             label={t("settings.goalDown")}
             repeats
@@ -58,7 +58,7 @@ export function GoalStepper({ goal, onChange }: Props): ReactNode {
             testID="daily-goal"
             style={styles.box}
           />
-          <GlyphButton
+          <IconAction
             icon="plus"
             label={t("settings.goalUp")}
             repeats

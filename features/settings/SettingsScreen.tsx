@@ -5,9 +5,9 @@ import { ChimePanel } from "./ChimePanel";
 import { ErasePanel } from "./ErasePanel";
 import { GoalStepper } from "./GoalStepper";
 
-import { Page } from "@/components/Page";
-import { Panel } from "@/components/Panel";
-import { ToggleRow } from "@/components/ToggleRow";
+import { ToggleRow } from "@/components/forms/ToggleRow";
+import { Page } from "@/components/ui/Page";
+import { Panel } from "@/components/ui/Panel";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { layout } from "@/components/layout";
-import { colors } from "@/constants/theme";
+import { layout } from "@/components/ui/layout";
+import { palette } from "@/constants/theme";
 
 /** Keeps every screen below the status bar, above the keyboard, and in a column on wide windows. */
 export function Frame({ children }: { children: ReactNode }): ReactNode {
@@ -11,7 +11,7 @@ export function Frame({ children }: { children: ReactNode }): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[layout.fill, { backgroundColor: colors.ground }]}
+      style={[layout.fill, { backgroundColor: palette.ground }]}
     >
       <View role="main" style={[layout.fill, layout.column, { paddingTop: top }]}>
         {children}

@@ -3,17 +3,17 @@ import { View } from "react-native";
 
 import { faultsText, keysText } from "./storageWording";
 
-import { layout } from "@/components/layout";
-import { Notice } from "@/components/Notice";
+import { layout } from "@/components/ui/layout";
+import { Notice } from "@/components/ui/Notice";
 import { t } from "@/locales/i18n";
-import { useApp, useAppState } from "@/state/AppProvider";
+import { useApp, useStoreState } from "@/state/AppProvider";
 
 /** Toasts and storage problems. They stay until they are mended or dismissed. */
 export function Notices(): ReactNode {
   const { commands, lifecycle } = useApp();
-  const toasts = useAppState((state) => state.toasts);
-  const repaired = useAppState((state) => state.repaired);
-  const faults = faultsText(useAppState((state) => state.faults));
+  const toasts = useStoreState((state) => state.toasts);
+  const repaired = useStoreState((state) => state.repaired);
+  const faults = faultsText(useStoreState((state) => state.faults));
   if (toasts.length === 0 && repaired.length === 0 && !faults) return null;
 
   return (

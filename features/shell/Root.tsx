@@ -7,16 +7,16 @@ import { Frame } from "./Frame";
 import { Blocked, InAnotherTab } from "./Unavailable";
 import { Workspace } from "./Workspace";
 
-import { BusyProvider } from "@/components/Busy";
-import { MotionProvider } from "@/components/Motion";
+import { ModalLockProvider } from "@/components/ui/ModalLock";
+import { MotionProvider } from "@/components/ui/Motion";
 import { FONT_FILES } from "@/constants/fontFiles";
-import { AppProvider, useAppState } from "@/state/AppProvider";
+import { AppProvider, useStoreState } from "@/state/AppProvider";
 
 void SplashScreen.preventAutoHideAsync();
 
 function Content(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const status = useAppState((state) => state.status);
+  const status = useStoreState((state) => state.status);
   const isWaiting = status === "opening" || !(fontsLoaded || fontError);
 
   useEffect(() => {
@@ -24,7 +24,7 @@ function Content(): ReactNode {
   }, [isWaiting]);
 
   if (isWaiting) return null;
-  if (status === "elsewhere") return <InAnotherTab />;
+  if (status === "otherTab") return <InAnotherTab />;
   return status === "blocked" ? <Blocked /> : <Workspace />;
 }
 
@@ -34,9 +34,9 @@ export function Root(): ReactNode {
       <MotionProvider>
         <StatusBar style="light" />
         <Frame>
-          <BusyProvider>
+          <ModalLockProvider>
             <Content />
-          </BusyProvider>
+          </ModalLockProvider>
         </Frame>
       </MotionProvider>
     </AppProvider>

@@ -2,10 +2,10 @@ import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Glyph } from "@/components/Glyph";
-import { Tap } from "@/components/Tap";
-import { colors, corners, gaps } from "@/constants/theme";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { palette, corners, gaps } from "@/constants/theme";
 import { t } from "@/locales/i18n";
 
 const TABS = [
@@ -22,7 +22,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         const isCurrent = state.routes[state.index]?.name === route;
         const color = isCurrent ? "accent" : "quiet";
         return (
-          <Tap
+          <Touchable
             key={route}
             role="tab"
             aria-selected={isCurrent}
@@ -31,11 +31,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             style={styles.tab}
           >
             <View style={[styles.dot, isCurrent && styles.currentDot]} />
-            <Glyph name={icon} color={color} size={20} />
+            <Icon name={icon} color={color} size={20} />
             <AppText variant="tiny" color={color} capped>
               {t(`tabs.${name}`)}
             </AppText>
-          </Tap>
+          </Touchable>
         );
       })}
     </View>
@@ -61,9 +61,9 @@ export function TabLayout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", borderTopWidth: 1, borderTopColor: colors.border },
+  bar: { flexDirection: "row", borderTopWidth: 1, borderTopColor: palette.border },
   tab: { flex: 1, alignItems: "center", gap: 3, paddingTop: gaps.xs, paddingBottom: gaps.sm },
   dot: { width: 5, height: 5, borderRadius: corners.pill },
-  currentDot: { backgroundColor: colors.accent },
+  currentDot: { backgroundColor: palette.accent },
   hidden: { display: "none" },
 });

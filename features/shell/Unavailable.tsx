@@ -5,18 +5,18 @@ import { type ReactNode, useEffect } from "react";
 import { Frame } from "./Frame";
 import { faultsText } from "./storageWording";
 
-import { ActionButton } from "@/components/ActionButton";
-import { Message } from "@/components/Message";
-import { Page } from "@/components/Page";
+import { Placeholder } from "@/components/states/Placeholder";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Page } from "@/components/ui/Page";
 import { t } from "@/locales/i18n";
-import { useApp, useAppState } from "@/state/AppProvider";
+import { useApp, useStoreState } from "@/state/AppProvider";
 
 export function Blocked(): ReactNode {
   const { lifecycle } = useApp();
-  const faults = faultsText(useAppState((state) => state.faults));
+  const faults = faultsText(useStoreState((state) => state.faults));
   return (
     <Page title={t("common.appName")}>
-      <Message
+      <Placeholder
         icon="hard-drive"
         title={t("storage.blocked")}
         detail={faults || t("storage.unavailable")}
@@ -34,7 +34,7 @@ export function Blocked(): ReactNode {
             testID="continue"
           />
         )}
-      </Message>
+      </Placeholder>
     </Page>
   );
 }
@@ -42,14 +42,14 @@ export function Blocked(): ReactNode {
 export function InAnotherTab(): ReactNode {
   return (
     <Page title={t("common.appName")}>
-      <Message icon="copy" title={t("otherTab.title")} detail={t("otherTab.detail")}>
+      <Placeholder icon="copy" title={t("otherTab.title")} detail={t("otherTab.detail")}>
         <ActionButton
           kind="main"
           label={t("otherTab.useHere")}
           onPress={() => location.reload()}
           testID="use-here"
         />
-      </Message>
+      </Placeholder>
     </Page>
   );
 }
@@ -59,13 +59,13 @@ export function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <Frame>
       <Page title={t("common.appName")}>
-        <Message
+        <Placeholder
           icon="alert-octagon"
           title={t("crash.title")}
           detail={t("crash.detail", { reason: error.message })}
         >
           <ActionButton kind="main" label={t("common.retry")} onPress={retry} testID="retry" />
-        </Message>
+        </Placeholder>
       </Page>
     </Frame>
   );

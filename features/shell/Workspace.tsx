@@ -3,14 +3,14 @@ import { type ReactNode, useEffect } from "react";
 
 import { Notices } from "./Notices";
 
-import { useReducedMotion } from "@/components/Motion";
-import { colors } from "@/constants/theme";
+import { useReducedMotion } from "@/components/ui/Motion";
+import { palette } from "@/constants/theme";
 import { NotePrompt } from "@/features/timer/NotePrompt";
 import { PhaseAnnouncer } from "@/features/timer/PhaseAnnouncer";
 import { tray } from "@/platform/alerts";
 import { useApp } from "@/state/AppProvider";
 
-const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 
 function showTimer(): void {
   if (router.canDismiss()) router.dismissTo("/");

@@ -1,7 +1,7 @@
 import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { type Key, locate } from "@/state/storage/keys";
-import type { AppState, Fault } from "@/state/store";
+import type { StoreState, Fault } from "@/state/store";
 
 const MOST_NAMED = 3;
 
@@ -20,7 +20,7 @@ export function keysText(keys: readonly Key[]): string {
 }
 
 /** A sentence or two for each kind of fault that there is. */
-export const faultsText = (faults: AppState["faults"]): string =>
+export const faultsText = (faults: StoreState["faults"]): string =>
   (["unreadable", "newer"] satisfies Fault[])
     .flatMap((fault) => {
       const keys = (Object.keys(faults) as Key[]).filter((key) => faults[key] === fault);

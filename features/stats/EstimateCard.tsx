@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 
 import { useMultiplier } from "./useMultiplier";
 
-import { AppText } from "@/components/AppText";
-import { Panel } from "@/components/Panel";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
 import { FEWEST_SAMPLES, planFor } from "@/lib/stats/multiplier";
 import { t } from "@/locales/i18n";
 

@@ -3,14 +3,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { AppText } from "@/components/AppText";
-import { layout } from "@/components/layout";
-import { Panel } from "@/components/Panel";
-import { colors, gaps, heatColors } from "@/constants/theme";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { Panel } from "@/components/ui/Panel";
+import { palette, gaps, heatColors } from "@/constants/theme";
 import { FULL_SHADE, type HeatCell, heatmap, HEATMAP_WEEKS } from "@/lib/stats/heatmap";
-import { dayText, dotted } from "@/lib/wording";
+import { dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { gridCellProps } from "@/platform/taps";
+import { gridCellProps } from "@/platform/gridCell";
 import { useData, useToday } from "@/state/AppProvider";
 
 const ROWS = 7;
@@ -18,7 +18,7 @@ const PITCH = 18;
 const GUTTER = 3;
 
 const spokenCell = ({ day, count, shade }: HeatCell): string =>
-  dotted(
+  joinWithDot(
     dayText(day, "EEEE d MMMM"),
     t("common.blocks", { count }),
     shade === FULL_SHADE && t("stats.goalReached"),
@@ -47,7 +47,7 @@ export function HeatmapCard(): ReactNode {
               fill={heatColors[cell.shade]}
               opacity={cell.isFuture ? 0.35 : 1}
               // A clear stroke over the gutter leaves no dead space between the cells.
-              stroke={cell.day === today ? colors.soft : colors.clear}
+              stroke={cell.day === today ? palette.soft : palette.clear}
               strokeWidth={cell.day === today ? 1 : GUTTER}
               testID={`heat-${cell.day}`}
               {...(!cell.isFuture &&

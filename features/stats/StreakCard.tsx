@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Panel } from "@/components/Panel";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
 import { type Streaks, streaks } from "@/lib/stats/streak";
 import { t } from "@/locales/i18n";
 import { useData, useToday } from "@/state/AppProvider";

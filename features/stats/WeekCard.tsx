@@ -2,10 +2,10 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { AppText } from "@/components/AppText";
-import { GlyphButton } from "@/components/GlyphButton";
-import { layout } from "@/components/layout";
-import { Panel } from "@/components/Panel";
+import { AppText } from "@/components/ui/AppText";
+import { IconAction } from "@/components/ui/IconAction";
+import { layout } from "@/components/ui/layout";
+import { Panel } from "@/components/ui/Panel";
 import { disciplineColors, gaps, TEXT_SCALE_CAP } from "@/constants/theme";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
 import { type DisciplineMinutes, weekSplit } from "@/lib/stats/week";
@@ -64,7 +64,7 @@ export function WeekCard(): ReactNode {
   return (
     <Panel>
       <View style={[layout.row, styles.selector]}>
-        <GlyphButton
+        <IconAction
           icon="chevron-left"
           label={t("stats.previousWeek")}
           repeats
@@ -82,7 +82,7 @@ export function WeekCard(): ReactNode {
         >
           {weekText(monday, today)}
         </AppText>
-        <GlyphButton
+        <IconAction
           icon="chevron-right"
           label={t("stats.nextWeek")}
           repeats

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Text } from "react-native-svg";
 
-import { Panel } from "@/components/Panel";
-import { colors, fonts, gaps } from "@/constants/theme";
+import { Panel } from "@/components/ui/Panel";
+import { palette, fonts, gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
 import { blocksByHour } from "@/lib/stats/wheel";
 import { t } from "@/locales/i18n";
@@ -42,11 +42,11 @@ export function WheelCard(): ReactNode {
         style={styles.wheel}
       >
         <Svg width="100%" height="100%" viewBox={`${-EDGE} ${-EDGE} ${2 * EDGE} ${2 * EDGE}`}>
-          <Circle r={RIM + 3} stroke={colors.border} fill="none" />
+          <Circle r={RIM + 3} stroke={palette.border} fill="none" />
           {counts.map((count, hour) => {
             const from = pointAt(hour, HUB);
             const to = pointAt(hour, HUB + ((RIM - HUB) * count) / most);
-            const stroke = count > 0 ? colors.accent : colors.border;
+            const stroke = count > 0 ? palette.accent : palette.border;
             return (
               <Line
                 key={hour}
@@ -68,7 +68,7 @@ export function WheelCard(): ReactNode {
               textAnchor="middle"
               fontFamily={fonts.regular}
               fontSize={11}
-              fill={colors.quiet}
+              fill={palette.quiet}
             >
               {hour}
             </Text>

@@ -1,19 +1,19 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { AfterHistory } from "@/components/AfterHistory";
-import { DisciplineChoice } from "@/components/Disciplines";
-import { FormPage } from "@/components/FormPage";
-import { Labelled } from "@/components/Labelled";
-import { Missing } from "@/components/Missing";
-import { PillChoice } from "@/components/PillChoice";
-import { TextField } from "@/components/TextField";
-import { useForm } from "@/components/useForm";
-import { useKept } from "@/components/useKept";
+import { FormPage } from "@/components/forms/FormPage";
+import { Labelled } from "@/components/forms/Labelled";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { HistoryGate } from "@/components/states/HistoryGate";
+import { NotFound } from "@/components/states/NotFound";
+import { useLastDefined } from "@/components/states/useLastDefined";
+import { DisciplineChoice } from "@/components/ui/Disciplines";
+import { PillChoice } from "@/components/ui/PillChoice";
 import { useMultiplier } from "@/features/stats/useMultiplier";
 import { estimateForm, readForm, type TaskFields, taskForm } from "@/lib/forms";
 import { activeProject } from "@/lib/milestone";
-import { byId, findFiled } from "@/lib/months";
+import { byId, findById } from "@/lib/months";
 import { LIMITS, type Task } from "@/lib/records";
 import { planFor } from "@/lib/stats/multiplier";
 import { activeFirst } from "@/lib/taskGroups";
@@ -118,11 +118,11 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
 
 export function TaskEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const task = useKept(useData((data) => findFiled(data.tasks, id)));
+  const task = useLastDefined(useData((data) => findById(data.tasks, id)));
   if (task || id === "new") return <TaskForm task={task} />;
   return (
-    <AfterHistory>
-      <Missing what="task" />
-    </AfterHistory>
+    <HistoryGate>
+      <NotFound what="task" />
+    </HistoryGate>
   );
 }

@@ -1,19 +1,19 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { DisciplinePill } from "@/components/Disciplines";
-import { Glyph } from "@/components/Glyph";
-import { layout } from "@/components/layout";
-import { Tap } from "@/components/Tap";
+import { AppText } from "@/components/ui/AppText";
+import { DisciplinePill } from "@/components/ui/Disciplines";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { completedOnTask } from "@/lib/history";
 import type { Task } from "@/lib/records";
 import { groupTasks, type TaskFilter } from "@/lib/taskGroups";
-import { dotted } from "@/lib/wording";
+import { joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useAppState, useData } from "@/state/AppProvider";
-import { isHistoryWhole } from "@/state/store";
+import { useStoreState, useData } from "@/state/AppProvider";
+import { isHistoryComplete } from "@/state/store";
 
 interface RowProps {
   task: Task;
@@ -23,13 +23,13 @@ interface RowProps {
 
 function TaskRow({ task, isChosen, onPress }: RowProps): ReactNode {
   const blocks = useData((data) => data.blocks);
-  const done = useAppState(isHistoryWhole) ? completedOnTask(blocks, task.id) : "?";
+  const done = useStoreState(isHistoryComplete) ? completedOnTask(blocks, task.id) : "?";
   const progress = t("tasks.progress", { done, count: task.estimateBlocks });
   const isDone = task.status === "done";
   return (
-    <Tap
+    <Touchable
       onPress={() => onPress(task)}
-      aria-label={dotted(
+      aria-label={joinWithDot(
         task.title,
         task.discipline,
         progress,
@@ -49,14 +49,14 @@ function TaskRow({ task, isChosen, onPress }: RowProps): ReactNode {
         <DisciplinePill discipline={task.discipline} />
         {(isDone || isChosen) && (
           <>
-            <Glyph name="check" size={16} />
+            <Icon name="check" size={16} />
             <AppText variant="small" color="quiet">
               {t(isDone ? "tasks.filter.done" : "tasks.chosen")}
             </AppText>
           </>
         )}
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
@@ -76,7 +76,7 @@ export function TaskList({ filter, onPress, chosenId, header, empty }: Props): R
       groupTasks(tasks, projects, filter).map(({ project, tasks: data }) => ({
         key: project?.id ?? "none",
         title: project
-          ? dotted(project.name, project.active && t("projects.active"))
+          ? joinWithDot(project.name, project.active && t("projects.active"))
           : t("projects.none"),
         data,
       })),

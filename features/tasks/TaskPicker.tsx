@@ -4,14 +4,14 @@ import { View } from "react-native";
 
 import { TaskList } from "./TaskList";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AfterHistory } from "@/components/AfterHistory";
-import { AppText } from "@/components/AppText";
-import { DisciplineChoice } from "@/components/Disciplines";
-import { Glyph } from "@/components/Glyph";
-import { layout } from "@/components/layout";
-import { Sheet } from "@/components/Sheet";
-import { Tap } from "@/components/Tap";
+import { HistoryGate } from "@/components/states/HistoryGate";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { DisciplineChoice } from "@/components/ui/Disciplines";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Sheet } from "@/components/ui/Sheet";
+import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { chosenTask } from "@/lib/timer/session";
 import { isActive } from "@/lib/timer/state";
@@ -33,7 +33,7 @@ export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
 
   const noTask = (
     <View style={[layout.tightStack, { paddingVertical: gaps.sm }]}>
-      <Tap
+      <Touchable
         role="radio"
         aria-checked={!chosen}
         onPress={() => choose(null)}
@@ -43,8 +43,8 @@ export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
         <AppText variant="strong" fills>
           {t("tasks.none")}
         </AppText>
-        {!chosen && <Glyph name="check" color="accent" size={16} />}
-      </Tap>
+        {!chosen && <Icon name="check" color="accent" size={16} />}
+      </Touchable>
       {/* The Timer has no room for these while a block runs. */}
       {isActive(timer) && (
         <DisciplineChoice
@@ -70,7 +70,7 @@ export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
       }
       holdsList
     >
-      <AfterHistory>
+      <HistoryGate>
         <TaskList
           filter="open"
           chosenId={chosen?.id}
@@ -82,7 +82,7 @@ export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
             </AppText>
           }
         />
-      </AfterHistory>
+      </HistoryGate>
     </Sheet>
   );
 }

@@ -4,12 +4,12 @@ import { View } from "react-native";
 
 import { TaskList } from "./TaskList";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AfterHistory } from "@/components/AfterHistory";
-import { Message } from "@/components/Message";
-import { Page } from "@/components/Page";
-import { PillButton } from "@/components/Pill";
-import { PillChoice } from "@/components/PillChoice";
+import { HistoryGate } from "@/components/states/HistoryGate";
+import { Placeholder } from "@/components/states/Placeholder";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Page } from "@/components/ui/Page";
+import { PillButton } from "@/components/ui/Pill";
+import { PillChoice } from "@/components/ui/PillChoice";
 import { gaps } from "@/constants/theme";
 import { isEmpty } from "@/lib/months";
 import { TASK_FILTERS, type TaskFilter } from "@/lib/taskGroups";
@@ -43,7 +43,7 @@ export function TasksScreen(): ReactNode {
       }
       holdsList
     >
-      <AfterHistory>
+      <HistoryGate>
         {hasTasks && (
           <View style={{ paddingHorizontal: gaps.md }}>
             <PillChoice
@@ -59,14 +59,14 @@ export function TasksScreen(): ReactNode {
           filter={shown}
           onPress={({ id }) => router.push(`/task/${id}`)}
           empty={
-            <Message
+            <Placeholder
               icon="check-square"
               title={t(`tasks.empty.${shown}`)}
               detail={t(`tasks.emptyDetail.${shown}`)}
             />
           }
         />
-      </AfterHistory>
+      </HistoryGate>
     </Page>
   );
 }

@@ -2,15 +2,15 @@ import type { ReactNode } from "react";
 
 import { useAllowAlerts } from "./useAllowAlerts";
 
-import { Notice } from "@/components/Notice";
+import { Notice } from "@/components/ui/Notice";
 import { t } from "@/locales/i18n";
-import { useAppState, useCommands, useData } from "@/state/AppProvider";
+import { useStoreState, useCommands, useData } from "@/state/AppProvider";
 import { areAlertsOff } from "@/state/store";
 
 export function AlertsBanner(): ReactNode {
   const commands = useCommands();
-  const areOff = useAppState(areAlertsOff);
-  const hasFailed = useAppState((state) => state.alertsFailed);
+  const areOff = useStoreState(areAlertsOff);
+  const hasFailed = useStoreState((state) => state.alertsFailed);
   const isDismissed = useData((data) => data.settings.alertsBannerDismissed);
   const allow = useAllowAlerts();
 

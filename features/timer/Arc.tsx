@@ -4,8 +4,8 @@ import Svg, { Circle } from "react-native-svg";
 
 import { useSecondsLeft } from "./useSecondsLeft";
 
-import { useReducedMotion } from "@/components/Motion";
-import { colors } from "@/constants/theme";
+import { useReducedMotion } from "@/components/ui/Motion";
+import { palette } from "@/constants/theme";
 
 export const ARC_WIDTH = 8;
 
@@ -77,7 +77,7 @@ export function Arc(props: Props): ReactNode {
   return (
     <View aria-hidden style={styles.fromTop}>
       <Svg width={props.size} height={props.size}>
-        <Circle {...ringOf(props.size)} stroke={colors.border} />
+        <Circle {...ringOf(props.size)} stroke={palette.border} />
         <Remaining {...props} />
       </Svg>
     </View>

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { ActionButton } from "@/components/ActionButton";
-import { ConfirmSheet } from "@/components/ConfirmSheet";
-import { layout } from "@/components/layout";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { layout } from "@/components/ui/layout";
 import { needsConfirm } from "@/lib/timer/controls";
 import { chosenDiscipline } from "@/lib/timer/session";
 import { isActive, isInFocus, type Timer } from "@/lib/timer/state";

@@ -5,8 +5,8 @@ import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "r
 import { Arc, ARC_WIDTH } from "./Arc";
 import { useFullSeconds, useSecondsLeft } from "./useSecondsLeft";
 
-import { AppText } from "@/components/AppText";
-import { colors, corners, gaps } from "@/constants/theme";
+import { AppText } from "@/components/ui/AppText";
+import { palette, corners, gaps } from "@/constants/theme";
 import { blocksOn, countCompleted } from "@/lib/history";
 import { chosenCadence } from "@/lib/timer/session";
 import { isActive, timedPhaseOf } from "@/lib/timer/state";
@@ -60,15 +60,20 @@ function Caption({ size }: { size: number }): ReactNode {
 function Face({ size }: { size: number }): ReactNode {
   const timer = useData((data) => data.timer);
   const fullSeconds = useFullSeconds();
-  const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "rest" : "accent";
-  const ink = timer.phase === "paused" ? "quiet" : hue;
+  const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "break" : "accent";
+  const textColor = timer.phase === "paused" ? "quiet" : hue;
   return (
     <View testID="dial" style={[styles.face, { width: size, height: size }]}>
-      <LinearGradient colors={[colors[`${hue}Tint`], colors.card]} style={styles.disc} />
-      <Arc size={size} color={colors[ink]} fullSeconds={fullSeconds} blockId={timer.block?.id} />
+      <LinearGradient colors={[palette[`${hue}Tint`], palette.card]} style={styles.disc} />
+      <Arc
+        size={size}
+        color={palette[textColor]}
+        fullSeconds={fullSeconds}
+        blockId={timer.block?.id}
+      />
       <AppText
         variant="overline"
-        color={ink}
+        color={textColor}
         role="heading"
         aria-level={1}
         maxFontSizeMultiplier={DIAL_TEXT_CAP}

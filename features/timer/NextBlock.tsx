@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { DisciplineChoice } from "@/components/Disciplines";
-import { Glyph } from "@/components/Glyph";
-import { layout } from "@/components/layout";
-import { PillButton } from "@/components/Pill";
-import { Tap } from "@/components/Tap";
+import { AppText } from "@/components/ui/AppText";
+import { DisciplineChoice } from "@/components/ui/Disciplines";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { PillButton } from "@/components/ui/Pill";
+import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { CadencePicker } from "@/features/cadences/CadencePicker";
 import { TaskPicker } from "@/features/tasks/TaskPicker";
 import { chosenCadence, chosenTask } from "@/lib/timer/session";
 import { isActive } from "@/lib/timer/state";
-import { cadenceText, dotted } from "@/lib/wording";
+import { cadenceText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 
@@ -25,26 +25,31 @@ interface OpenerProps {
   testID: string;
 }
 
-function Opener({ label, value, isQuiet, ...tap }: OpenerProps): ReactNode {
+function Opener({ label, value, isQuiet, ...touchable }: OpenerProps): ReactNode {
   if (isQuiet) {
     return (
       <View style={styles.quietOpener}>
-        <PillButton {...tap} label={value} aria-label={dotted(label, value)} icon="chevron-down" />
+        <PillButton
+          {...touchable}
+          label={value}
+          aria-label={joinWithDot(label, value)}
+          icon="chevron-down"
+        />
       </View>
     );
   }
   return (
-    <Tap {...tap} style={[layout.card, styles.opener]}>
+    <Touchable {...touchable} style={[layout.card, styles.opener]}>
       <View style={layout.row}>
         <AppText variant="tiny" color="quiet" numberOfLines={1} fills>
           {label}
         </AppText>
-        <Glyph name="chevron-down" size={16} />
+        <Icon name="chevron-down" size={16} />
       </View>
       <AppText variant="strong" numberOfLines={1}>
         {value}
       </AppText>
-    </Tap>
+    </Touchable>
   );
 }
 

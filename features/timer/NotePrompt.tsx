@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { NoteSheet } from "./NoteSheet";
 
-import { useIsBusy } from "@/components/Busy";
+import { useIsModalLocked } from "@/components/ui/ModalLock";
 import { waitingPrompts } from "@/lib/history";
 import { byId } from "@/lib/months";
 import { useData } from "@/state/AppProvider";
@@ -10,12 +10,12 @@ import { useData } from "@/state/AppProvider";
 /** Asks about finished blocks, oldest first, once nothing else is open. */
 export function NotePrompt(): ReactNode {
   const waiting = useData((data) => waitingPrompts(data.blocks));
-  const isBusy = useIsBusy();
+  const isLocked = useIsModalLocked();
   // Once shown, a block stays until it is answered, even if an older one turns up.
   const [shownId, setShownId] = useState<string | null>(null);
   const oldestId = waiting[0]?.id ?? null;
 
-  const mayOpen = shownId === null ? !isBusy : !byId(waiting, shownId);
+  const mayOpen = shownId === null ? !isLocked : !byId(waiting, shownId);
   if (mayOpen && shownId !== oldestId) setShownId(oldestId);
 
   const block = byId(waiting, shownId);

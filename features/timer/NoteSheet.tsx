@@ -3,20 +3,20 @@ import { View } from "react-native";
 
 import { useSecondsLeft } from "./useSecondsLeft";
 
-import { ActionButton } from "@/components/ActionButton";
-import { AppText } from "@/components/AppText";
-import { ErrorLine } from "@/components/Labelled";
-import { layout } from "@/components/layout";
-import { PillButton } from "@/components/Pill";
-import { Sheet } from "@/components/Sheet";
-import { TextBox } from "@/components/TextField";
-import { useForm } from "@/components/useForm";
-import { useOnLeave } from "@/components/useOnLeave";
+import { ErrorLine } from "@/components/forms/Labelled";
+import { TextBox } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { useOnBackground } from "@/components/forms/useOnBackground";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { PillButton } from "@/components/ui/Pill";
+import { Sheet } from "@/components/ui/Sheet";
 import { timeOf } from "@/lib/calendar";
 import { noteForm } from "@/lib/forms";
 import { type Block, LIMITS } from "@/lib/records";
 import { lengthOf, oneLine } from "@/lib/text";
-import { countdownText, dayText, dotted, taskTitle } from "@/lib/wording";
+import { countdownText, dayText, joinWithDot, taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands, useData, useToday } from "@/state/AppProvider";
 
@@ -24,7 +24,7 @@ function TimerStatus(): ReactNode {
   const phase = useData((data) => data.timer.phase);
   const time = countdownText(useSecondsLeft());
   return (
-    <AppText variant="label" color={phase === "break" ? "rest" : "quiet"} fills>
+    <AppText variant="label" color={phase === "break" ? "break" : "quiet"} fills>
       {(phase === "break" || phase === "focus") && t(`note.running.${phase}`, { time })}
     </AppText>
   );
@@ -54,7 +54,7 @@ export function NoteSheet({
 
   const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
   const dismiss = (): void => commands.dismissPrompts([block.id]);
-  useOnLeave(() => form.submit(({ note }) => commands.saveDraft(block.id, note)));
+  useOnBackground(() => form.submit(({ note }) => commands.saveDraft(block.id, note)));
 
   const buttons = (
     <View style={layout.row}>
@@ -66,7 +66,7 @@ export function NoteSheet({
   return (
     <Sheet title={t("note.title")} onClose={dismiss} isDirty={length > 0} footer={buttons}>
       <AppText variant="small" color="quiet" testID="note-block">
-        {dotted(
+        {joinWithDot(
           block.day !== today && dayText(block.day, "EEE d MMM"),
           `${timeOf(block.startedAt)}–${timeOf(block.endedAt)}`,
           work,

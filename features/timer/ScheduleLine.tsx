@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { AppText } from "@/components/AppText";
+import { AppText } from "@/components/ui/AppText";
 import { MINUTE, timeOf } from "@/lib/calendar";
 import type { Cadence } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";

@@ -9,7 +9,7 @@ import { ScheduleLine } from "./ScheduleLine";
 import { TodayCard } from "./TodayCard";
 import { WorkTag } from "./WorkTag";
 
-import { layout } from "@/components/layout";
+import { layout } from "@/components/ui/layout";
 import { gaps, sizes } from "@/constants/theme";
 import { AdviceLine } from "@/features/cadences/AdviceLine";
 import { MilestoneBanner } from "@/features/projects/MilestoneBanner";

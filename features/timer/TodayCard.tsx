@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { Glyph } from "@/components/Glyph";
-import { layout } from "@/components/layout";
-import { Tap } from "@/components/Tap";
-import { colors, corners, gaps } from "@/constants/theme";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
+import { palette, corners, gaps } from "@/constants/theme";
 import { blocksOn, countCompleted, totalMinutes } from "@/lib/history";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -21,7 +21,7 @@ export function TodayCard(): ReactNode {
   const goal = useData((data) => data.settings.dailyGoal);
   const done = countCompleted(blocks);
   return (
-    <Tap
+    <Touchable
       onPress={() => router.push(`/day/${today}`)}
       testID="open-today"
       style={[layout.card, styles.card]}
@@ -33,20 +33,20 @@ export function TodayCard(): ReactNode {
         <AppText variant="label" color="accent" capped>
           {t("common.today")}
         </AppText>
-        <Glyph name="chevron-right" color="accent" size={16} />
+        <Icon name="chevron-right" color="accent" size={16} />
       </View>
       <View style={styles.goal}>
         {Array.from({ length: goal }, (_, index) => (
           <View key={index} style={[styles.segment, index < done && styles.done]} />
         ))}
       </View>
-    </Tap>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, gap: 6 },
   goal: { flexDirection: "row", gap: gaps.xs },
-  segment: { flex: 1, height: 5, borderRadius: corners.pill, backgroundColor: colors.border },
-  done: { backgroundColor: colors.accent },
+  segment: { flex: 1, height: 5, borderRadius: corners.pill, backgroundColor: palette.border },
+  done: { backgroundColor: palette.accent },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/components/AppText";
-import { DisciplinePill } from "@/components/Disciplines";
-import { layout } from "@/components/layout";
+import { AppText } from "@/components/ui/AppText";
+import { DisciplinePill } from "@/components/ui/Disciplines";
+import { layout } from "@/components/ui/layout";
 import { chosenTask } from "@/lib/timer/session";
 import { taskTitle } from "@/lib/wording";
 import { useData } from "@/state/AppProvider";
@@ -18,7 +18,7 @@ export function WorkTag(): ReactNode {
   if (!discipline) return null;
   return (
     <View style={[layout.row, { justifyContent: "center" }]} testID="dial-work">
-      <DisciplinePill discipline={discipline} lit />
+      <DisciplinePill discipline={discipline} selected />
       {title && (
         <AppText variant="strong" numberOfLines={2} capped>
           {title}

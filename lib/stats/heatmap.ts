@@ -1,6 +1,6 @@
 import { type Day, daysFrom, mondayOf, shiftDay } from "../calendar";
 import { blocksOn, countCompleted } from "../history";
-import type { Months } from "../months";
+import type { ByMonth } from "../months";
 import type { Block } from "../records";
 
 export const HEATMAP_WEEKS = 18;
@@ -23,7 +23,7 @@ export function shadeOf(count: number, goal: number): Shade {
 }
 
 /** One cell a day, from a Monday to this week's Sunday. */
-export function heatmap(blocks: Months<Block>, goal: number, today: Day): HeatCell[] {
+export function heatmap(blocks: ByMonth<Block>, goal: number, today: Day): HeatCell[] {
   const first = shiftDay(mondayOf(today), -7 * (HEATMAP_WEEKS - 1));
   return daysFrom(first, 7 * HEATMAP_WEEKS).map((day) => {
     const count = countCompleted(blocksOn(blocks, day));

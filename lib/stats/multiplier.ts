@@ -1,6 +1,6 @@
 import { type Day, shiftDay, startOf } from "../calendar";
 import { completedOnTask } from "../history";
-import { cached, type Months } from "../months";
+import { memoizeWeak, type ByMonth } from "../months";
 import type { Block, Task } from "../records";
 import { byStatus } from "../taskGroups";
 
@@ -18,7 +18,7 @@ export interface Multiplier {
 const roundHalfUp = (numerator: number, denominator: number): number =>
   Math.floor((2 * numerator + denominator) / (2 * denominator));
 
-const lastCompletion = cached((tasks: readonly Task[]) =>
+const lastCompletion = memoizeWeak((tasks: readonly Task[]) =>
   tasks.reduce(
     (last, { completedAt }) => (completedAt && completedAt > last ? completedAt : last),
     "",
@@ -26,8 +26,8 @@ const lastCompletion = cached((tasks: readonly Task[]) =>
 );
 
 export function multiplierOf(
-  tasks: Months<Task>,
-  blocks: Months<Block>,
+  tasks: ByMonth<Task>,
+  blocks: ByMonth<Block>,
   today: Day,
 ): Multiplier | null {
   const since = startOf(shiftDay(today, 1 - WINDOW_DAYS)).toISOString();

@@ -1,6 +1,6 @@
 import { type Day, dayNumber } from "../calendar";
 import { completedByDayNumber } from "../history";
-import type { Months } from "../months";
+import type { ByMonth } from "../months";
 import type { Block } from "../records";
 
 export interface Streaks {
@@ -10,7 +10,7 @@ export interface Streaks {
   atStake: { blocks: number; days: number } | null;
 }
 
-export function streaks(blocks: Months<Block>, goal: number, today: Day): Streaks {
+export function streaks(blocks: ByMonth<Block>, goal: number, today: Day): Streaks {
   const counts = completedByDayNumber(blocks);
   const reached = (day: number): boolean => (counts.get(day) ?? 0) >= goal;
   const runEndingOn = (day: number): number => {

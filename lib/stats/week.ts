@@ -1,6 +1,6 @@
 import { type Day, daysFrom } from "../calendar";
 import { blocksOn, totalMinutes } from "../history";
-import type { Months } from "../months";
+import type { ByMonth } from "../months";
 import { type Block, type Discipline, DISCIPLINES } from "../records";
 
 export interface DisciplineMinutes {
@@ -9,7 +9,7 @@ export interface DisciplineMinutes {
 }
 
 /** The disciplines worked on in a week, largest first. Stopped blocks count. */
-export function weekSplit(blocks: Months<Block>, monday: Day): DisciplineMinutes[] {
+export function weekSplit(blocks: ByMonth<Block>, monday: Day): DisciplineMinutes[] {
   const week = daysFrom(monday, 7).flatMap((day) => blocksOn(blocks, day));
   return DISCIPLINES.flatMap((discipline) => {
     const own = week.filter((block) => block.discipline === discipline);

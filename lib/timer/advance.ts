@@ -11,7 +11,7 @@ import {
   type LiveBlock,
   phaseLength,
   remainingMs,
-  restingTimer,
+  idleTimer,
   type RunningTimer,
   runningTimer,
   type Timer,
@@ -21,7 +21,7 @@ const MOST_AUTO_STARTS = 3;
 const AUTO_START_WINDOW = 2 * HOUR;
 
 /** What the timer needs to know about the rest of the app. */
-export interface Surroundings {
+export interface TimerContext {
   /** The block that follows a break by itself, or null when auto-start is off. */
   autoStart: BlockPlan | null;
   findRecorded: (id: string) => Block | undefined;
@@ -79,8 +79,8 @@ function mayAutoStart(
   );
 }
 
-function afterBreak(timer: ActiveTimer, at: number, { autoStart }: Surroundings): Timer {
-  if (!autoStart || !mayAutoStart(timer, at)) return restingTimer(timer, "breakDone");
+function afterBreak(timer: ActiveTimer, at: number, { autoStart }: TimerContext): Timer {
+  if (!autoStart || !mayAutoStart(timer, at)) return idleTimer(timer, "breakDone");
   const run = {
     ...timer,
     discipline: autoStart.discipline,
@@ -90,18 +90,18 @@ function afterBreak(timer: ActiveTimer, at: number, { autoStart }: Surroundings)
   return runningTimer(run, "focus", at, autoStart.cadence.focusMin * MINUTE);
 }
 
-export const afterFocus = (timer: ActiveTimer, at: number, around: Surroundings): Timer =>
+export const afterFocus = (timer: ActiveTimer, at: number, context: TimerContext): Timer =>
   timer.block.breakMin === 0
-    ? afterBreak(timer, at, around)
+    ? afterBreak(timer, at, context)
     : runningTimer(timer, "break", at, timer.block.breakMin * MINUTE);
 
 /** A block is saved before the timer, so after a kill its record may be ahead. The record wins. */
-function past(record: Block, timer: ActiveTimer, around: Surroundings): Timer {
-  if (!record.completed) return restingTimer(timer, "idle");
+function past(record: Block, timer: ActiveTimer, context: TimerContext): Timer {
+  if (!record.completed) return idleTimer(timer, "idle");
   // A record never ends before it starts, which hides its true end once the clock is set back.
   const isClamped = record.endedAt === record.startedAt;
   const end = (isClamped && timer.phaseEndsAt) || record.endedAt;
-  return afterFocus(timer, Date.parse(end), around);
+  return afterFocus(timer, Date.parse(end), context);
 }
 
 /** After the clock is set back, a phase never has more time left than it is long. */
@@ -117,22 +117,22 @@ function reanchored(timer: Timer, now: number): Timer {
 export function advance(
   from: Timer,
   now: number,
-  around: Surroundings,
+  context: TimerContext,
 ): Outcome & { boundaries: Boundary[] } {
   const blocks: Block[] = [];
   const boundaries: Boundary[] = [];
   let timer = from;
   while (isActive(timer)) {
-    const recorded = isInFocus(timer) && around.findRecorded(timer.block.id);
+    const recorded = isInFocus(timer) && context.findRecorded(timer.block.id);
     if (recorded) {
-      timer = past(recorded, timer, around);
+      timer = past(recorded, timer, context);
       continue;
     }
     if (!isRunning(timer)) break;
     const at = Date.parse(timer.phaseEndsAt);
     if (at > now) break;
     if (timer.phase === "focus") blocks.push(recordOf(timer, at));
-    const after = (timer.phase === "focus" ? afterFocus : afterBreak)(timer, at, around);
+    const after = (timer.phase === "focus" ? afterFocus : afterBreak)(timer, at, context);
     boundaries.push({ at, before: timer, after });
     timer = after;
   }
@@ -140,5 +140,5 @@ export function advance(
 }
 
 /** Every boundary that an untouched timer will reach: the plan of alerts. */
-export const boundariesAhead = (timer: Timer, around: Surroundings): Boundary[] =>
-  advance(timer, Infinity, around).boundaries;
+export const boundariesAhead = (timer: Timer, context: TimerContext): Boundary[] =>
+  advance(timer, Infinity, context).boundaries;

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND, toIso } from "../calendar";
 import { freeInstant } from "../months";
-import { afterFocus, liveBlock, type Outcome, recordOf, type Surroundings } from "./advance";
+import { afterFocus, liveBlock, type Outcome, recordOf, type TimerContext } from "./advance";
 import {
   type BlockPlan,
   elapsedMs,
@@ -8,21 +8,21 @@ import {
   isInFocus,
   isRunning,
   remainingMs,
-  restingTimer,
+  idleTimer,
   runningTimer,
   type Timer,
 } from "./state";
 
 /** A button of the timer. It expects a timer that is already up to `now`. */
-export type Control = (timer: Timer, now: number, around: Surroundings) => Outcome;
+export type Control = (timer: Timer, now: number, context: TimerContext) => Outcome;
 
 const only = (timer: Timer): Outcome => ({ timer, blocks: [] });
 
 export const start =
   (plan: BlockPlan | null): Control =>
-  (timer, now, around) => {
+  (timer, now, context) => {
     if (!plan || isActive(timer)) return only(timer);
-    const startedAt = freeInstant(now, (id) => around.findRecorded(id) !== undefined);
+    const startedAt = freeInstant(now, (id) => context.findRecorded(id) !== undefined);
     const run = {
       ...timer,
       taskId: plan.taskId,
@@ -58,23 +58,23 @@ export const resume: Control = (timer, now) =>
 export const stop: Control = (timer, now) => {
   if (!isActive(timer)) return only(timer);
   return {
-    timer: restingTimer(timer, "idle"),
+    timer: idleTimer(timer, "idle"),
     blocks: isInFocus(timer) ? [recordOf(timer, now)] : [],
   };
 };
 
-export const skip: Control = (timer, now, around) => {
+export const skip: Control = (timer, now, context) => {
   if (!isActive(timer)) return only(timer);
   // A tap this early in an auto-started block was aimed at the break before it.
   if (timer.block.unattended && isInFocus(timer) && elapsedMs(timer, now) < SECOND)
     return only(timer);
-  const stopped = stop(timer, now, around);
+  const stopped = stop(timer, now, context);
   if (isInFocus(timer) && timer.block.breakMin > 0) {
-    return { ...stopped, timer: afterFocus(timer, now, around) };
+    return { ...stopped, timer: afterFocus(timer, now, context) };
   }
-  const findRecorded: Surroundings["findRecorded"] = (id) =>
-    stopped.blocks.find((block) => block.id === id) ?? around.findRecorded(id);
-  const next = start(around.autoStart)(stopped.timer, now, { ...around, findRecorded });
+  const findRecorded: TimerContext["findRecorded"] = (id) =>
+    stopped.blocks.find((block) => block.id === id) ?? context.findRecorded(id);
+  const next = start(context.autoStart)(stopped.timer, now, { ...context, findRecorded });
   return { ...stopped, timer: next.timer };
 };
 

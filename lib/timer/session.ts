@@ -2,14 +2,14 @@
 import { findCadence, SPRINT } from "../cadences";
 import { hasRoomForBlocks } from "../capacity";
 import type { Data } from "../data";
-import { file, findFiled } from "../months";
+import { upsert, findById } from "../months";
 import type { Cadence, Discipline, Task } from "../records";
 import {
   advance,
   boundariesAhead,
   type Boundary,
   type Outcome,
-  type Surroundings,
+  type TimerContext,
 } from "./advance";
 import type { Control } from "./controls";
 import { type BlockPlan, isActive } from "./state";
@@ -19,7 +19,7 @@ export const chosenCadence = ({ cadences, timer }: Data): Cadence =>
 
 /** A task that is done or deleted is no longer chosen. */
 export function chosenTask({ tasks, timer }: Data): Task | undefined {
-  const task = findFiled(tasks, timer.taskId);
+  const task = findById(tasks, timer.taskId);
   return task?.status === "open" ? task : undefined;
 }
 
@@ -32,26 +32,26 @@ export function nextBlock(data: Data): BlockPlan | null {
   return { cadence: chosenCadence(data), taskId: chosenTask(data)?.id ?? null, discipline };
 }
 
-function surroundings(data: Data): Surroundings {
+function timerContext(data: Data): TimerContext {
   const { settings, timer, blocks } = data;
   const autoStarts =
     settings.autoStart && isActive(timer) && hasRoomForBlocks(blocks, timer.block.id);
   return {
     autoStart: autoStarts ? nextBlock(data) : null,
-    findRecorded: (id) => findFiled(blocks, id),
+    findRecorded: (id) => findById(blocks, id),
   };
 }
 
 const withOutcome = (data: Data, { timer, blocks }: Outcome): Data =>
-  timer === data.timer ? data : { ...data, timer, blocks: blocks.reduce(file, data.blocks) };
+  timer === data.timer ? data : { ...data, timer, blocks: blocks.reduce(upsert, data.blocks) };
 
 export function catchUp(data: Data, now: number): { data: Data; boundaries: Boundary[] } {
-  const outcome = advance(data.timer, now, surroundings(data));
+  const outcome = advance(data.timer, now, timerContext(data));
   return { data: withOutcome(data, outcome), boundaries: outcome.boundaries };
 }
 
 export const press = (data: Data, control: Control, now: number): Data =>
-  withOutcome(data, control(data.timer, now, surroundings(data)));
+  withOutcome(data, control(data.timer, now, timerContext(data)));
 
 export const plannedBoundaries = (data: Data): Boundary[] =>
-  boundariesAhead(data.timer, surroundings(data));
+  boundariesAhead(data.timer, timerContext(data));

@@ -44,7 +44,7 @@ const activeEntries = {
   autoStartsSinceTouch: integer({ min: 0, max: ALERT_IDS.length }),
 };
 
-const restingSchema = v.object({
+const idleSchema = v.object({
   ...choiceSchema.entries,
   phase: v.picklist(["idle", "breakDone"]),
   block: v.null(),
@@ -72,7 +72,7 @@ const pausedSchema = v.object({
   scheduledNotificationId: v.null(),
 });
 
-export const timerSchema = v.variant("phase", [restingSchema, runningSchema, pausedSchema]);
+export const timerSchema = v.variant("phase", [idleSchema, runningSchema, pausedSchema]);
 
 export type Timer = v.InferOutput<typeof timerSchema>;
 export type RunningTimer = v.InferOutput<typeof runningSchema>;
@@ -114,7 +114,7 @@ const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
   discipline,
 });
 
-export const restingTimer = (choice: Choice, phase: "idle" | "breakDone"): Timer => ({
+export const idleTimer = (choice: Choice, phase: "idle" | "breakDone"): Timer => ({
   ...choiceOf(choice),
   phase,
   block: null,

@@ -1,0 +1,66 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
+import { Touchable } from "./Touchable";
+
+import { palette, corners, gaps, glow, sizes } from "@/constants/theme";
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: "main" | "plain" | "danger";
+  icon?: IconName;
+  disabled?: boolean;
+  /** Shares a row equally with its neighbours. */
+  fills?: boolean;
+  testID?: string;
+}
+
+const TEXT_COLORS = { main: "ground", plain: "text", danger: "danger" } as const;
+
+export function ActionButton({
+  label,
+  kind = "plain",
+  icon,
+  fills,
+  ...touchable
+}: Props): ReactNode {
+  const isHighlighted = kind === "main" && !touchable.disabled;
+  const textColor = touchable.disabled ? "quiet" : TEXT_COLORS[kind];
+  return (
+    <Touchable
+      {...touchable}
+      style={[
+        layout.card,
+        layout.row,
+        styles.button,
+        isHighlighted && styles.highlighted,
+        fills && styles.share,
+      ]}
+    >
+      {isHighlighted && (
+        <LinearGradient
+          colors={[palette.accentLight, palette.accent]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={styles.gradient}
+        />
+      )}
+      {icon && <Icon name={icon} color={textColor} />}
+      <AppText variant="strong" color={textColor} centered>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: sizes.button, paddingVertical: gaps.sm, paddingHorizontal: gaps.sm },
+  highlighted: { backgroundColor: palette.accent, borderColor: palette.accent, boxShadow: glow },
+  gradient: { ...StyleSheet.absoluteFill, borderRadius: corners.card - 1 },
+  share: { flex: 1, alignSelf: "stretch" },
+});

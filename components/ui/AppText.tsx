@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+
+import { type Color, palette, fonts, TEXT_SCALE_CAP, textStyles } from "@/constants/theme";
+
+export interface AppTextProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  color?: Color;
+  centered?: boolean;
+  /** Takes the spare width of a row, and wraps within it. */
+  fills?: boolean;
+  /** Grows only part of the way with the system's text size. Headings and figures always are. */
+  capped?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  centered,
+  fills,
+  capped = textStyles[variant].fontFamily === fonts.display,
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={capped ? TEXT_SCALE_CAP : undefined}
+      {...rest}
+      style={[
+        textStyles[variant],
+        { color: palette[color], flexShrink: 1 },
+        centered && { textAlign: "center" },
+        fills && { flex: 1 },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+
+import { sizes } from "@/constants/theme";
+import { isSecondTap, spaceBarProps } from "@/platform/taps";
+
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Quick taps in a row each count, as on a stepper. Otherwise a double tap acts once. */
+  repeats?: boolean;
+}
+
+/** The base of every control: a role, a thumb-sized area and one press effect. */
+export function Touchable({
+  onPress,
+  style,
+  repeats,
+  role = "button",
+  ...rest
+}: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      {...rest}
+      {...(role !== "button" && spaceBarProps(onPress))}
+      role={role}
+      onPress={(event) => {
+        if (!isSecondTap(event) || repeats) onPress();
+      }}
+      style={({ pressed }) => [styles.area, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: "center" },
+  pressed: { opacity: 0.75, transform: [{ scale: 0.985 }] },
+});
