@@ -39,6 +39,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: "single", themeColor: palette.ground },
+  experiments: { typedRoutes: true },
   plugins: [
     ["expo-router", { sitemap: false }],
     "./plugins/withExactAlarms",

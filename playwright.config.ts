@@ -2,7 +2,7 @@ import { defineConfig } from "@playwright/test";
 
 import { launchOptions } from "./scripts/chromium";
 
-const PORT = 8123;
+const PORT = Number(process.env.E2E_PORT ?? 8123);
 
 export default defineConfig({
   testDir: "e2e",
@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     viewport: { width: 390, height: 844 },
+    locale: "en-GB",
     timezoneId: "Asia/Kolkata",
     permissions: ["notifications"],
     actionTimeout: 10_000,

@@ -42,7 +42,7 @@ test.describe(() => {
       await expectNoViolations(app, path);
     }
     await app.page.evaluate(() =>
-      localStorage.setItem("focus-timer:projects", '{"schemaVersion":2}'),
+      localStorage.setItem("focus-timer:projects", '{"schemaVersion":3}'),
     );
     const replaced = app.page;
     await app.open();

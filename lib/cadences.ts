@@ -1,4 +1,4 @@
-import { byId } from "./months";
+import { byId } from "./lists";
 import type { Cadence } from "./records";
 
 const builtIn = (id: string, name: string, focusMin: number, breakMin: number): Cadence => ({

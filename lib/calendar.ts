@@ -45,3 +45,39 @@ export const daysUpTo = (last: Day, count: number): Day[] =>
 export const dayNumber = (day: Day): number =>
   Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8))) /
   (24 * HOUR);
+
+/** A reading of the local calendar and clock, as a block stores it. */
+export interface LocalTime {
+  day: Day;
+  time: string;
+}
+
+interface DayStart {
+  dayStartHour: number;
+}
+
+export const localTimeOf = (instant: number): LocalTime => ({
+  day: dayOf(instant),
+  time: timeOf(instant),
+});
+
+export const instantOf = ({ day, time }: LocalTime): number => parseISO(`${day}T${time}`).getTime();
+
+export const hourOf = (time: string): number => Number(time.slice(0, 2));
+
+/** The clock's reading so much later in the same zone, wherever the phone is now. */
+export const timeAfter = (time: string, elapsed: number): string =>
+  toIso(Date.parse(`2000-01-01T${time}Z`) + elapsed).slice(11, 16);
+
+export const isBeforeDayStart = (time: string, { dayStartHour }: DayStart): boolean =>
+  dayStartHour > 0 && hourOf(time) < dayStartHour;
+
+/** The day that a time counts for: the small hours may still belong to the day before. */
+export const workdayOf = ({ day, time }: LocalTime, dayStart: DayStart): Day =>
+  isBeforeDayStart(time, dayStart) ? shiftDay(day, -1) : day;
+
+export const workdayAt = (instant: number, dayStart: DayStart): Day =>
+  workdayOf(localTimeOf(instant), dayStart);
+
+export const startOfWorkday = (day: Day, { dayStartHour }: DayStart): number =>
+  startOf(day).setHours(dayStartHour);

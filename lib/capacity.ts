@@ -1,4 +1,6 @@
-import { memoizeWeak, monthOf, type ByMonth } from "./months";
+import type { Day } from "./calendar";
+import { memoizeWeak } from "./memoize";
+import { type ByMonth, monthOf } from "./months";
 import type { Block } from "./records";
 
 /**
@@ -7,7 +9,7 @@ import type { Block } from "./records";
  */
 const MOST_BYTES = 990_000;
 
-/** No record is this large, so a short list needs no measuring. */
+/** No block or task is this large, so a short month needs no measuring. */
 const RECORD_BYTES_BOUND = 2000;
 
 export const bytesOf = memoizeWeak(
@@ -15,8 +17,10 @@ export const bytesOf = memoizeWeak(
 );
 
 export const isOverCapacity = (records: readonly unknown[]): boolean =>
-  records.length * RECORD_BYTES_BOUND > MOST_BYTES && bytesOf(records) > MOST_BYTES;
+  bytesOf(records) > MOST_BYTES;
 
-/** Whether another block may start in the month of this id. */
-export const hasRoomForBlocks = (blocks: ByMonth<Block>, id: string): boolean =>
-  !isOverCapacity(blocks[monthOf(id)] ?? []);
+export const isMonthOverCapacity = (records: readonly unknown[]): boolean =>
+  records.length * RECORD_BYTES_BOUND > MOST_BYTES && isOverCapacity(records);
+
+export const hasRoomForBlocks = (blocks: ByMonth<Block>, day: Day): boolean =>
+  !isMonthOverCapacity(blocks[monthOf(day)] ?? []);

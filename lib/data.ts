@@ -4,6 +4,7 @@ import {
   type Block,
   type Cadence,
   DEFAULT_SETTINGS,
+  type Draft,
   type Project,
   type Settings,
   type Task,
@@ -17,6 +18,7 @@ export interface Data {
   cadences: readonly Cadence[];
   projects: readonly Project[];
   timer: Timer;
+  drafts: readonly Draft[];
   blocks: ByMonth<Block>;
   tasks: ByMonth<Task>;
 }
@@ -25,7 +27,8 @@ export const EMPTY_DATA: Data = {
   settings: DEFAULT_SETTINGS,
   cadences: [],
   projects: [],
-  timer: idleTimer({ cadenceId: SPRINT.id, taskId: null, discipline: null }, "idle"),
+  timer: idleTimer({ cadenceId: SPRINT.id, taskId: null, discipline: null }, "idle", null),
+  drafts: [],
   blocks: {},
   tasks: {},
 };

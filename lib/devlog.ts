@@ -1,14 +1,13 @@
 import type { Day } from "./calendar";
-import type { Data } from "./data";
-import { blocksOn, minutesOf, totalMinutes } from "./history";
+import { blocksOn, type History, minutesOf, totalMinutes } from "./history";
 import { escapeMarkdown } from "./markdown";
 import { taskTitle } from "./wording";
 
 /** A day's blocks as Markdown. */
-export function devlog({ blocks, tasks }: Pick<Data, "blocks" | "tasks">, day: Day): string {
-  const logged = blocksOn(blocks, day);
+export function devlog(history: History, day: Day): string {
+  const logged = blocksOn(history, day);
   const lines = logged.map((block) => {
-    const title = escapeMarkdown(taskTitle(tasks, block.taskId));
+    const title = escapeMarkdown(taskTitle(history.tasks, block.taskId));
     const note = block.note && ` — ${escapeMarkdown(block.note)}`;
     return `- ${block.time} [${block.discipline}] ${title} (${minutesOf(block)}m)${note}`;
   });

@@ -1,12 +1,34 @@
 // Looks up blocks through a summary of each month, so that no screen walks the whole history.
-import { type Day, dayNumber, shiftDay } from "./calendar";
-import { memoizeWeak, inOrder, monthOf, type ByMonth } from "./months";
-import type { Block } from "./records";
+import { type Day, shiftDay, workdayOf } from "./calendar";
+import type { Data } from "./data";
+import { memoizeWeak } from "./memoize";
+import { type ByMonth, inOrder, monthOf } from "./months";
+import type { Block, Settings, Task } from "./records";
 
-interface MonthSummary {
+/** What every figure is worked out from. */
+export type History = Pick<Data, "blocks" | "tasks" | "settings">;
+
+const sharedHistory = memoizeWeak((blocks: ByMonth<Block>) =>
+  memoizeWeak((tasks: ByMonth<Task>) =>
+    memoizeWeak((settings: Settings): History => ({ blocks, tasks, settings })),
+  ),
+);
+
+/** The same object until one of its parts changes, so that a screen can depend on it. */
+export const historyOf = ({ blocks, tasks, settings }: Data): History =>
+  sharedHistory(blocks)(tasks)(settings);
+
+export interface Totals {
+  completed: number;
+  minutes: number;
+}
+
+export interface MonthSummary {
+  /** By calendar day, whatever the hour at which the user's day starts. */
   byDay: Map<Day, Block[]>;
-  completedByDayNumber: Map<number, number>;
-  completedByTask: Map<string, number>;
+  byTask: Map<string, Totals>;
+  /** The months in which those tasks were created. */
+  taskMonths: string[];
   cadenceIds: Set<string>;
   prompts: Block[];
 }
@@ -15,87 +37,76 @@ export function tally<Key>(counts: Map<Key, number>, key: Key, amount: number): 
   counts.set(key, (counts.get(key) ?? 0) + amount);
 }
 
+export function append<Key, Item>(groups: Map<Key, Item[]>, key: Key, item: Item): void {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 export const countCompleted = (blocks: readonly Block[]): number =>
   blocks.filter((block) => block.completed).length;
+
+/** Rounded per block, so that chart, log and export add up alike. */
+export const minutesOf = ({ focusSecs }: Pick<Block, "focusSecs">): number =>
+  Math.round(focusSecs / 60);
+
+export const totalMinutes = (blocks: readonly Block[]): number =>
+  blocks.reduce((sum, block) => sum + minutesOf(block), 0);
 
 /** A block that was stopped within its first minute was a slip, not a use of its cadence. */
 export const wasWorked = (block: Block): boolean => block.focusSecs >= 60;
 
 export const summarise = memoizeWeak((blocks: readonly Block[]): MonthSummary => {
-  const summary: MonthSummary = {
-    byDay: new Map(),
-    completedByDayNumber: new Map(),
-    completedByTask: new Map(),
-    cadenceIds: new Set(),
-    prompts: [],
-  };
+  const byDay = new Map<Day, Block[]>();
+  const byTask = new Map<string, Totals>();
+  const cadenceIds = new Set<string>();
+  const prompts: Block[] = [];
   for (const block of blocks) {
-    const sameDay = summary.byDay.get(block.day);
-    if (sameDay) sameDay.push(block);
-    else summary.byDay.set(block.day, [block]);
-    if (block.completed && block.taskId) tally(summary.completedByTask, block.taskId, 1);
-    if (wasWorked(block)) summary.cadenceIds.add(block.cadenceId);
-    if (block.prompt) summary.prompts.push(block);
+    append(byDay, block.day, block);
+    if (wasWorked(block)) cadenceIds.add(block.cadenceId);
+    if (block.prompt) prompts.push(block);
+    if (block.taskId === null) continue;
+    let totals = byTask.get(block.taskId);
+    if (!totals) byTask.set(block.taskId, (totals = { completed: 0, minutes: 0 }));
+    if (block.completed) totals.completed += 1;
+    totals.minutes += minutesOf(block);
   }
-  for (const [day, sameDay] of summary.byDay) {
-    summary.completedByDayNumber.set(dayNumber(day), countCompleted(sameDay));
-  }
-  return summary;
+  const taskMonths = [...new Set([...byTask.keys()].map(monthOf))];
+  return { byDay, byTask, taskMonths, cadenceIds, prompts };
 });
 
 export const summaries = memoizeWeak((blocks: ByMonth<Block>) => inOrder(blocks).map(summarise));
 
-/** ByMonth are byMonth by UTC, so a local day at a month's edge can reach into the next or the last. */
-export function monthsHolding(day: Day): string[] {
-  const date = day.slice(8);
-  const near = date === "01" || date >= "28" ? [shiftDay(day, -1), shiftDay(day, 1)] : [day];
-  return [...new Set(near.map(monthOf))];
-}
+const datesOf = (day: Day, { dayStartHour }: Settings): Day[] =>
+  dayStartHour === 0 ? [day] : [day, shiftDay(day, 1)];
 
-export const blocksOn = (blocks: ByMonth<Block>, day: Day): Block[] =>
-  monthsHolding(day).flatMap((month) => {
-    const byMonth = blocks[month];
-    return (byMonth && summarise(byMonth).byDay.get(day)) ?? [];
-  });
+export const monthsHolding = (day: Day, settings: Settings): string[] =>
+  datesOf(day, settings).map(monthOf);
 
-/** Rounded per block, so that chart, log and export add up alike. */
-export const minutesOf = (block: Block): number => Math.round(block.focusSecs / 60);
+/** By id a corrected or added block would be out of place. */
+export const earliestFirst = (a: Block, b: Block): number =>
+  (a.startedAt === b.startedAt ? a.id < b.id : a.startedAt < b.startedAt) ? -1 : 1;
 
-export const totalMinutes = (blocks: readonly Block[]): number =>
-  blocks.reduce((sum, block) => sum + minutesOf(block), 0);
+/** The blocks that count for a day, earliest first. */
+export const blocksOn = ({ blocks, settings }: History, day: Day): Block[] =>
+  datesOf(day, settings)
+    .flatMap((date) => {
+      const month = blocks[monthOf(date)];
+      return (month && summarise(month).byDay.get(date)) ?? [];
+    })
+    .filter((block) => settings.dayStartHour === 0 || workdayOf(block, settings) === day)
+    .sort(earliestFirst);
+
+/** None, unless the clock or the zone has been set back. */
+export const blocksAfter = ({ blocks, settings }: History, day: Day): Block[] =>
+  Object.keys(blocks)
+    .filter((month) => month >= monthOf(day))
+    .flatMap((month) => [...summarise(blocks[month] ?? []).byDay])
+    .flatMap(([date, sameDay]) => (date > day ? sameDay : []))
+    .filter((block) => workdayOf(block, settings) > day);
 
 export const waitingPrompts = memoizeWeak((blocks: ByMonth<Block>) =>
-  summaries(blocks).flatMap(({ prompts }) => prompts),
+  summaries(blocks)
+    .flatMap(({ prompts }) => prompts)
+    .sort(earliestFirst),
 );
-
-/**
- * Adds up one of the months' counts over the whole history. The sum is kept, and corrected by
- * only the months that differ from the last call's.
- */
-function summed<Key>(
-  countsOf: (month: MonthSummary) => ReadonlyMap<Key, number>,
-): (blocks: ByMonth<Block>) => ReadonlyMap<Key, number> {
-  const sum = new Map<Key, number>();
-  let counted: readonly MonthSummary[] = [];
-  const add = (month: MonthSummary | undefined, sign: number): void => {
-    if (month) countsOf(month).forEach((count, key) => tally(sum, key, sign * count));
-  };
-  return (blocks) => {
-    const months = summaries(blocks);
-    if (months === counted) return sum;
-    for (let at = 0; at < months.length || at < counted.length; at++) {
-      if (months[at] === counted[at]) continue;
-      add(counted[at], -1);
-      add(months[at], 1);
-    }
-    counted = months;
-    return sum;
-  };
-}
-
-export const completedByDayNumber = summed((month) => month.completedByDayNumber);
-
-export const completedByTask = summed((month) => month.completedByTask);
-
-export const completedOnTask = (blocks: ByMonth<Block>, taskId: string): number =>
-  completedByTask(blocks).get(taskId) ?? 0;

@@ -2,9 +2,10 @@
 import { findCadence, MILESTONE, SPRINT } from "./cadences";
 import { type Day, dayNumber, daysUpTo } from "./calendar";
 import type { Data } from "./data";
-import { changeSettings } from "./edits";
-import { blocksOn, summaries, wasWorked } from "./history";
-import { inOrder, type ByMonth, withRecord } from "./months";
+import { changeSettings } from "./edits/settings";
+import { blocksOn, type History, summaries, wasWorked } from "./history";
+import { withRecord } from "./lists";
+import { inOrder, type ByMonth } from "./months";
 import type { Block, Cadence, Project } from "./records";
 import { isActive } from "./timer/state";
 
@@ -41,9 +42,9 @@ export function deadlineOf(project: Project | undefined, today: Day): Deadline |
 export const wasMilestoneUsed = (blocks: ByMonth<Block>): boolean =>
   summaries(blocks).some(({ cadenceIds }) => cadenceIds.has(MILESTONE.id));
 
-export const milestoneDays = (blocks: ByMonth<Block>, today: Day, span: number): number =>
+export const milestoneDays = (history: History, today: Day, span: number): number =>
   daysUpTo(today, span).filter((day) =>
-    blocksOn(blocks, day).some((block) => block.cadenceId === MILESTONE.id && wasWorked(block)),
+    blocksOn(history, day).some((block) => block.cadenceId === MILESTONE.id && wasWorked(block)),
   ).length;
 
 function latestOtherCadence({ blocks, cadences }: Data): Cadence {
@@ -70,7 +71,7 @@ export function adviceFor(data: Data, today: Day): Advice | null {
   const dismissedOn = data.settings.easeOffDismissedOn;
   if (!onMilestone || (dismissedOn && daysUpTo(today, WEEK_DAYS).includes(dismissedOn)))
     return null;
-  const daysUsed = milestoneDays(data.blocks, today, WEEK_DAYS);
+  const daysUsed = milestoneDays(data, today, WEEK_DAYS);
   return daysUsed >= HABIT_DAYS
     ? { kind: "easeOff", cadence: latestOtherCadence(data), daysUsed }
     : null;

@@ -1,52 +1,94 @@
-import { toIso } from "./calendar";
-
-export interface Identified {
-  id: string;
-}
+import type { Day } from "./calendar";
+import { byId, type Identified, withoutRecord, withRecord } from "./lists";
+import { memoizeWeak } from "./memoize";
 
 /**
- * Records byMonth under the UTC month of their creation, oldest first. A change replaces only its
- * own month's array, so an unchanged month needs neither a write nor a new summary.
+ * Records in one list a month. A change replaces only its own month's list, so an unchanged
+ * month needs neither a write nor a new summary.
  */
 export type ByMonth<T> = Readonly<Record<string, readonly T[]>>;
 
-/** An id is its record's creation instant: it sorts by age and names its month. */
-export const idAt = (instant: number): string => toIso(instant).replace(/[:.]/g, "");
-
-export const monthOf = (id: string): string => id.slice(0, 7);
-
-/** The first instant from `now` whose id is unused. */
-export function freeInstant(now: number, isTaken: (id: string) => boolean): number {
-  let instant = now;
-  while (isTaken(idAt(instant))) instant += 1;
-  return instant;
+export interface MonthlyRecord extends Identified {
+  day?: Day;
 }
 
-export const byId = <T extends Identified>(list: readonly T[], id: string | null): T | undefined =>
-  list.find((record) => record.id === id);
+export const monthOf = (idOrDay: string): string => idOrDay.slice(0, 7);
 
-export const withRecord = <T extends Identified>(list: readonly T[], record: T): T[] =>
-  [...withoutRecord(list, record.id), record].sort(oldestFirst);
+/** A block belongs to the month of its day, and a task to the month of its creation. */
+export const homeMonthOf = (record: MonthlyRecord): string => monthOf(record.day ?? record.id);
 
-export const withoutRecord = <T extends Identified>(list: readonly T[], id: string): T[] =>
-  list.filter((record) => record.id !== id);
+/** `moved` are the few records that their id alone would not find. */
+const filingOf = memoizeWeak(<T extends MonthlyRecord>(records: readonly T[]) => {
+  const [first] = records;
+  const home = first ? homeMonthOf(first) : "";
+  const unusual = records.filter(
+    ({ id, day = id }) => !id.startsWith(home) || !day.startsWith(home),
+  );
+  return {
+    homes: new Set(first ? [home, ...unusual.map(homeMonthOf)] : []),
+    moved: unusual.filter((record) => homeMonthOf(record) !== monthOf(record.id)),
+  };
+});
 
-export const oldestFirst = (a: Identified, b: Identified): number => (a.id < b.id ? -1 : 1);
+const movedRecords = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>): T[] =>
+  Object.values(months).flatMap((records) => filingOf(records).moved),
+);
 
-export const findById = <T extends Identified>(
+const NO_RECORDS: readonly never[] = [];
+
+const findInCreationMonth = <T extends Identified>(months: ByMonth<T>, id: string): T | undefined =>
+  byId<T>(months[monthOf(id)] ?? NO_RECORDS, id);
+
+export const findById = <T extends MonthlyRecord>(
   months: ByMonth<T>,
   id: string | null,
-): T | undefined => (id === null ? undefined : byId(months[monthOf(id)] ?? [], id));
+): T | undefined =>
+  id === null ? undefined : (findInCreationMonth(months, id) ?? byId(movedRecords(months), id));
 
-export function upsert<T extends Identified>(months: ByMonth<T>, record: T): ByMonth<T> {
-  const month = monthOf(record.id);
-  return { ...months, [month]: withRecord(months[month] ?? [], record) };
+const withoutIn = <T extends Identified>(
+  months: ByMonth<T>,
+  month: string,
+  id: string,
+): ByMonth<T> => ({ ...months, [month]: withoutRecord(months[month] ?? [], id) });
+
+function withAtHome<T extends MonthlyRecord>(months: ByMonth<T>, record: T): ByMonth<T> {
+  const home = homeMonthOf(record);
+  return { ...months, [home]: withRecord(months[home] ?? [], record) };
 }
 
-export function remove<T extends Identified>(months: ByMonth<T>, id: string): ByMonth<T> {
-  const month = monthOf(id);
-  return { ...months, [month]: withoutRecord(months[month] ?? [], id) };
+export function remove<T extends MonthlyRecord>(months: ByMonth<T>, id: string): ByMonth<T> {
+  const old = findById(months, id);
+  return old ? withoutIn(months, homeMonthOf(old), id) : months;
 }
+
+/** Adds or replaces a record. One whose day is now in another month moves there. */
+export function upsert<T extends MonthlyRecord>(months: ByMonth<T>, record: T): ByMonth<T> {
+  const old = findById(months, record.id);
+  const hasMoved = old && homeMonthOf(old) !== homeMonthOf(record);
+  return withAtHome(hasMoved ? remove(months, record.id) : months, record);
+}
+
+function withStraysAtHome<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> {
+  let result = months;
+  for (const month in months) {
+    const records = months[month] ?? NO_RECORDS;
+    const { homes } = filingOf(records);
+    if (homes.size === 0 || (homes.size === 1 && homes.has(month))) continue;
+    for (const stray of records.filter((record) => homeMonthOf(record) !== month)) {
+      result = withoutIn(result, month, stray.id);
+      if (!byId(result[homeMonthOf(stray)] ?? [], stray.id)) result = withAtHome(result, stray);
+    }
+  }
+  return result;
+}
+
+/** Puts every record in its own month, once. A kill during a move can leave it otherwise. */
+export const refile = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> => {
+  const atHome = withStraysAtHome(months);
+  return movedRecords(atHome)
+    .filter((record) => findById(atHome, record.id) !== record)
+    .reduce((result, twin) => withoutIn(result, homeMonthOf(twin), twin.id), atHome);
+});
 
 /** Replaces the records for which `change` returns a new object, and only their months. */
 export function mapRecords<T>(months: ByMonth<T>, change: (record: T) => T): ByMonth<T> {
@@ -65,14 +107,3 @@ export const inOrder = <T>(months: ByMonth<T>): (readonly T[])[] =>
   Object.keys(months)
     .sort()
     .map((month) => months[month] ?? []);
-
-/** Remembers a result for as long as its input, which is never mutated, is in use. */
-export function memoizeWeak<Input extends object, Result>(
-  compute: (input: Input) => Result,
-): (input: Input) => Result {
-  const results = new WeakMap<Input, Result>();
-  return (input) => {
-    if (!results.has(input)) results.set(input, compute(input));
-    return results.get(input) as Result;
-  };
-}

@@ -16,6 +16,12 @@ export const DISCIPLINES = [
 ] as const;
 export type Discipline = (typeof DISCIPLINES)[number];
 
+/** What a block is for. */
+export interface Work {
+  taskId: string | null;
+  discipline: Discipline;
+}
+
 export const TONES = ["low", "mid", "high"] as const;
 export type Tone = (typeof TONES)[number];
 
@@ -35,6 +41,9 @@ export const LIMITS = {
   estimateBlocks: { min: 1, max: 40 },
   note: { min: 0, max: 140 },
   dailyGoal: { min: 1, max: 24 },
+  dayStartHour: { min: 0, max: 6 },
+  /** However a block was extended or corrected. */
+  blockMin: { min: 1, max: 300 },
 } as const satisfies Record<string, Limit>;
 
 // Each rule is a single check: loading ten years of history runs these 400,000 times.
@@ -54,9 +63,18 @@ export const integer = ({ min, max }: Limit): v.GenericSchema<number> =>
     (input) => typeof input === "number" && Number.isInteger(input) && input >= min && input <= max,
   );
 
-const DATE = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const MONTH = String.raw`\d{4}-(?:0[1-9]|1[0-2])`;
+const LEAP_YEAR = String.raw`(?:\d\d(?:0[48]|[2468][048]|[13579][26])|(?:[02468][048]|[13579][26])00)`;
+const DATE = `(?:${[
+  String.raw`${MONTH}-(?:0[1-9]|1\d|2[0-8])`,
+  String.raw`\d{4}-(?:0[13-9]|1[0-2])-(?:29|30)`,
+  String.raw`\d{4}-(?:0[13578]|1[02])-31`,
+  `${LEAP_YEAR}-02-29`,
+].join("|")})`;
 const TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
 
+/** It names a month, in whose storage key its record is looked for. */
+const monthlyId = matching(new RegExp(`^${MONTH}`));
 const day = matching(new RegExp(`^${DATE}$`));
 export const instant = matching(new RegExp(String.raw`^${DATE}T${TIME}:[0-5]\d\.\d{3}Z$`));
 export const discipline = v.picklist(DISCIPLINES);
@@ -84,7 +102,7 @@ export const projectSchema = v.object({
 export type Project = v.InferOutput<typeof projectSchema>;
 
 export const taskSchema = v.object({
-  id: v.string(),
+  id: monthlyId,
   projectId: v.nullable(v.string()),
   title: text(LIMITS.taskTitle),
   discipline,
@@ -97,7 +115,7 @@ export type Task = v.InferOutput<typeof taskSchema>;
 
 /** What is fixed about a block from the moment that it starts. */
 export const blockStartEntries = {
-  id: v.string(),
+  id: monthlyId,
   taskId: v.nullable(v.string()),
   discipline,
   cadenceId: v.string(),
@@ -112,16 +130,30 @@ export const blockStartEntries = {
 export const blockSchema = v.object({
   ...blockStartEntries,
   endedAt: instant,
-  focusSecs: integer({ min: 0, max: LIMITS.focusMin.max * 60 }),
+  focusSecs: integer({ min: 0, max: LIMITS.blockMin.max * 60 }),
   completed: v.boolean(),
   note: text(LIMITS.note),
-  /** The unanswered note prompt; "unattended" if the block ran with nobody touching the app. */
+  /** The unanswered note prompt; "unattended" if the block was auto-started. */
   prompt: v.nullable(v.picklist(["note", "unattended"])),
+  /** Only a part has this: the start of the block in which its work carried on. */
+  continuedAt: v.optional(instant),
+  /** Only a block that was entered by hand has this. */
+  added: v.optional(v.literal(true)),
 });
 export type Block = v.InferOutput<typeof blockSchema>;
 
+/** What was typed into a form and is not saved yet. Its id names the form. */
+export const draftSchema = v.object({
+  id: v.string(),
+  fields: v.record(v.string(), v.union([v.string(), v.boolean(), v.null()])),
+});
+export type Draft = v.InferOutput<typeof draftSchema>;
+
 export const settingsSchema = v.object({
   dailyGoal: integer(LIMITS.dailyGoal),
+  /** The goal for days with a Milestone block, if the user has set one. */
+  milestoneGoal: v.nullable(integer(LIMITS.dailyGoal)),
+  dayStartHour: integer(LIMITS.dayStartHour),
   keepAwake: v.boolean(),
   chimeTone: v.picklist(TONES),
   chimeVolume: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
@@ -130,11 +162,14 @@ export const settingsSchema = v.object({
   alertsAsked: v.boolean(),
   alertsBannerDismissed: v.boolean(),
   easeOffDismissedOn: v.nullable(day),
+  lastBackupAt: v.nullable(instant),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
   dailyGoal: 8,
+  milestoneGoal: null,
+  dayStartHour: 0,
   keepAwake: true,
   chimeTone: "mid",
   chimeVolume: 0.8,
@@ -142,4 +177,5 @@ export const DEFAULT_SETTINGS: Settings = {
   alertsAsked: false,
   alertsBannerDismissed: false,
   easeOffDismissedOn: null,
+  lastBackupAt: null,
 };

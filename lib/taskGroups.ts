@@ -1,4 +1,5 @@
-import { memoizeWeak, inOrder, type ByMonth } from "./months";
+import { memoizeWeak } from "./memoize";
+import { inOrder, type ByMonth } from "./months";
 import type { Project, Task } from "./records";
 
 export const TASK_FILTERS = ["open", "done", "all"] as const;

@@ -4,3 +4,20 @@ export const oneLine = (text: string): string =>
 
 /** Counts code points, so that an emoji is one character and not two. */
 export const lengthOf = (text: string): number => Array.from(text).length;
+
+/** Letters that are written from right to left, and the controls that change the direction. */
+const REORDERING =
+  /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** Fences in users' text, if it could reorder the app's words around it. */
+export const isolate = (text: string): string =>
+  REORDERING.test(text) ? `\u2068${text.replace(/[\u2066-\u2069]/g, "")}\u2069` : text;
+
+/** What a reader would take the text for: no invisible characters, one case, single spaces. */
+export const visibleText = (text: string): string =>
+  text
+    .replace(/[\p{Default_Ignorable_Code_Point}\u2800]/gu, "")
+    .normalize("NFKC")
+    .replace(/\s+/g, " ")
+    .trim()
+    .toLowerCase();

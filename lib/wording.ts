@@ -1,13 +1,15 @@
 // Phrases that several screens, the alerts and the export share.
 import { format } from "date-fns/format";
 
-import { type Day, startOf, twoDigits } from "./calendar";
+import { type Day, hourOf, startOf, twoDigits } from "./calendar";
 import type { Deadline } from "./milestone";
 import { findById, type ByMonth } from "./months";
-import type { Cadence, Task } from "./records";
+import type { Cadence, Task, Work } from "./records";
+import { isolate } from "./text";
 
 import { t } from "@/locales/i18n";
 
+/** `isolate` users' text before joining it. */
 export const joinWithDot = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(" · ");
 
@@ -24,7 +26,8 @@ export function durationText(totalMinutes: number): string {
 
 export const lengthsText = ({ focusMin, breakMin }: Cadence): string => `${focusMin}/${breakMin}`;
 
-export const cadenceText = (cadence: Cadence): string => `${cadence.name} ${lengthsText(cadence)}`;
+export const cadenceText = (cadence: Cadence): string =>
+  `${isolate(cadence.name)} ${lengthsText(cadence)}`;
 
 export const dayText = (day: Day, pattern = "EEE d MMM yyyy"): string =>
   format(startOf(day), pattern);
@@ -35,9 +38,20 @@ function daysLeftText(daysLeft: number): string {
 }
 
 export const deadlineText = ({ name, daysLeft }: Deadline): string =>
-  `${name} — ${daysLeftText(daysLeft)}`;
+  `${isolate(name)} — ${daysLeftText(daysLeft)}`;
 
 export function taskTitle(tasks: ByMonth<Task>, taskId: string | null): string {
   if (taskId === null) return t("tasks.none");
   return findById(tasks, taskId)?.title ?? t("tasks.deleted");
+}
+
+/** What a block is for: its task's title, or else its discipline. */
+export const workLabel = (tasks: ByMonth<Task>, { taskId, discipline }: Work): string =>
+  isolate(findById(tasks, taskId)?.title ?? discipline);
+
+/** An `HH:MM` time in the phone's style. */
+export function clockText(time: string, uses24HourClock: boolean): string {
+  if (uses24HourClock) return time;
+  const hour = hourOf(time);
+  return t(hour < 12 ? "clock.am" : "clock.pm", { time: `${hour % 12 || 12}${time.slice(2)}` });
 }

@@ -1,6 +1,11 @@
 import { createInstance } from "i18next";
 
-import en from "./en.json";
+import main from "./en.json";
+import alerts from "./parts/alerts.json";
+import backup from "./parts/backup.json";
+import planning from "./parts/planning.json";
+
+const en = { ...main, ...alerts, ...backup, ...planning };
 
 declare module "i18next" {
   interface CustomTypeOptions {

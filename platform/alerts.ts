@@ -15,7 +15,7 @@ const channelOf = (tone: Tone): string => `bell-${tone}-v1`;
 async function createChannel(tone: Tone): Promise<void> {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(channelOf(tone), {
-    name: t("alerts.channel", { tone: t(`settings.tones.${tone}`) }),
+    name: t("alerts.channel", { tone: t(`chime.tones.${tone}`) }),
     importance: Notifications.AndroidImportance.MAX,
     sound: soundOf(tone),
     // Alarms still sound on silent, and under the Do Not Disturb of a phone lying face down.

@@ -3,7 +3,8 @@ import { AppState } from "react-native";
 
 import { alerts, tray } from "./alerts";
 import { bell } from "./bell";
-import { storage } from "./storage";
+import { uses24HourClock } from "./clockStyle";
+import { confirmBeforeClosing, storage } from "./storage";
 import type { Device } from "./types";
 
 const KEEP_AWAKE_TAG = "focus-timer";
@@ -13,6 +14,8 @@ export const device: Device = {
   tray,
   storage,
   bell,
+  uses24HourClock,
+  confirmBeforeClosing,
   presence: {
     // An "inactive" iOS app, as under a permission dialog, is still on screen and still runs.
     isInFront: () => AppState.currentState !== "background",

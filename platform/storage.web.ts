@@ -1,6 +1,7 @@
 // Tabs share one storage, so only one may use it: the newest, until it closes.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { logError } from "./log";
 import { nextTask } from "./nextTask";
 import type { KeyValueStorage, Unsubscribe } from "./types";
 
@@ -13,8 +14,9 @@ let token: string | null = null;
 function setOwner(owner: string): void {
   try {
     localStorage.setItem(OWNER_KEY, owner);
-  } catch {
+  } catch (cause) {
     // The storage is full. The app still opens, and its first save will say so.
+    logError("claim the storage", cause);
   }
   token = localStorage.getItem(OWNER_KEY);
 }
@@ -46,9 +48,11 @@ export const storage: KeyValueStorage = {
   },
 };
 
-export function claimStorage(listener: (owned: boolean) => void): Unsubscribe {
+export const claimStorage = (): void => setOwner(Math.random().toFixed(12));
+
+export function watchStorageOwner(listener: (isOwner: boolean) => void): Unsubscribe {
   const claim = (): void => {
-    setOwner(Math.random().toFixed(12));
+    claimStorage();
     listener(true);
   };
   const followOwner = (): void => {
@@ -61,6 +65,10 @@ export function claimStorage(listener: (owned: boolean) => void): Unsubscribe {
   addEventListener("storage", ({ key }) => key === OWNER_KEY && followOwner(), { signal });
   addEventListener("pageshow", ({ persisted }) => persisted && claim(), { signal });
   addEventListener("pagehide", () => isOwner() && setOwner(NOBODY), { signal });
-  claim();
   return () => listening.abort();
 }
+
+const askBeforeUnload = (event: Event): void => event.preventDefault();
+
+export const confirmBeforeClosing = (on: boolean): void =>
+  (on ? addEventListener : removeEventListener)("beforeunload", askBeforeUnload);

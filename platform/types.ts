@@ -53,5 +53,7 @@ export interface Device {
   storage: KeyValueStorage;
   bell: Bell;
   presence: Presence;
+  uses24HourClock: () => boolean;
+  confirmBeforeClosing: (on: boolean) => void;
   keepAwake: (on: boolean) => Promise<void>;
 }

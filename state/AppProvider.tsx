@@ -7,8 +7,9 @@ import type { StoreState } from "./store";
 
 import type { Day } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
+import { clockText } from "@/lib/wording";
 import { device } from "@/platform/device";
-import { claimStorage } from "@/platform/storage";
+import { claimStorage, watchStorageOwner } from "@/platform/storage";
 
 const AppContext = createContext<App | null>(null);
 
@@ -16,9 +17,11 @@ export function AppProvider({ children }: { children: ReactNode }): ReactNode {
   const [app] = useState(() => createApp(device));
   useEffect(() => {
     const { launch, yieldToOtherTab, close } = app.lifecycle;
-    const release = claimStorage((isOwner) => (isOwner ? launch() : yieldToOtherTab()));
+    const stopWatching = watchStorageOwner((isOwner) => (isOwner ? launch() : yieldToOtherTab()));
+    claimStorage();
+    void launch();
     return () => {
-      release();
+      stopWatching();
       close();
     };
   }, [app]);
@@ -39,7 +42,16 @@ export const useStoreState = <T,>(select: (state: StoreState) => T): T =>
 export const useData = <T,>(select: (data: Data) => T): T =>
   useStoreState((state) => select(state.data));
 
+/** The day that work counts for. Deadlines go by `useCalendarDay`. */
 export const useToday = (): Day => useStoreState((state) => state.today);
+
+export const useCalendarDay = (): Day => useStoreState((state) => state.calendarDay);
 
 /** Renders again only when `select` gives a new value, so select what is shown, not the time. */
 export const useClock = <T,>(select: (now: number) => T): T => useStore(useApp().clock, select);
+
+/** Writes an `HH:MM` time in the phone's style. */
+export function useClockText(): (time: string) => string {
+  const uses24HourClock = useStoreState((state) => state.uses24HourClock);
+  return (time) => clockText(time, uses24HourClock);
+}

@@ -1,10 +1,12 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { type AlertPermission, createAlertPermission } from "./alerts/permission";
+import { createRinger, type Ringer } from "./alerts/ringer";
+import { createAlertSync } from "./alerts/sync";
 import { type Commands, createCommands } from "./commands";
-import { createEngine } from "./engine/engine";
+import { createEngine, type Engine } from "./engine/engine";
+import { createForeground } from "./lifecycle/foreground";
 import { createLifecycle, type Lifecycle } from "./lifecycle/lifecycle";
-import { createVault } from "./storage/persistence";
 import { createAppStore, type Store } from "./store";
 
 import type { Device } from "@/platform/types";
@@ -13,21 +15,26 @@ import type { Device } from "@/platform/types";
 export interface App {
   store: Store;
   clock: StoreApi<number>;
+  engine: Engine;
   commands: Commands;
   permission: AlertPermission;
+  ringer: Ringer;
   lifecycle: Lifecycle;
 }
 
 export function createApp(device: Device): App {
   const store = createAppStore();
-  const vault = createVault(device.storage, store);
-  const engine = createEngine(device, store, vault);
+  const ringer = createRinger(device, store);
+  const engine = createEngine(device, store, ringer, createAlertSync(device.alerts, store));
   const permission = createAlertPermission(device.alerts, store, engine);
+  const foreground = createForeground(device, store, engine, permission);
   return {
     store,
     clock: engine.clock,
+    engine,
     commands: createCommands(store, engine, permission),
     permission,
-    lifecycle: createLifecycle(device, store, vault, engine, permission),
+    ringer,
+    lifecycle: createLifecycle(device, store, engine, foreground),
   };
 }

@@ -27,7 +27,7 @@ test("unreadable settings stop the launch, by name, until Retry", async () => {
 });
 
 test("a newer version's data is explained, and the app can go on without it", async () => {
-  phone.disk.set("focus-timer:projects", '{"schemaVersion":2}');
+  phone.disk.set("focus-timer:projects", '{"schemaVersion":3}');
   await openApp();
   await press("continue");
   expect(dial()).toBe("Ready 25:00");
@@ -69,7 +69,7 @@ test("a failed write and a failed alert are both shown while the block runs", as
   phone.broken.add("notifications");
   await pressAll("discipline-Code", "start");
   expect([dial(), has("alerts-failed")]).toEqual(["Focus 25:00", true]);
-  expect(textOf("toast")).toContain("Could not save.");
+  expect(textOf("toast")).toContain("Storage is full");
 });
 
 test.each([

@@ -1,4 +1,9 @@
-import { cadenceForm, eraseForm, noteForm, projectForm, readForm, taskForm } from "@/lib/forms";
+import { noteForm } from "@/lib/forms/block";
+import { cadenceForm } from "@/lib/forms/cadence";
+import { readForm } from "@/lib/forms/fields";
+import { projectForm } from "@/lib/forms/project";
+import { eraseForm } from "@/lib/forms/settings";
+import { taskForm } from "@/lib/forms/task";
 import { countdownText, durationText } from "@/lib/wording";
 
 const cadence = (changes) =>

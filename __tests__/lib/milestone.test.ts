@@ -58,7 +58,7 @@ describe.each(ZONES)("in %s", (zone) => {
       worked(13, "milestone"),
       worked(14, "milestone"),
     ]);
-    expect(milestoneDays(blocks, TODAY, 14)).toBe(2);
+    expect(milestoneDays({ ...EMPTY_DATA, blocks }, TODAY, 14)).toBe(2);
   });
 });
 

@@ -11,11 +11,11 @@ import {
   settle,
   wait,
 } from "../support/process";
-import { command, tickingTimer, tickUntil } from "../support/tickingTimer";
+import { blockOnly, command, tickingTimer, tickUntil } from "../support/tickingTimer";
 import { at } from "../support/time";
 
 import { SPRINT } from "@/lib/cadences";
-import { isActive, remainingMs } from "@/lib/timer/state";
+import { isActive, isInFocus, remainingMs } from "@/lib/timer/state";
 
 const NO_BREAK = {
   ...SPRINT,
@@ -39,6 +39,26 @@ const action = fc.oneof(
       fc.constantFrom("start", "start", "start", "pause", "resume", "resume", "skip", "stop"),
     ),
   },
+  {
+    weight: 5,
+    arbitrary: fc.tuple(
+      fc.constantFrom(
+        "extend",
+        "finishNow",
+        "keptWorking",
+        "keptWorking",
+        "disown",
+        "discardBlock",
+      ),
+    ),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.tuple(
+      fc.constantFrom("switchNow", "switchNow", "switchWhole"),
+      fc.constantFrom("Art", "Audio", "Level"),
+    ),
+  },
   { weight: 2, arbitrary: fc.tuple(fc.constant("autoStart"), fc.constantFrom(true, true, false)) },
   {
     weight: 1,
@@ -47,7 +67,7 @@ const action = fc.oneof(
       fc.constantFrom("bug-hunt", "milestone", NO_BREAK.id),
     ),
   },
-  { weight: 5, arbitrary: fc.tuple(fc.constantFrom("watch", "pocket", "clockForward"), duration) },
+  { weight: 10, arbitrary: fc.tuple(fc.constantFrom("watch", "pocket", "clockForward"), duration) },
   {
     weight: 1,
     arbitrary: fc.tuple(
@@ -59,6 +79,23 @@ const action = fc.oneof(
 
 /** The process dies after so many writes and alert calls, and stays dead for a while. */
 const death = fc.option(fc.record({ afterEffects: fc.nat(4), staysDead: duration }), { freq: 2 });
+
+const WITH_ARGUMENTS = {
+  autoStart: ({ commands }, autoStart) => commands.changeSettings({ autoStart }),
+  cadence: ({ commands }, id) => commands.chooseCadence(id),
+  switchNow: ({ commands }, discipline) =>
+    commands.switchWork({ taskId: null, discipline }, "fromNow"),
+  switchWhole: ({ commands }, discipline) =>
+    commands.switchWork({ taskId: null, discipline }, "wholeBlock"),
+  keptWorking: (app) => app.commands.claimOvertime(app.blocks().at(-1)?.id ?? "none"),
+  disown(app) {
+    const block = app.blocks().findLast(({ prompt }) => prompt === "unattended");
+    return block ? app.commands.disownBlock(block.id) : app.commands.changeSettings({});
+  },
+};
+
+/** These pick "the latest block", which a clock that was set back makes a matter of opinion. */
+const NEED_ORDER = ["keptWorking", "disown"];
 
 /** Does the action to the app, and returns what it does to the reference. */
 async function perform(app, name, value) {
@@ -74,21 +111,29 @@ async function perform(app, name, value) {
     return { passTime: (timer) => tickUntil(timer, until + 1000) };
   }
   if (name === "pocket" || name === "clockBack") {
+    const lastShownAt = app.clock.getState();
     await setAppState("background");
     if (name === "pocket") await wait(value);
     else jest.setSystemTime(Date.now() - value);
     await setAppState("active");
-    return name === "pocket" ? { passTime, applied: "touch" } : { applied: name };
+    return name === "pocket"
+      ? { passTime, applied: "touch" }
+      : { applied: name, argument: { by: value, lastShownAt } };
   }
-  if (name === "autoStart") app.commands.changeSettings({ autoStart: value });
-  else if (name === "cadence") app.commands.chooseCadence(value);
+  if (name in WITH_ARGUMENTS) WITH_ARGUMENTS[name](app, value);
   else app.commands[name]();
   await settle();
   return { applied: name };
 }
 
+const summaryOf = ({ focusSecs, completed, continuedAt, discipline }) => ({
+  secs: focusSecs,
+  kind: (completed && "finished") || (continuedAt ? "part" : "stopped"),
+  discipline,
+});
+
 const sorted = (blocks) =>
-  blocks.map(({ focusSecs, completed }) => `${focusSecs} ${completed}`).sort();
+  blocks.map(({ secs, kind, discipline }) => `${secs} ${kind} ${discipline}`).sort();
 
 // An alert that is about to ring is left as it is, so only later ones are compared.
 const notImminent = (times) =>
@@ -99,7 +144,8 @@ const viewOfApp = (app) => ({
   left: isActive(app.timer()) ? remainingMs(app.timer(), Date.now()) : null,
   autoStart: app.data().settings.autoStart,
   cadence: app.timer().cadenceId,
-  blocks: sorted(app.blocks()),
+  discipline: isInFocus(app.timer()) ? app.timer().block.discipline : null,
+  blocks: sorted(app.blocks().map(summaryOf)),
   alerts: notImminent(pendingTimes()),
 });
 
@@ -108,6 +154,7 @@ const viewOfReference = (timer) => ({
   left: timer.phase === "focus" || timer.phase === "break" ? timer.left : null,
   autoStart: timer.autoStart,
   cadence: timer.cadence,
+  discipline: timer.phase === "focus" ? timer.discipline : null,
   blocks: sorted(timer.blocks),
   alerts: notImminent(tickUntil({ ...timer, bells: [] }, Infinity).bells),
 });
@@ -122,21 +169,30 @@ async function play(steps) {
   let app = await launch();
   app.commands.chooseDiscipline("Code");
   await settle();
-  let reference = tickingTimer(Date.now(), NO_BREAK.id);
+  // More than one, where a kill has left states that look alike so far.
+  let references = [tickingTimer(Date.now(), NO_BREAK.id)];
+  let wasClockSetBack = false;
 
   for (const [[name, value], dies] of steps) {
+    wasClockSetBack ||= name === "clockBack";
+    if (wasClockSetBack && NEED_ORDER.includes(name)) continue;
     const isKilled = dies && name !== "clockBack";
     if (isKilled) phone.effectsUntilKill = dies.afterEffects;
-    const { passTime = (timer) => timer, applied } = await perform(app, name, value);
-    const before = passTime(reference);
-    let outcomes = [applied ? command(before, applied, value) : before];
+    const {
+      passTime = (timer) => timer,
+      applied,
+      argument = value,
+    } = await perform(app, name, value);
+    let outcomes = references.map(passTime).flatMap((before) => {
+      if (!applied) return before;
+      const whole = command(before, applied, argument);
+      // A command that was cut short may be lost, or saved only as far as its touch or its block.
+      return phone.isDead
+        ? [whole, before, command(before, "touch"), blockOnly(before, applied, argument)]
+        : whole;
+    });
 
     if (isKilled) {
-      // A command that was cut short may be lost, or saved only as far as its touch or its block.
-      if (applied && phone.isDead) {
-        outcomes.push(before, command(before, "touch"));
-        if (applied === "skip" && before.phase === "focus") outcomes.push(command(before, "stop"));
-      }
       await kill();
       const saved = blocksOnDisk();
       await wait(dies.staysDead);
@@ -145,10 +201,11 @@ async function play(steps) {
       expect(app.blocks()).toEqual(expect.arrayContaining(saved));
     }
 
-    const views = outcomes.map(viewOfReference);
-    expect(views).toContainEqual(viewOfApp(app));
-    reference =
-      outcomes[views.findIndex((view) => JSON.stringify(view) === JSON.stringify(viewOfApp(app)))];
+    const distinct = [...new Map(outcomes.map((each) => [JSON.stringify(each), each])).values()];
+    const views = distinct.map(viewOfReference);
+    const view = viewOfApp(app);
+    expect(views).toContainEqual(view);
+    references = distinct.filter((_, n) => JSON.stringify(views[n]) === JSON.stringify(view));
     expect(blocksOnDisk()).toEqual(app.blocks());
     expect(new Set(app.blocks().map(({ id }) => id)).size).toBe(app.blocks().length);
     expect(app.blocks().filter((block) => block.endedAt < block.startedAt)).toEqual([]);
@@ -156,6 +213,6 @@ async function play(steps) {
 }
 
 test("through any kills, the app matches a timer that ticked every second", async () => {
-  const runs = fc.array(fc.tuple(action, death), { minLength: 8, maxLength: 24 });
-  await fc.assert(fc.asyncProperty(runs, play), { seed: 20270106, numRuns: 120 });
+  const runs = fc.array(fc.tuple(action, death), { minLength: 12, maxLength: 30 });
+  await fc.assert(fc.asyncProperty(runs, play), { seed: 20270106, numRuns: 150 });
 });

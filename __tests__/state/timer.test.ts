@@ -121,14 +121,14 @@ describe("auto-start", () => {
     expect(phone.rung.at(-1).body).toContain("The timer is waiting");
   });
 
-  test("a touch extends it, and shows that the block was attended", async () => {
+  test("a touch extends it, and the block can still be disowned", async () => {
     await startBlock({ autoStart: true });
     await kill();
     await waitUntil(at("10:40"));
     const app = await launch();
     expect(pendingTimes().at(-1)).toBe(at("12:30"));
     await waitUntil(at("10:55"));
-    expect(app.blocks().at(-1).prompt).toBe("note");
+    expect(app.blocks().at(-1).prompt).toBe("unattended");
   });
 
   test("a Skip meant for the break does not skip the block that has just begun", async () => {
@@ -161,17 +161,18 @@ describe("auto-start", () => {
     await waitUntil(at("09:45"));
     expect(app.blocks()).toMatchObject([
       { taskId: id, discipline: "Level", cadenceName: "Sprint" },
-      { taskId: null, discipline: "Level", cadenceName: "Bug Hunt", time: "09:30" },
+      { taskId: null, discipline: "Art", cadenceName: "Bug Hunt", time: "09:30" },
     ]);
   });
 });
 
 describe("the clock", () => {
-  test("set far back, it re-anchors the phase and its alerts", async () => {
-    const app = await startBlock();
+  test("found far back at launch, it re-anchors the phase and its alerts", async () => {
+    await startBlock();
     await wait(5 * MINUTE);
-    jest.setSystemTime(at("06:00"));
-    await wait(1000);
+    await kill();
+    jest.setSystemTime(at("06:00:01"));
+    const app = await launch();
     expect(remainingMs(app.timer(), Date.now())).toBe(25 * MINUTE);
     expect(pendingTimes()).toEqual([at("06:25:01"), at("06:30:01")]);
     await wait(25 * MINUTE);

@@ -27,7 +27,8 @@ function getItem(key) {
 function setItem(key, value) {
   if (typeof value !== "string") throw new Error("The value is not a string");
   const used = [...phone.disk.values()].reduce((sum, other) => sum + other.length, value.length);
-  if (phone.isDiskFull || phone.failsToWrite(key) || (isAndroid && used > DATABASE_MB * MB)) {
+  if (phone.failsToWrite(key)) throw new Error("disk I/O error");
+  if (phone.isDiskFull || (isAndroid && used > DATABASE_MB * MB)) {
     throw new Error("database or disk is full");
   }
   phone.disk.set(key, value);

@@ -2,9 +2,10 @@
 import { SPRINT } from "@/lib/cadences";
 import { type Day, MINUTE, shiftDay, startOf, toIso } from "@/lib/calendar";
 import { type Data, EMPTY_DATA } from "@/lib/data";
-import { idAt, type Identified, monthOf, type ByMonth, oldestFirst } from "@/lib/months";
-import { type Block, DISCIPLINES, type Project, type Task } from "@/lib/records";
-import { liveBlock } from "@/lib/timer/advance";
+import { idAt, oldestFirst } from "@/lib/lists";
+import { homeMonthOf, type ByMonth, type MonthlyRecord } from "@/lib/months";
+import { type Block, DISCIPLINES, type Project, type Settings, type Task } from "@/lib/records";
+import { liveBlock } from "@/lib/timer/blocks";
 import { encode } from "@/state/storage/codec";
 import { changedKeys, nameOf, valueAt } from "@/state/storage/keys";
 
@@ -32,16 +33,21 @@ function seeded(seed: number): (limit: number) => number {
   return (limit) => (state = (state * 48_271) % 2_147_483_647) % limit;
 }
 
-export function byMonth<T extends Identified>(records: readonly T[]): ByMonth<T> {
+export function byMonth<T extends MonthlyRecord>(records: readonly T[]): ByMonth<T> {
   const months: Record<string, T[]> = {};
   for (const record of [...records].sort(oldestFirst))
-    (months[monthOf(record.id)] ??= []).push(record);
+    (months[homeMonthOf(record)] ??= []).push(record);
   return months;
 }
 
 export function finishedBlock(at: number, changes: Partial<Block> = {}): Block {
   const plan = { cadence: SPRINT, taskId: null, discipline: "Code" } as const;
-  const { breakMin: _breakMin, unattended: _unattended, ...start } = liveBlock(plan, at, false);
+  const {
+    breakMin: _breakMin,
+    unattended: _unattended,
+    partsSecs: _partsSecs,
+    ...start
+  } = liveBlock(plan, at, false);
   const focusSecs = changes.focusSecs ?? SPRINT.focusMin * 60;
   return {
     ...start,
@@ -113,6 +119,13 @@ export function history(count: number, today: Day, seed = 1): Data {
   });
   return { ...EMPTY_DATA, projects: [project], tasks: byMonth(tasks), blocks: byMonth(blocks) };
 }
+
+/** Empty data, with these parts in place. */
+export const dataOf = (parts: Partial<Data>, settings: Partial<Settings> = {}): Data => ({
+  ...EMPTY_DATA,
+  settings: { ...EMPTY_DATA.settings, ...settings },
+  ...parts,
+});
 
 /** The storage keys and values that the app would have written for this data. */
 export function stored(changes: Partial<Data>): [string, string][] {

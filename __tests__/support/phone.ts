@@ -2,6 +2,7 @@
 const fresh = () => ({
   appState: "active",
   reducedMotion: false,
+  uses24HourClock: true,
   listeners: { appState: new Set(), reducedMotion: new Set(), alertOpened: new Set() },
 
   disk: new Map(),

@@ -7,6 +7,9 @@ import { at } from "./time";
 jest.mock("expo-notifications", () => jest.requireActual("./notifications"));
 jest.mock("expo-audio", () => jest.requireActual("./audio"));
 jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./asyncStorage"));
+jest.mock("expo-localization", () => ({
+  getCalendars: () => [{ uses24hourClock: jest.requireActual("./phone").phone.uses24HourClock }],
+}));
 jest.mock("expo-keep-awake", () => {
   const { nativeCall, phone: system } = jest.requireActual("./phone");
   return {
@@ -43,5 +46,7 @@ Vibration.vibrate = () => void (phone.vibrations += 1);
 beforeEach(() => {
   resetPhone();
   jest.clearAllMocks();
+  // Failures that the app recovers from are logged, and many tests cause them.
+  jest.spyOn(console, "warn").mockImplementation(() => {});
   jest.useFakeTimers({ now: at("09:00") });
 });

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { type FieldErrors, type Form, readForm } from "@/lib/forms";
+import { type FieldErrors, type Form, readForm } from "@/lib/forms/fields";
 import { t } from "@/locales/i18n";
 import type { CommandError } from "@/state/engine/engine";
 

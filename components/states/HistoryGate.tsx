@@ -3,26 +3,23 @@ import type { ReactNode } from "react";
 import { Placeholder } from "./Placeholder";
 
 import { t } from "@/locales/i18n";
-import { useStoreState } from "@/state/AppProvider";
+import { isLoaded, type Loadable } from "@/state/selectors";
 
-interface Props {
-  /** False while a month that the children need cannot be read. */
-  isComplete?: boolean;
-  children: ReactNode;
+interface Props<Value extends object> {
+  value: Loadable<Value>;
+  children: (value: Value) => ReactNode;
 }
 
-/** Shows its children once every month has been tried. */
-export function HistoryGate({ isComplete = true, children }: Props): ReactNode {
-  const isLoaded = useStoreState((state) => state.historyLoaded);
-  if (!isLoaded) return <Placeholder icon="clock" title={t("history.loading")} />;
-  if (!isComplete) {
-    return (
-      <Placeholder
-        icon="alert-triangle"
-        title={t("history.partial")}
-        detail={t("history.partialDetail")}
-      />
-    );
-  }
-  return children;
+/** Shows its children once their value is there, and until then says why it is not. */
+export function HistoryGate<Value extends object>({ value, children }: Props<Value>): ReactNode {
+  if (isLoaded(value)) return children(value);
+  return value === "loading" ? (
+    <Placeholder icon="clock" title={t("history.loading")} />
+  ) : (
+    <Placeholder
+      icon="alert-triangle"
+      title={t("history.partial")}
+      detail={t("history.partialDetail")}
+    />
+  );
 }

@@ -4,15 +4,15 @@ import { Notice } from "@/components/ui/Notice";
 import { adviceFor } from "@/lib/milestone";
 import { cadenceText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useStoreState, useCommands, useToday } from "@/state/AppProvider";
-import { isHistoryComplete } from "@/state/store";
+import { useStoreState, useCommands, useCalendarDay } from "@/state/AppProvider";
+import { isLoaded, selectHistory } from "@/state/selectors";
 
 /** Offers Milestone before a deadline, and a shorter cadence once it has become a habit. */
 export function AdviceLine(): ReactNode {
   const commands = useCommands();
-  const today = useToday();
+  const today = useCalendarDay();
   const data = useStoreState((state) => (state.historyLoaded ? state.data : null));
-  const isComplete = useStoreState(isHistoryComplete);
+  const isComplete = useStoreState((state) => isLoaded(selectHistory(state)));
   const advice = useMemo(() => data && adviceFor(data, today), [data, today]);
   if (!advice || (advice.kind === "easeOff" && !isComplete)) return null;
 

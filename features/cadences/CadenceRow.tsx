@@ -12,21 +12,20 @@ import { activeProject, deadlineOf, milestoneDays, wasMilestoneUsed } from "@/li
 import type { Cadence } from "@/lib/records";
 import { deadlineText, joinWithDot, durationText, lengthsText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useStoreState, useData, useToday } from "@/state/AppProvider";
-import { isHistoryComplete } from "@/state/store";
+import { useStoreState, useData, useCalendarDay } from "@/state/AppProvider";
+import { isLoaded, selectHistory } from "@/state/selectors";
 
 const USAGE_DAYS = 14;
 
 /** What choosing Milestone means today. */
 function MilestoneFacts(): ReactNode {
-  const today = useToday();
+  const today = useCalendarDay();
   const deadline = deadlineOf(
     useData((data) => activeProject(data.projects)),
     today,
   );
   const goal = useData((data) => data.settings.dailyGoal);
-  const blocks = useData((data) => data.blocks);
-  const showsUsage = useStoreState(isHistoryComplete) && wasMilestoneUsed(blocks);
+  const history = useStoreState(selectHistory);
   return (
     <>
       {deadline && (
@@ -36,9 +35,10 @@ function MilestoneFacts(): ReactNode {
       )}
       <AppText variant="small" color="quiet">
         {joinWithDot(
-          showsUsage &&
+          isLoaded(history) &&
+            wasMilestoneUsed(history.blocks) &&
             t("cadences.used", {
-              days: milestoneDays(blocks, today, USAGE_DAYS),
+              days: milestoneDays(history, today, USAGE_DAYS),
               span: USAGE_DAYS,
             }),
           t("cadences.goalLength", {

@@ -8,8 +8,8 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { confirmContent } from "@/components/ui/ConfirmSheet";
 import { layout } from "@/components/ui/layout";
 import type { SheetProps } from "@/components/ui/Sheet";
-import { isCadenceInUse } from "@/lib/edits";
-import { cadenceForm, type TypedCadence } from "@/lib/forms";
+import { cadenceUse } from "@/lib/edits/cadences";
+import { cadenceForm, type TypedCadence } from "@/lib/forms/cadence";
 import { type Cadence, LIMITS } from "@/lib/records";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
@@ -32,7 +32,7 @@ export function useCadenceEditor(): CadenceEditor {
   const [editing, setEditing] = useState<{ id: string | null; wantsDelete?: boolean } | null>(null);
   const id = editing?.id ?? null;
   const others = useData((data) => data.cadences).filter((cadence) => cadence.id !== id);
-  const isInUse = useData((data) => id !== null && isCadenceInUse(data, id));
+  const isInUse = useData((data) => id !== null && cadenceUse(data, id) !== null);
   const form = useForm(cadenceForm(others), typedOf(null));
   const close = (): void => setEditing(null);
 

@@ -23,8 +23,8 @@ import type { Block } from "@/lib/records";
 import { dayText, joinWithDot, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { shareMarkdown } from "@/platform/share";
-import { useApp, useStoreState, useData } from "@/state/AppProvider";
-import { isDayComplete } from "@/state/store";
+import { useApp, useStoreState } from "@/state/AppProvider";
+import { isLoaded, selectHistoryOfDay } from "@/state/selectors";
 
 function Summary({ day, blocks }: { day: Day; blocks: readonly Block[] }): ReactNode {
   return (
@@ -44,11 +44,8 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
   const [day, setDay] = useState(firstDay);
   const [pendingDelete, setPendingDelete] = useState<Block | null>(null);
   const [isSharing, setSharing] = useState(false);
-  const blocks = blocksOn(
-    useData((data) => data.blocks),
-    day,
-  );
-  const isComplete = useStoreState((state) => isDayComplete(state, day));
+  const history = useStoreState((state) => selectHistoryOfDay(state, day));
+  const blocks = isLoaded(history) ? blocksOn(history, day) : [];
   const editor = useNoteEditor();
 
   useModalLock(editor.blockId !== null || isSharing);
@@ -82,7 +79,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       kind="main"
       icon="share"
       label={t("dayLog.export")}
-      disabled={!isComplete || blocks.length === 0}
+      disabled={blocks.length === 0}
       onPress={share}
       testID="export"
     />
@@ -95,28 +92,30 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       holdsList
     >
       <DaySelector day={day} onChange={(next) => editor.finish() && setDay(next)} />
-      <HistoryGate isComplete={isComplete}>
-        <FlatList
-          data={blocks}
-          renderItem={({ item }) => (
-            <LogRow
-              block={item}
-              editor={editor}
-              onDelete={() => editor.finish() && setPendingDelete(item)}
-            />
-          )}
-          ListHeaderComponent={blocks.length > 0 ? <Summary day={day} blocks={blocks} /> : null}
-          ListEmptyComponent={
-            <Placeholder
-              icon="book-open"
-              title={t("dayLog.empty")}
-              detail={t("dayLog.emptyDetail")}
-            />
-          }
-          keyboardShouldPersistTaps="handled"
-          removeClippedSubviews={false}
-          contentContainerStyle={[layout.content, layout.stack, { flexGrow: 1 }]}
-        />
+      <HistoryGate value={history}>
+        {() => (
+          <FlatList
+            data={blocks}
+            renderItem={({ item }) => (
+              <LogRow
+                block={item}
+                editor={editor}
+                onDelete={() => editor.finish() && setPendingDelete(item)}
+              />
+            )}
+            ListHeaderComponent={blocks.length > 0 ? <Summary day={day} blocks={blocks} /> : null}
+            ListEmptyComponent={
+              <Placeholder
+                icon="book-open"
+                title={t("dayLog.empty")}
+                detail={t("dayLog.emptyDetail")}
+              />
+            }
+            keyboardShouldPersistTaps="handled"
+            removeClippedSubviews={false}
+            contentContainerStyle={[layout.content, layout.stack, { flexGrow: 1 }]}
+          />
+        )}
       </HistoryGate>
       {pendingDelete && (
         <ConfirmSheet

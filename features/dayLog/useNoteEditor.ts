@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { type FormState, useForm } from "@/components/forms/useForm";
 import { useOnBackground } from "@/components/forms/useOnBackground";
-import { noteForm } from "@/lib/forms";
+import { noteForm } from "@/lib/forms/block";
 import type { Block } from "@/lib/records";
 import { useCommands } from "@/state/AppProvider";
 

@@ -10,11 +10,11 @@ import { gaps } from "@/constants/theme";
 import { activeProject, deadlineOf } from "@/lib/milestone";
 import { deadlineText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useData, useCalendarDay } from "@/state/AppProvider";
 
 export function MilestoneBanner(): ReactNode {
   const project = useData((data) => activeProject(data.projects));
-  const deadline = deadlineOf(project, useToday());
+  const deadline = deadlineOf(project, useCalendarDay());
   const isClose = deadline?.isClose ?? false;
   const calmColor = deadline ? "text" : "quiet";
   return (

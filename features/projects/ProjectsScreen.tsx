@@ -14,10 +14,10 @@ import type { Project } from "@/lib/records";
 import { activeFirst } from "@/lib/taskGroups";
 import { deadlineText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useData, useCalendarDay } from "@/state/AppProvider";
 
 function ProjectRow({ project }: { project: Project }): ReactNode {
-  const deadline = deadlineOf(project, useToday());
+  const deadline = deadlineOf(project, useCalendarDay());
   return (
     <Touchable
       onPress={() => router.push(`/project/${project.id}`)}

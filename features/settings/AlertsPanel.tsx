@@ -9,8 +9,8 @@ import { Panel } from "@/components/ui/Panel";
 import { t } from "@/locales/i18n";
 import { openAlertSettings } from "@/platform/alerts";
 import type { TestResult } from "@/state/alerts/permission";
+import { areAlertsOff } from "@/state/alerts/state";
 import { useApp, useStoreState } from "@/state/AppProvider";
-import { areAlertsOff } from "@/state/store";
 
 export function AlertsPanel(): ReactNode {
   const { permission } = useApp();
@@ -20,16 +20,16 @@ export function AlertsPanel(): ReactNode {
   const shownStatus = areOff ? "denied" : (status ?? "undetermined");
 
   return (
-    <Panel title={t("settings.alerts")}>
+    <Panel title={t("alertSettings.alerts")}>
       <View style={layout.row}>
         <Icon name={areOff ? "bell-off" : "bell"} color={areOff ? "danger" : "quiet"} />
         <AppText variant="strong" fills testID="permission-status">
-          {t(`settings.permission.${shownStatus}`)}
+          {t(`alertSettings.permission.${shownStatus}`)}
         </AppText>
       </View>
       {status === "undetermined" && (
         <ActionButton
-          label={t("settings.allow")}
+          label={t("alertSettings.allow")}
           onPress={permission.request}
           testID="allow-alerts"
         />
@@ -37,18 +37,18 @@ export function AlertsPanel(): ReactNode {
       {openAlertSettings ? (
         <ActionButton
           icon="external-link"
-          label={t("settings.openSystem")}
+          label={t("alertSettings.openSystem")}
           onPress={openAlertSettings}
           testID="open-system-settings"
         />
       ) : (
         <AppText variant="small" color="quiet">
-          {t("settings.browserAlerts")}
+          {t("alertSettings.browserAlerts")}
         </AppText>
       )}
       <ActionButton
         icon="send"
-        label={t("settings.sendTest")}
+        label={t("alertSettings.sendTest")}
         onPress={() => permission.sendTestAlert().then(setTest)}
         testID="test-alert"
       />
@@ -57,7 +57,7 @@ export function AlertsPanel(): ReactNode {
         color={test === "untried" || test === "sent" ? "quiet" : "danger"}
         aria-live="polite"
       >
-        {t(`settings.test.${test}`)}
+        {t(`alertSettings.test.${test}`)}
       </AppText>
     </Panel>
   );

@@ -9,42 +9,42 @@ import { PillButton } from "@/components/ui/Pill";
 import { PillChoice } from "@/components/ui/PillChoice";
 import { type Tone, TONES } from "@/lib/records";
 import { t } from "@/locales/i18n";
-import { useCommands, useData } from "@/state/AppProvider";
+import { useApp, useData } from "@/state/AppProvider";
 
-const TONE_OPTIONS = TONES.map((value) => ({ value, label: t(`settings.tones.${value}`) }));
+const TONE_OPTIONS = TONES.map((value) => ({ value, label: t(`chime.tones.${value}`) }));
 
 export function ChimePanel(): ReactNode {
-  const commands = useCommands();
+  const { commands, ringer } = useApp();
   const { chimeTone, chimeVolume } = useData((data) => data.settings);
 
   function chooseTone(tone: Tone): void {
     commands.changeSettings({ chimeTone: tone });
-    commands.previewChime();
+    void ringer.chime();
   }
 
   return (
-    <Panel title={t("settings.chime")}>
+    <Panel title={t("chime.chime")}>
       <View style={[layout.wrap, { justifyContent: "space-between" }]}>
         <PillChoice
-          label={t("settings.tone")}
+          label={t("chime.tone")}
           options={TONE_OPTIONS}
           value={chimeTone}
           onChange={chooseTone}
           testID="tone"
         />
         <PillButton
-          label={t("settings.preview")}
+          label={t("chime.preview")}
           icon="volume-2"
-          onPress={commands.previewChime}
+          onPress={ringer.chime}
           testID="preview-chime"
         />
       </View>
       <Labelled
-        label={t("settings.volumeAt", { percent: Math.round(chimeVolume * 100) })}
-        hint={t("settings.volumeHint")}
+        label={t("chime.volumeAt", { percent: Math.round(chimeVolume * 100) })}
+        hint={t("chime.volumeHint")}
       >
         <LevelSlider
-          label={t("settings.volume")}
+          label={t("chime.volume")}
           value={chimeVolume}
           onChange={(volume) => commands.changeSettings({ chimeVolume: volume })}
           testID="chime-volume"

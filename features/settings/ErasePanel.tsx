@@ -6,7 +6,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { Sheet } from "@/components/ui/Sheet";
-import { eraseForm } from "@/lib/forms";
+import { eraseForm } from "@/lib/forms/settings";
 import { t } from "@/locales/i18n";
 import { useApp } from "@/state/AppProvider";
 

@@ -7,7 +7,8 @@ import { AppText } from "@/components/ui/AppText";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { gaps } from "@/constants/theme";
-import { goalForm, readForm } from "@/lib/forms";
+import { readForm } from "@/lib/forms/fields";
+import { goalForm } from "@/lib/forms/settings";
 import { LIMITS } from "@/lib/records";
 import { t } from "@/locales/i18n";
 

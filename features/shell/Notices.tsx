@@ -13,6 +13,7 @@ export function Notices(): ReactNode {
   const { commands, lifecycle } = useApp();
   const toasts = useStoreState((state) => state.toasts);
   const repaired = useStoreState((state) => state.repaired);
+  const lacksBackup = useStoreState((state) => state.withoutBackup.length > 0);
   const faults = faultsText(useStoreState((state) => state.faults));
   if (toasts.length === 0 && repaired.length === 0 && !faults) return null;
 
@@ -31,7 +32,9 @@ export function Notices(): ReactNode {
         <Notice
           kind="problem"
           icon="tool"
-          text={t("storage.repaired", { what: keysText(repaired) })}
+          text={t(lacksBackup ? "storage.damaged" : "storage.repaired", {
+            what: keysText(repaired),
+          })}
           onDismiss={commands.acknowledgeRepairs}
           testID="storage-repaired"
         />

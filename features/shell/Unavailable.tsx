@@ -9,6 +9,7 @@ import { Placeholder } from "@/components/states/Placeholder";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Page } from "@/components/ui/Page";
 import { t } from "@/locales/i18n";
+import { claimStorage } from "@/platform/storage";
 import { useApp, useStoreState } from "@/state/AppProvider";
 
 export function Blocked(): ReactNode {
@@ -40,13 +41,21 @@ export function Blocked(): ReactNode {
 }
 
 export function InAnotherTab(): ReactNode {
+  const { lifecycle } = useApp();
+
+  // Not a reload, which would drop the changes that this tab could not save.
+  function takeOver(): void {
+    claimStorage();
+    void lifecycle.launch();
+  }
+
   return (
     <Page title={t("common.appName")}>
       <Placeholder icon="copy" title={t("otherTab.title")} detail={t("otherTab.detail")}>
         <ActionButton
           kind="main"
           label={t("otherTab.useHere")}
-          onPress={() => location.reload()}
+          onPress={takeOver}
           testID="use-here"
         />
       </Placeholder>

@@ -1,7 +1,8 @@
 import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { type Key, locate } from "@/state/storage/keys";
-import type { StoreState, Fault } from "@/state/store";
+import type { Fault } from "@/state/storage/persistence";
+import type { StoreState } from "@/state/store";
 
 const MOST_NAMED = 3;
 

@@ -3,15 +3,18 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
+import { useMilestoneDays } from "./useMilestoneDays";
+
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { palette, gaps, heatColors } from "@/constants/theme";
+import type { History } from "@/lib/history";
 import { FULL_SHADE, type HeatCell, heatmap, HEATMAP_WEEKS } from "@/lib/stats/heatmap";
 import { dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { gridCellProps } from "@/platform/gridCell";
-import { useData, useToday } from "@/state/AppProvider";
+import { useToday } from "@/state/AppProvider";
 
 const ROWS = 7;
 const PITCH = 18;
@@ -24,14 +27,9 @@ const spokenCell = ({ day, count, shade }: HeatCell): string =>
     shade === FULL_SHADE && t("stats.goalReached"),
   );
 
-export function HeatmapCard(): ReactNode {
+export function HeatmapCard({ history }: { history: History }): ReactNode {
   const today = useToday();
-  const goal = useData((data) => data.settings.dailyGoal);
-  const cells = heatmap(
-    useData((data) => data.blocks),
-    goal,
-    today,
-  );
+  const cells = heatmap(history, today, useMilestoneDays());
   return (
     <Panel title={t("stats.heatmap", { weeks: HEATMAP_WEEKS })}>
       <View style={styles.grid}>

@@ -16,13 +16,12 @@ import { PillButton } from "@/components/ui/Pill";
 import { gaps } from "@/constants/theme";
 import { isEmpty } from "@/lib/months";
 import { t } from "@/locales/i18n";
-import { useStoreState, useData, useToday } from "@/state/AppProvider";
-import { isHistoryComplete } from "@/state/store";
+import { useStoreState, useToday } from "@/state/AppProvider";
+import { selectHistory } from "@/state/selectors";
 
 export function StatisticsScreen(): ReactNode {
-  const isComplete = useStoreState(isHistoryComplete);
+  const loadable = useStoreState(selectHistory);
   const today = useToday();
-  const hasBlocks = useData((data) => !isEmpty(data.blocks));
   return (
     <Page
       title={t("tabs.stats")}
@@ -34,24 +33,26 @@ export function StatisticsScreen(): ReactNode {
         />
       }
     >
-      <HistoryGate isComplete={isComplete}>
-        {hasBlocks ? (
-          <>
-            <WeekCard />
-            <EstimateCard />
-            <View style={[layout.wrap, { rowGap: gaps.smd }]}>
-              <WheelCard />
-              <StreakCard />
-            </View>
-            <HeatmapCard />
-          </>
-        ) : (
-          <Placeholder
-            icon="bar-chart-2"
-            title={t("stats.empty")}
-            detail={t("stats.emptyDetail")}
-          />
-        )}
+      <HistoryGate value={loadable}>
+        {(history) =>
+          !isEmpty(history.blocks) ? (
+            <>
+              <WeekCard history={history} />
+              <EstimateCard history={history} />
+              <View style={[layout.wrap, { rowGap: gaps.smd }]}>
+                <WheelCard history={history} />
+                <StreakCard history={history} />
+              </View>
+              <HeatmapCard history={history} />
+            </>
+          ) : (
+            <Placeholder
+              icon="bar-chart-2"
+              title={t("stats.empty")}
+              detail={t("stats.emptyDetail")}
+            />
+          )
+        }
       </HistoryGate>
     </Page>
   );

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useMilestoneDays } from "./useMilestoneDays";
+
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
+import type { History } from "@/lib/history";
 import { type Streaks, streaks } from "@/lib/stats/streak";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useToday } from "@/state/AppProvider";
 
 function Run({ label, days, testID }: { label: string; days: number; testID: string }): ReactNode {
   return (
@@ -23,16 +26,19 @@ function Run({ label, days, testID }: { label: string; days: number; testID: str
 const stakeText = ({ blocks, days }: NonNullable<Streaks["atStake"]>): string =>
   t(days === 1 ? "stats.startsStreak" : "stats.atStake", { count: blocks, days });
 
-export function StreakCard(): ReactNode {
-  const goal = useData((data) => data.settings.dailyGoal);
-  const { current, best, atStake } = streaks(
-    useData((data) => data.blocks),
-    goal,
+export function StreakCard({ history }: { history: History }): ReactNode {
+  const { current, isThroughYesterday, best, atStake } = streaks(
+    history,
     useToday(),
+    useMilestoneDays(),
   );
   return (
     <Panel style={styles.card}>
-      <Run label={t("stats.streak")} days={current} testID="streak" />
+      <Run
+        label={t(isThroughYesterday ? "stats.streakThroughYesterday" : "stats.streak")}
+        days={current}
+        testID="streak"
+      />
       <Run label={t("stats.bestStreak")} days={best} testID="best-streak" />
       {atStake && (
         <AppText variant="small" color="quiet">

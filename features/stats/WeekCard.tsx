@@ -8,10 +8,11 @@ import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { disciplineColors, gaps, TEXT_SCALE_CAP } from "@/constants/theme";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
+import type { History } from "@/lib/history";
 import { type DisciplineMinutes, weekSplit } from "@/lib/stats/week";
 import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useToday } from "@/state/AppProvider";
 
 const BAR_HEIGHT = 10;
 const LABEL_WIDTH = 58;
@@ -52,14 +53,11 @@ function Bar({ discipline, minutes, most }: DisciplineMinutes & { most: number }
   );
 }
 
-export function WeekCard(): ReactNode {
+export function WeekCard({ history }: { history: History }): ReactNode {
   const today = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
-  const split = weekSplit(
-    useData((data) => data.blocks),
-    monday,
-  );
+  const split = weekSplit(history, monday);
   const most = Math.max(split[0]?.minutes ?? 0, 1);
   return (
     <Panel>

@@ -5,9 +5,10 @@ import Svg, { Circle, Line, Text } from "react-native-svg";
 import { Panel } from "@/components/ui/Panel";
 import { palette, fonts, gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
+import type { History } from "@/lib/history";
 import { blocksByHour } from "@/lib/stats/wheel";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useToday } from "@/state/AppProvider";
 
 const HUB = 17;
 const RIM = 54;
@@ -26,11 +27,8 @@ function spokenWheel(counts: readonly number[]): string {
   return t("stats.wheelLabel", { hours: hours.join(", ") || t("stats.wheelEmpty") });
 }
 
-export function WheelCard(): ReactNode {
-  const counts = blocksByHour(
-    useData((data) => data.blocks),
-    useToday(),
-  );
+export function WheelCard({ history }: { history: History }): ReactNode {
+  const counts = blocksByHour(history, useToday());
   const most = Math.max(...counts, 1);
   return (
     <Panel title={t("stats.wheel")} style={styles.card}>

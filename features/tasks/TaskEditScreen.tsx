@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useMultiplier } from "./useMultiplier";
+
 import { FormPage } from "@/components/forms/FormPage";
 import { Labelled } from "@/components/forms/Labelled";
 import { TextField } from "@/components/forms/TextField";
@@ -10,15 +12,17 @@ import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { PillChoice } from "@/components/ui/PillChoice";
-import { useMultiplier } from "@/features/stats/useMultiplier";
-import { estimateForm, readForm, type TaskFields, taskForm } from "@/lib/forms";
+import { readForm } from "@/lib/forms/fields";
+import { estimateForm, type TaskFields, taskForm } from "@/lib/forms/task";
+import { byId } from "@/lib/lists";
 import { activeProject } from "@/lib/milestone";
-import { byId, findById } from "@/lib/months";
+import { findById } from "@/lib/months";
 import { LIMITS, type Task } from "@/lib/records";
 import { planFor } from "@/lib/stats/multiplier";
 import { activeFirst } from "@/lib/taskGroups";
 import { t } from "@/locales/i18n";
-import { useCommands, useData } from "@/state/AppProvider";
+import { useCommands, useData, useStoreState } from "@/state/AppProvider";
+import { selectReadableHistory } from "@/state/selectors";
 
 const STATUSES = (["open", "done"] as const).map((value) => ({
   value,
@@ -28,7 +32,7 @@ const STATUSES = (["open", "done"] as const).map((value) => ({
 function useEstimateHint(typed: string): string {
   const multiplier = useMultiplier();
   const estimate = readForm(estimateForm, typed).fields;
-  return multiplier && estimate
+  return typeof multiplier === "object" && estimate
     ? t("stats.planFor", { estimate, plan: planFor(estimate, multiplier) })
     : t("common.range", LIMITS.estimateBlocks);
 }
@@ -118,11 +122,8 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
 
 export function TaskEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const history = useStoreState(selectReadableHistory);
   const task = useLastDefined(useData((data) => findById(data.tasks, id)));
   if (task || id === "new") return <TaskForm task={task} />;
-  return (
-    <HistoryGate>
-      <NotFound what="task" />
-    </HistoryGate>
-  );
+  return <HistoryGate value={history}>{() => <NotFound what="task" />}</HistoryGate>;
 }

@@ -7,13 +7,13 @@ import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
-import { completedOnTask } from "@/lib/history";
 import type { Task } from "@/lib/records";
 import { groupTasks, type TaskFilter } from "@/lib/taskGroups";
+import { totalsOnTask } from "@/lib/taskTotals";
 import { joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useStoreState, useData } from "@/state/AppProvider";
-import { isHistoryComplete } from "@/state/store";
+import { isLoaded, selectHistory } from "@/state/selectors";
 
 interface RowProps {
   task: Task;
@@ -22,8 +22,8 @@ interface RowProps {
 }
 
 function TaskRow({ task, isChosen, onPress }: RowProps): ReactNode {
-  const blocks = useData((data) => data.blocks);
-  const done = useStoreState(isHistoryComplete) ? completedOnTask(blocks, task.id) : "?";
+  const history = useStoreState(selectHistory);
+  const done = isLoaded(history) ? totalsOnTask(history, task.id).completed : "?";
   const progress = t("tasks.progress", { done, count: task.estimateBlocks });
   const isDone = task.status === "done";
   return (

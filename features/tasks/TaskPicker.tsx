@@ -16,10 +16,12 @@ import { gaps } from "@/constants/theme";
 import { chosenTask } from "@/lib/timer/session";
 import { isActive } from "@/lib/timer/state";
 import { t } from "@/locales/i18n";
-import { useCommands, useData } from "@/state/AppProvider";
+import { useCommands, useData, useStoreState } from "@/state/AppProvider";
+import { selectReadableHistory } from "@/state/selectors";
 
 export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
   const commands = useCommands();
+  const history = useStoreState(selectReadableHistory);
   const chosen = useData(chosenTask);
   const timer = useData((data) => data.timer);
 
@@ -70,18 +72,20 @@ export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
       }
       holdsList
     >
-      <HistoryGate>
-        <TaskList
-          filter="open"
-          chosenId={chosen?.id}
-          onPress={({ id }) => choose(id)}
-          header={noTask}
-          empty={
-            <AppText variant="small" color="quiet">
-              {t("tasks.pickerEmpty")}
-            </AppText>
-          }
-        />
+      <HistoryGate value={history}>
+        {() => (
+          <TaskList
+            filter="open"
+            chosenId={chosen?.id}
+            onPress={({ id }) => choose(id)}
+            header={noTask}
+            empty={
+              <AppText variant="small" color="quiet">
+                {t("tasks.pickerEmpty")}
+              </AppText>
+            }
+          />
+        )}
       </HistoryGate>
     </Sheet>
   );

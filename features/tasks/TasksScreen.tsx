@@ -14,12 +14,14 @@ import { gaps } from "@/constants/theme";
 import { isEmpty } from "@/lib/months";
 import { TASK_FILTERS, type TaskFilter } from "@/lib/taskGroups";
 import { t } from "@/locales/i18n";
-import { useData } from "@/state/AppProvider";
+import { useData, useStoreState } from "@/state/AppProvider";
+import { selectReadableHistory } from "@/state/selectors";
 
 const FILTERS = TASK_FILTERS.map((value) => ({ value, label: t(`tasks.filter.${value}`) }));
 
 export function TasksScreen(): ReactNode {
   const [filter, setFilter] = useState<TaskFilter>("open");
+  const history = useStoreState(selectReadableHistory);
   const hasTasks = useData((data) => !isEmpty(data.tasks));
   const shown = hasTasks ? filter : "all";
   return (
@@ -43,29 +45,33 @@ export function TasksScreen(): ReactNode {
       }
       holdsList
     >
-      <HistoryGate>
-        {hasTasks && (
-          <View style={{ paddingHorizontal: gaps.md }}>
-            <PillChoice
-              label={t("tasks.status")}
-              options={FILTERS}
-              value={filter}
-              onChange={setFilter}
-              testID="filter"
+      <HistoryGate value={history}>
+        {() => (
+          <>
+            {hasTasks && (
+              <View style={{ paddingHorizontal: gaps.md }}>
+                <PillChoice
+                  label={t("tasks.status")}
+                  options={FILTERS}
+                  value={filter}
+                  onChange={setFilter}
+                  testID="filter"
+                />
+              </View>
+            )}
+            <TaskList
+              filter={shown}
+              onPress={({ id }) => router.push(`/task/${id}`)}
+              empty={
+                <Placeholder
+                  icon="check-square"
+                  title={t(`tasks.empty.${shown}`)}
+                  detail={t(`tasks.emptyDetail.${shown}`)}
+                />
+              }
             />
-          </View>
+          </>
         )}
-        <TaskList
-          filter={shown}
-          onPress={({ id }) => router.push(`/task/${id}`)}
-          empty={
-            <Placeholder
-              icon="check-square"
-              title={t(`tasks.empty.${shown}`)}
-              detail={t(`tasks.emptyDetail.${shown}`)}
-            />
-          }
-        />
       </HistoryGate>
     </Page>
   );

@@ -4,8 +4,8 @@ import { useAllowAlerts } from "./useAllowAlerts";
 
 import { Notice } from "@/components/ui/Notice";
 import { t } from "@/locales/i18n";
+import { areAlertsOff } from "@/state/alerts/state";
 import { useStoreState, useCommands, useData } from "@/state/AppProvider";
-import { areAlertsOff } from "@/state/store";
 
 export function AlertsBanner(): ReactNode {
   const commands = useCommands();

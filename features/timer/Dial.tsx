@@ -7,7 +7,7 @@ import { useFullSeconds, useSecondsLeft } from "./useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
 import { palette, corners, gaps } from "@/constants/theme";
-import { blocksOn, countCompleted } from "@/lib/history";
+import { progressToday } from "@/lib/stats/goal";
 import { chosenCadence } from "@/lib/timer/session";
 import { isActive, timedPhaseOf } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
@@ -41,8 +41,8 @@ function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): R
 function Caption({ size }: { size: number }): ReactNode {
   const today = useToday();
   const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
-  const done = useData((data) => countCompleted(blocksOn(data.blocks, today)));
-  const goal = useData((data) => data.settings.dailyGoal);
+  const done = useData((data) => progressToday(data, today).completed);
+  const goal = useData((data) => progressToday(data, today).goal);
   const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
   return (
     <View style={[styles.caption, { maxWidth: size * 0.7 }]}>

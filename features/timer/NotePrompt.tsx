@@ -4,7 +4,7 @@ import { NoteSheet } from "./NoteSheet";
 
 import { useIsModalLocked } from "@/components/ui/ModalLock";
 import { waitingPrompts } from "@/lib/history";
-import { byId } from "@/lib/months";
+import { byId } from "@/lib/lists";
 import { useData } from "@/state/AppProvider";
 
 /** Asks about finished blocks, oldest first, once nothing else is open. */

@@ -13,7 +13,8 @@ import { layout } from "@/components/ui/layout";
 import { PillButton } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import { timeOf } from "@/lib/calendar";
-import { noteForm } from "@/lib/forms";
+import { noteForm } from "@/lib/forms/block";
+import { byId } from "@/lib/lists";
 import { type Block, LIMITS } from "@/lib/records";
 import { lengthOf, oneLine } from "@/lib/text";
 import { countdownText, dayText, joinWithDot, taskTitle } from "@/lib/wording";
@@ -42,7 +43,8 @@ export function NoteSheet({
   const work = useData((data) =>
     block.taskId ? taskTitle(data.tasks, block.taskId) : block.discipline,
   );
-  const form = useForm(noteForm, { note: block.note });
+  const draft = useData((data) => byId(data.drafts, block.id));
+  const form = useForm(noteForm, { note: String(draft?.fields.note ?? block.note) });
   const length = lengthOf(oneLine(form.typed.note));
 
   // The sheet stays up for the next waiting block, so the form has to be started again for it.
@@ -53,8 +55,8 @@ export function NoteSheet({
   }
 
   const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
-  const dismiss = (): void => commands.dismissPrompts([block.id]);
-  useOnBackground(() => form.submit(({ note }) => commands.saveDraft(block.id, note)));
+  const dismiss = (): unknown => commands.dismissPrompts([block.id]);
+  useOnBackground(() => commands.saveDraft(block.id, form.typed));
 
   const buttons = (
     <View style={layout.row}>
@@ -94,7 +96,7 @@ export function NoteSheet({
           {block.prompt === "unattended" && (
             <PillButton
               label={t("note.notWorking")}
-              onPress={() => commands.deleteBlock(block.id)}
+              onPress={() => commands.disownBlock(block.id)}
               testID="note-not-working"
             />
           )}

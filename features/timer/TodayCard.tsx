@@ -7,17 +7,14 @@ import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { palette, corners, gaps } from "@/constants/theme";
-import { blocksOn, countCompleted, totalMinutes } from "@/lib/history";
+import { blocksOn, countCompleted, historyOf, totalMinutes } from "@/lib/history";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData, useToday } from "@/state/AppProvider";
 
 export function TodayCard(): ReactNode {
   const today = useToday();
-  const blocks = blocksOn(
-    useData((data) => data.blocks),
-    today,
-  );
+  const blocks = blocksOn(useData(historyOf), today);
   const goal = useData((data) => data.settings.dailyGoal);
   const done = countCompleted(blocks);
   return (

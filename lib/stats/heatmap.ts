@@ -1,7 +1,6 @@
 import { type Day, daysFrom, mondayOf, shiftDay } from "../calendar";
-import { blocksOn, countCompleted } from "../history";
-import type { ByMonth } from "../months";
-import type { Block } from "../records";
+import type { History } from "../history";
+import { progressOn } from "./goal";
 
 export const HEATMAP_WEEKS = 18;
 
@@ -23,10 +22,14 @@ export function shadeOf(count: number, goal: number): Shade {
 }
 
 /** One cell a day, from a Monday to this week's Sunday. */
-export function heatmap(blocks: ByMonth<Block>, goal: number, today: Day): HeatCell[] {
+export function heatmap(
+  history: History,
+  today: Day,
+  milestoneDays: readonly Day[] = [],
+): HeatCell[] {
   const first = shiftDay(mondayOf(today), -7 * (HEATMAP_WEEKS - 1));
   return daysFrom(first, 7 * HEATMAP_WEEKS).map((day) => {
-    const count = countCompleted(blocksOn(blocks, day));
+    const { completed: count, goal } = progressOn(history, day, milestoneDays);
     return { day, count, shade: shadeOf(count, goal), isFuture: day > today };
   });
 }

@@ -1,8 +1,9 @@
-import { type Day, shiftDay, startOf } from "../calendar";
-import { completedOnTask } from "../history";
-import { memoizeWeak, type ByMonth } from "../months";
-import type { Block, Task } from "../records";
+import { type Day, shiftDay, startOfWorkday, toIso } from "../calendar";
+import type { History } from "../history";
+import { memoizeWeak } from "../memoize";
+import type { Task } from "../records";
 import { byStatus } from "../taskGroups";
+import { taskTotalsUpTo } from "../taskTotals";
 
 export const FEWEST_SAMPLES = 3;
 const WINDOW_DAYS = 90;
@@ -15,6 +16,9 @@ export interface Multiplier {
   typicalEstimate: number;
 }
 
+/** Why there is no multiplier. */
+export type NoMultiplier = "tooFewTasks" | "noBlocks";
+
 const roundHalfUp = (numerator: number, denominator: number): number =>
   Math.floor((2 * numerator + denominator) / (2 * denominator));
 
@@ -25,21 +29,25 @@ const lastCompletion = memoizeWeak((tasks: readonly Task[]) =>
   ),
 );
 
-export function multiplierOf(
-  tasks: ByMonth<Task>,
-  blocks: ByMonth<Block>,
-  today: Day,
-): Multiplier | null {
-  const since = startOf(shiftDay(today, 1 - WINDOW_DAYS)).toISOString();
-  const finished = Object.values(tasks)
+/** The tasks that were completed in the last 90 days, today included. */
+export function recentlyDone({ tasks, settings }: History, today: Day): Task[] {
+  const since = toIso(startOfWorkday(shiftDay(today, 1 - WINDOW_DAYS), settings));
+  const until = toIso(startOfWorkday(shiftDay(today, 1), settings));
+  return Object.values(tasks)
     .filter((month) => lastCompletion(month) >= since)
     .flatMap((month) => byStatus(month).done)
-    .filter((task) => (task.completedAt ?? "") >= since);
-  if (finished.length < FEWEST_SAMPLES) return null;
+    .filter(({ completedAt }) => completedAt && completedAt >= since && completedAt < until);
+}
 
+export function multiplierOf(history: History, today: Day): Multiplier | NoMultiplier {
+  const finished = recentlyDone(history, today);
+  if (finished.length < FEWEST_SAMPLES) return "tooFewTasks";
+
+  const totalsOf = taskTotalsUpTo(history, today);
+  const actual = finished.reduce((sum, task) => sum + totalsOf(task.id).completed, 0);
+  if (actual === 0) return "noBlocks";
   const estimates = finished.map((task) => task.estimateBlocks).sort((a, b) => a - b);
   const estimated = estimates.reduce((sum, estimate) => sum + estimate);
-  const actual = finished.reduce((sum, task) => sum + completedOnTask(blocks, task.id), 0);
   return {
     tenths: roundHalfUp(10 * actual, estimated),
     samples: finished.length,

@@ -1,7 +1,6 @@
 import { type Day, daysFrom } from "../calendar";
-import { blocksOn, totalMinutes } from "../history";
-import type { ByMonth } from "../months";
-import { type Block, type Discipline, DISCIPLINES } from "../records";
+import { blocksOn, type History, totalMinutes } from "../history";
+import { type Discipline, DISCIPLINES } from "../records";
 
 export interface DisciplineMinutes {
   discipline: Discipline;
@@ -9,10 +8,10 @@ export interface DisciplineMinutes {
 }
 
 /** The disciplines worked on in a week, largest first. Stopped blocks count. */
-export function weekSplit(blocks: ByMonth<Block>, monday: Day): DisciplineMinutes[] {
-  const week = daysFrom(monday, 7).flatMap((day) => blocksOn(blocks, day));
+export function weekSplit(history: History, monday: Day): DisciplineMinutes[] {
+  const week = daysFrom(monday, 7).flatMap((day) => blocksOn(history, day));
   return DISCIPLINES.flatMap((discipline) => {
-    const own = week.filter((block) => block.discipline === discipline);
-    return own.length > 0 ? { discipline, minutes: totalMinutes(own) } : [];
+    const minutes = totalMinutes(week.filter((block) => block.discipline === discipline));
+    return minutes > 0 ? { discipline, minutes } : [];
   }).sort((a, b) => b.minutes - a.minutes);
 }

@@ -1,13 +1,11 @@
-import { type Day, daysUpTo } from "../calendar";
-import { blocksOn, tally } from "../history";
-import type { ByMonth } from "../months";
-import type { Block } from "../records";
+import { type Day, daysUpTo, hourOf } from "../calendar";
+import { blocksOn, type History, tally } from "../history";
 
 /** Completed blocks of the last 30 days, counted by the hour in which they started. */
-export function blocksByHour(blocks: ByMonth<Block>, today: Day): number[] {
+export function blocksByHour(history: History, today: Day): number[] {
   const counts = new Map<number, number>();
-  for (const block of daysUpTo(today, 30).flatMap((day) => blocksOn(blocks, day))) {
-    if (block.completed) tally(counts, Number(block.time.slice(0, 2)), 1);
+  for (const block of daysUpTo(today, 30).flatMap((day) => blocksOn(history, day))) {
+    if (block.completed) tally(counts, hourOf(block.time), 1);
   }
   return Array.from({ length: 24 }, (_, hour) => counts.get(hour) ?? 0);
 }

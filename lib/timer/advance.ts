@@ -1,17 +1,15 @@
-import { dayOf, HOUR, MINUTE, SECOND, timeOf, toIso } from "../calendar";
-import { idAt } from "../months";
+import { HOUR, MINUTE, toIso } from "../calendar";
 import type { Block } from "../records";
+import { continuationOf, liveBlock, recordOf } from "./blocks";
 import {
   type ActiveTimer,
   type BlockPlan,
-  elapsedMs,
+  idleTimer,
   isActive,
   isInFocus,
   isRunning,
-  type LiveBlock,
-  phaseLength,
-  remainingMs,
-  idleTimer,
+  mostRemainingMs,
+  type Run,
   type RunningTimer,
   runningTimer,
   type Timer,
@@ -24,6 +22,7 @@ const AUTO_START_WINDOW = 2 * HOUR;
 export interface TimerContext {
   /** The block that follows a break by itself, or null when auto-start is off. */
   autoStart: BlockPlan | null;
+  dayStartHour: number;
   findRecorded: (id: string) => Block | undefined;
 }
 
@@ -36,82 +35,63 @@ export interface Boundary {
 
 export interface Outcome {
   timer: Timer;
-  /** Blocks that ended on the way and are not recorded yet. */
+  /** The records to add or replace. */
   blocks: Block[];
 }
 
-export const liveBlock = (plan: BlockPlan, at: number, unattended: boolean): LiveBlock => ({
-  id: idAt(at),
-  taskId: plan.taskId,
-  discipline: plan.discipline,
-  cadenceId: plan.cadence.id,
-  cadenceName: plan.cadence.name,
-  plannedFocusMin: plan.cadence.focusMin,
-  startedAt: toIso(at),
-  day: dayOf(at),
-  time: timeOf(at),
-  breakMin: plan.cadence.breakMin,
-  unattended,
-});
-
-/** The record of a focus phase that ends at `at`, on time or early. */
-export function recordOf(timer: ActiveTimer, at: number): Block {
-  const { breakMin: _breakMin, unattended, ...start } = timer.block;
-  const completed = remainingMs(timer, at) === 0;
-  const prompt = unattended ? "unattended" : "note";
-  return {
-    ...start,
-    endedAt: toIso(Math.max(at, Date.parse(start.startedAt))),
-    focusSecs: Math.floor(elapsedMs(timer, at) / SECOND),
-    completed,
-    note: "",
-    prompt: completed ? prompt : null,
-  };
-}
-
 /** The cap keeps a forgotten timer from logging blocks all night. */
-function mayAutoStart(
-  { autoStartsSinceTouch: count, touchedAt }: ActiveTimer,
-  at: number,
-): boolean {
-  return (
-    count === 0 || (count < MOST_AUTO_STARTS && at - Date.parse(touchedAt) < AUTO_START_WINDOW)
-  );
+function mayAutoStart(run: Run, at: number): boolean {
+  const { autoStartsSinceTouch: count, touchedAt, chain } = run;
+  const sinceTouch = at - Date.parse(touchedAt);
+  const isRecent = sinceTouch >= 0 && sinceTouch < AUTO_START_WINDOW;
+  return chain === "open" && (count === 0 || (count < MOST_AUTO_STARTS && isRecent));
 }
 
-function afterBreak(timer: ActiveTimer, at: number, { autoStart }: TimerContext): Timer {
-  if (!autoStart || !mayAutoStart(timer, at)) return idleTimer(timer, "breakDone");
-  const run = {
-    ...timer,
+function afterBreak(run: Run, at: number, { autoStart }: TimerContext): Timer {
+  if (!autoStart || !mayAutoStart(run, at)) return idleTimer(run, "breakDone", run.block);
+  const next = {
+    ...run,
     discipline: autoStart.discipline,
     block: liveBlock(autoStart, at, true),
-    autoStartsSinceTouch: timer.autoStartsSinceTouch + 1,
+    autoStartsSinceTouch: run.autoStartsSinceTouch + 1,
   };
-  return runningTimer(run, "focus", at, autoStart.cadence.focusMin * MINUTE);
+  return runningTimer(next, "focus", at, autoStart.cadence.focusMin * MINUTE);
 }
 
-export const afterFocus = (timer: ActiveTimer, at: number, context: TimerContext): Timer =>
-  timer.block.breakMin === 0
-    ? afterBreak(timer, at, context)
-    : runningTimer(timer, "break", at, timer.block.breakMin * MINUTE);
+export const afterFocus = (run: Run, at: number, context: TimerContext): Timer =>
+  run.block.breakMin === 0
+    ? afterBreak(run, at, context)
+    : runningTimer(run, "break", at, run.block.breakMin * MINUTE);
 
 /** A block is saved before the timer, so after a kill its record may be ahead. The record wins. */
-function past(record: Block, timer: ActiveTimer, context: TimerContext): Timer {
-  if (!record.completed) return idleTimer(timer, "idle");
-  // A record never ends before it starts, which hides its true end once the clock is set back.
-  const isClamped = record.endedAt === record.startedAt;
-  const end = (isClamped && timer.phaseEndsAt) || record.endedAt;
-  return afterFocus(timer, Date.parse(end), context);
+function resumeAfterRecorded(record: Block, timer: ActiveTimer, context: TimerContext): Timer {
+  if (record.continuedAt) {
+    const block = continuationOf(timer.block, Date.parse(record.continuedAt), record.focusSecs);
+    if (block.id > record.id) return { ...timer, block };
+  }
+  if (!record.completed) return idleTimer(timer, "idle", null);
+  // A record never ends before it starts, so after the clock is set back its end may be too late.
+  const ends = [record.endedAt, timer.phaseEndsAt ?? record.endedAt].map(Date.parse);
+  return afterFocus(timer, Math.min(...ends), context);
 }
 
-/** After the clock is set back, a phase never has more time left than it is long. */
-function reanchored(timer: Timer, now: number): Timer {
-  if (!isRunning(timer)) return timer;
-  const latestEnd = now + phaseLength(timer);
-  return Date.parse(timer.phaseEndsAt) > latestEnd
-    ? { ...timer, phaseStartedAt: toIso(now), phaseEndsAt: toIso(latestEnd) }
-    : timer;
+/** Follows a clock that was set back by so much, so that the time left stays as it was. */
+export function setBack(timer: Timer, by: number): Timer {
+  if (!isRunning(timer) || by <= 0) return timer;
+  const earlier = (instant: string): string => toIso(Date.parse(instant) - by);
+  return {
+    ...timer,
+    phaseStartedAt: earlier(timer.phaseStartedAt),
+    phaseEndsAt: earlier(timer.phaseEndsAt),
+    touchedAt: earlier(timer.touchedAt),
+  };
 }
+
+/** A phase never has more time left than it is long, though the clock was set back unseen. */
+const reanchored = (timer: Timer, now: number): Timer =>
+  isRunning(timer)
+    ? setBack(timer, Date.parse(timer.phaseEndsAt) - now - mostRemainingMs(timer))
+    : timer;
 
 /** Brings the timer up to `now`. This is the only place where time moves it. */
 export function advance(
@@ -125,13 +105,13 @@ export function advance(
   while (isActive(timer)) {
     const recorded = isInFocus(timer) && context.findRecorded(timer.block.id);
     if (recorded) {
-      timer = past(recorded, timer, context);
+      timer = resumeAfterRecorded(recorded, timer, context);
       continue;
     }
     if (!isRunning(timer)) break;
     const at = Date.parse(timer.phaseEndsAt);
     if (at > now) break;
-    if (timer.phase === "focus") blocks.push(recordOf(timer, at));
+    if (timer.phase === "focus") blocks.push(recordOf(timer, at, true));
     const after = (timer.phase === "focus" ? afterFocus : afterBreak)(timer, at, context);
     boundaries.push({ at, before: timer, after });
     timer = after;

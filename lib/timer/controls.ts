@@ -1,14 +1,19 @@
-import { MINUTE, SECOND, toIso } from "../calendar";
-import { freeInstant } from "../months";
-import { afterFocus, liveBlock, type Outcome, recordOf, type TimerContext } from "./advance";
+// Start, Pause, Resume, Stop and Skip.
+import { HOUR, MINUTE, SECOND, toIso, workdayAt, workdayOf } from "../calendar";
+import { byId, freeInstant } from "../lists";
+import { afterFocus, type Outcome, type TimerContext } from "./advance";
+import { isPlanMet, liveBlock, recordOf } from "./blocks";
+import { split } from "./split";
 import {
+  type ActiveTimer,
   type BlockPlan,
   elapsedMs,
+  idleTimer,
   isActive,
   isInFocus,
   isRunning,
   remainingMs,
-  idleTimer,
+  type Run,
   runningTimer,
   type Timer,
 } from "./state";
@@ -16,31 +21,38 @@ import {
 /** A button of the timer. It expects a timer that is already up to `now`. */
 export type Control = (timer: Timer, now: number, context: TimerContext) => Outcome;
 
-const only = (timer: Timer): Outcome => ({ timer, blocks: [] });
+export const withoutBlocks = (timer: Timer): Outcome => ({ timer, blocks: [] });
+
+/** What a run begins with when the user has just asked for it. */
+export const touchedAt = (now: number): Pick<Run, "touchedAt" | "autoStartsSinceTouch"> => ({
+  touchedAt: toIso(now),
+  autoStartsSinceTouch: 0,
+});
 
 export const start =
   (plan: BlockPlan | null): Control =>
   (timer, now, context) => {
-    if (!plan || isActive(timer)) return only(timer);
+    if (!plan || isActive(timer)) return withoutBlocks(timer);
     const startedAt = freeInstant(now, (id) => context.findRecorded(id) !== undefined);
-    const run = {
+    const run: Run = {
       ...timer,
+      ...touchedAt(now),
       taskId: plan.taskId,
       discipline: plan.discipline,
       block: liveBlock(plan, startedAt, false),
-      touchedAt: toIso(now),
-      autoStartsSinceTouch: 0,
+      chain: "open",
     };
-    return only(runningTimer(run, "focus", now, plan.cadence.focusMin * MINUTE));
+    return withoutBlocks(runningTimer(run, "focus", now, plan.cadence.focusMin * MINUTE));
   };
 
 export const pause: Control = (timer, now) =>
-  only(
+  withoutBlocks(
     isRunning(timer)
       ? {
           ...timer,
           phase: "paused",
           pausedPhase: timer.phase,
+          phaseStartedAt: toIso(now),
           phaseEndsAt: null,
           pausedRemainingSecs: remainingMs(timer, now) / SECOND,
           scheduledNotificationId: null,
@@ -48,42 +60,46 @@ export const pause: Control = (timer, now) =>
       : timer,
   );
 
-export const resume: Control = (timer, now) =>
-  only(
-    timer.phase === "paused"
-      ? runningTimer(timer, timer.pausedPhase, now, remainingMs(timer, now))
-      : timer,
-  );
+const wasLeftForAnotherDay = (timer: ActiveTimer, now: number, context: TimerContext): boolean =>
+  isInFocus(timer) &&
+  now - Date.parse(timer.phaseStartedAt) > HOUR &&
+  workdayAt(now, context) > workdayOf(timer.block, context);
+
+export const resume: Control = (timer, now, context) => {
+  if (timer.phase !== "paused") return withoutBlocks(timer);
+  const { timer: run, blocks } = wasLeftForAnotherDay(timer, now, context)
+    ? split(timer, now, context)
+    : { timer, blocks: [] };
+  const running = runningTimer(run, timer.pausedPhase, now, remainingMs(timer, now));
+  return { timer: { ...running, phaseLengthMs: timer.phaseLengthMs }, blocks };
+};
 
 export const stop: Control = (timer, now) => {
-  if (!isActive(timer)) return only(timer);
+  if (!isActive(timer)) return withoutBlocks(timer);
   return {
-    timer: idleTimer(timer, "idle"),
-    blocks: isInFocus(timer) ? [recordOf(timer, now)] : [],
+    timer: idleTimer(timer, "idle", timer.block),
+    blocks: isInFocus(timer) ? [recordOf(timer, now, isPlanMet(timer, now))] : [],
   };
 };
 
 export const skip: Control = (timer, now, context) => {
-  if (!isActive(timer)) return only(timer);
+  if (!isActive(timer)) return withoutBlocks(timer);
   // A tap this early in an auto-started block was aimed at the break before it.
-  if (timer.block.unattended && isInFocus(timer) && elapsedMs(timer, now) < SECOND)
-    return only(timer);
+  if (timer.autoStartsSinceTouch > 0 && isInFocus(timer) && elapsedMs(timer, now) < SECOND)
+    return withoutBlocks(timer);
   const stopped = stop(timer, now, context);
   if (isInFocus(timer) && timer.block.breakMin > 0) {
     return { ...stopped, timer: afterFocus(timer, now, context) };
   }
   const findRecorded: TimerContext["findRecorded"] = (id) =>
-    stopped.blocks.find((block) => block.id === id) ?? context.findRecorded(id);
+    byId(stopped.blocks, id) ?? context.findRecorded(id);
   const next = start(context.autoStart)(stopped.timer, now, { ...context, findRecorded });
   return { ...stopped, timer: next.timer };
 };
 
 /** Notes that the user is there, which lets auto-start go on. */
-export function touch(timer: Timer, now: number): Timer {
-  if (!isActive(timer)) return timer;
-  const block = { ...timer.block, unattended: false };
-  return { ...timer, block, touchedAt: toIso(now), autoStartsSinceTouch: 0 };
-}
+export const touch = (timer: Timer, now: number): Timer =>
+  isActive(timer) ? { ...timer, ...touchedAt(now) } : timer;
 
 /** Whether Stop or Skip would give up enough focus to be worth a question. */
 export const needsConfirm = (timer: Timer, now: number): boolean =>

@@ -34,10 +34,11 @@ export function nextBlock(data: Data): BlockPlan | null {
 
 function timerContext(data: Data): TimerContext {
   const { settings, timer, blocks } = data;
-  const autoStarts =
-    settings.autoStart && isActive(timer) && hasRoomForBlocks(blocks, timer.block.id);
+  const latest = isActive(timer) ? timer.block : timer.lastBlock;
+  const autoStarts = settings.autoStart && latest && hasRoomForBlocks(blocks, latest.day);
   return {
     autoStart: autoStarts ? nextBlock(data) : null,
+    dayStartHour: settings.dayStartHour,
     findRecorded: (id) => findById(blocks, id),
   };
 }

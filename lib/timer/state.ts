@@ -4,15 +4,17 @@ import { MINUTE, SECOND, toIso } from "../calendar";
 import {
   blockStartEntries,
   type Cadence,
-  type Discipline,
   discipline,
   instant,
   integer,
   LIMITS,
+  type Work,
 } from "../records";
 
 /** More than the longest chain of alerts, so that no two pending alerts share an id. */
 export const ALERT_IDS: readonly string[] = Array.from({ length: 10 }, (_, n) => `phase-${n}`);
+
+export const LONGEST_FOCUS = LIMITS.blockMin.max * MINUTE;
 
 const alertIdAfter = (id: string | null): string =>
   `phase-${(ALERT_IDS.indexOf(id ?? "") + 1) % ALERT_IDS.length}`;
@@ -28,8 +30,10 @@ export type Choice = v.InferOutput<typeof choiceSchema>;
 const liveBlockSchema = v.object({
   ...blockStartEntries,
   breakMin: integer(LIMITS.breakMin),
-  /** Auto-started, with no touch since. */
+  /** Auto-started, so nobody may have been there. */
   unattended: v.boolean(),
+  /** The seconds of this focus phase that are already recorded as parts. */
+  partsSecs: integer({ min: 0, max: LONGEST_FOCUS / SECOND }),
 });
 export type LiveBlock = v.InferOutput<typeof liveBlockSchema>;
 
@@ -39,15 +43,25 @@ export type TimedPhase = v.InferOutput<typeof timedPhase>;
 const activeEntries = {
   ...choiceSchema.entries,
   block: liveBlockSchema,
+  /** While paused, when the pause began. */
   phaseStartedAt: instant,
+  /** Of the focus or the break, with any extension and without pauses. */
+  phaseLengthMs: integer({ min: MINUTE, max: LONGEST_FOCUS }),
   touchedAt: instant,
   autoStartsSinceTouch: integer({ min: 0, max: ALERT_IDS.length }),
+  /**
+   * Disowning a block ends the chain of auto-starts. It is "questioned" until the user has said
+   * what becomes of an auto-started block that was running then.
+   */
+  chain: v.picklist(["open", "questioned", "ended"]),
 };
 
 const idleSchema = v.object({
   ...choiceSchema.entries,
   phase: v.picklist(["idle", "breakDone"]),
   block: v.null(),
+  /** The block that ran last, which the user may say went on after its bell. */
+  lastBlock: v.nullable(liveBlockSchema),
   phaseStartedAt: v.null(),
   phaseEndsAt: v.null(),
   pausedRemainingSecs: v.null(),
@@ -68,7 +82,7 @@ const pausedSchema = v.object({
   pausedPhase: timedPhase,
   phaseEndsAt: v.null(),
   /** Fractional, so that pausing often neither gains nor loses time. */
-  pausedRemainingSecs: v.pipe(v.number(), v.minValue(0), v.maxValue(LIMITS.focusMin.max * 60)),
+  pausedRemainingSecs: v.pipe(v.number(), v.minValue(0), v.maxValue(LONGEST_FOCUS / SECOND)),
   scheduledNotificationId: v.null(),
 });
 
@@ -79,10 +93,8 @@ export type RunningTimer = v.InferOutput<typeof runningSchema>;
 export type ActiveTimer = RunningTimer | v.InferOutput<typeof pausedSchema>;
 
 /** A choice that is complete enough to start a block from. */
-export interface BlockPlan {
+export interface BlockPlan extends Work {
   cadence: Cadence;
-  taskId: string | null;
-  discipline: Discipline;
 }
 
 export const isRunning = (timer: Timer): timer is RunningTimer => timer.phaseEndsAt !== null;
@@ -95,18 +107,25 @@ export const timedPhaseOf = (timer: ActiveTimer): TimedPhase =>
 export const isInFocus = (timer: Timer): boolean =>
   isActive(timer) && timedPhaseOf(timer) === "focus";
 
-export const phaseLength = (timer: ActiveTimer): number =>
-  (isInFocus(timer) ? timer.block.plannedFocusMin : timer.block.breakMin) * MINUTE;
+/** The most time that can be left: what parts have recorded is spent, whatever the clock says. */
+export const mostRemainingMs = (timer: ActiveTimer): number =>
+  timer.phaseLengthMs - (isInFocus(timer) ? timer.block.partsSecs * SECOND : 0);
 
 export function remainingMs(timer: ActiveTimer, now: number): number {
   const left = isRunning(timer)
     ? Date.parse(timer.phaseEndsAt) - now
     : Math.round(timer.pausedRemainingSecs * SECOND);
-  return Math.min(Math.max(left, 0), phaseLength(timer));
+  return Math.min(Math.max(left, 0), mostRemainingMs(timer));
 }
 
 export const elapsedMs = (timer: ActiveTimer, now: number): number =>
-  phaseLength(timer) - remainingMs(timer, now);
+  timer.phaseLengthMs - remainingMs(timer, now);
+
+/** The focus of the running block itself, without that of the parts before it. */
+export const focusedSecs = (timer: ActiveTimer, now: number): number =>
+  Math.floor(elapsedMs(timer, now) / SECOND) - timer.block.partsSecs;
+
+export const plannedMs = ({ block }: ActiveTimer): number => block.plannedFocusMin * MINUTE;
 
 const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
   cadenceId,
@@ -114,18 +133,24 @@ const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
   discipline,
 });
 
-export const idleTimer = (choice: Choice, phase: "idle" | "breakDone"): Timer => ({
+export const idleTimer = (
+  choice: Choice,
+  phase: "idle" | "breakDone",
+  lastBlock: LiveBlock | null,
+): Timer => ({
   ...choiceOf(choice),
   phase,
   block: null,
+  lastBlock,
   phaseStartedAt: null,
   phaseEndsAt: null,
   pausedRemainingSecs: null,
   scheduledNotificationId: null,
 });
 
-type Run = Choice &
-  Pick<ActiveTimer, "block" | "touchedAt" | "autoStartsSinceTouch"> &
+/** What carries over from one phase to the next. */
+export type Run = Choice &
+  Pick<ActiveTimer, "block" | "touchedAt" | "autoStartsSinceTouch" | "chain"> &
   Pick<Timer, "scheduledNotificationId">;
 
 /** Runs `phase` for `length` milliseconds, under the alert id that follows the last one. */
@@ -139,9 +164,11 @@ export const runningTimer = (
   phase,
   block: run.block,
   phaseStartedAt: toIso(from),
+  phaseLengthMs: length,
   phaseEndsAt: toIso(from + length),
   pausedRemainingSecs: null,
   scheduledNotificationId: alertIdAfter(run.scheduledNotificationId),
   touchedAt: run.touchedAt,
   autoStartsSinceTouch: run.autoStartsSinceTouch,
+  chain: run.chain,
 });

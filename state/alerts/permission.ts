@@ -1,9 +1,10 @@
 // The permission to post alerts, and the test alert that proves it.
 import type { Engine } from "../engine/engine";
-import { areAlertsOff, type Store } from "../store";
+import type { Store } from "../store";
+import { areAlertsOff } from "./state";
 
 import { SECOND } from "@/lib/calendar";
-import { changeSettings } from "@/lib/edits";
+import { changeSettings } from "@/lib/edits/settings";
 import type { Settings } from "@/lib/records";
 import { t } from "@/locales/i18n";
 import type { AlertScheduler, Permission } from "@/platform/types";
@@ -29,7 +30,7 @@ export function createAlertPermission(
   let isAsking = false;
 
   function remember(changes: Partial<Settings>): void {
-    engine.step({ change: (data) => changeSettings(data, changes) });
+    engine.dispatch({ change: (data) => changeSettings(data, changes) });
   }
 
   function accept(permission: Permission): void {

@@ -3,12 +3,11 @@ import { MILESTONE } from "@/lib/cadences";
 import { dayOf, timeOf } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
 import { activeProject, deadlineOf } from "@/lib/milestone";
-import { findById } from "@/lib/months";
 import type { Tone } from "@/lib/records";
 import type { Boundary } from "@/lib/timer/advance";
 import { plannedBoundaries } from "@/lib/timer/session";
-import { isRunning, type LiveBlock } from "@/lib/timer/state";
-import { deadlineText, joinWithDot } from "@/lib/wording";
+import { isRunning } from "@/lib/timer/state";
+import { deadlineText, joinWithDot, workLabel } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import type { AlertMessage } from "@/platform/types";
 
@@ -18,15 +17,12 @@ export interface PlannedAlert {
   message: AlertMessage;
 }
 
-const workOf = ({ tasks }: Data, block: LiveBlock): string =>
-  findById(tasks, block.taskId)?.title ?? block.discipline;
-
 function whatComesNext(data: Data, { after }: Boundary): string {
   if (!isRunning(after)) return t("alerts.waiting");
   const time = timeOf(after.phaseEndsAt);
   return after.phase === "break"
     ? t("timer.breakUntil", { time })
-    : joinWithDot(t("alerts.nextBlock", { time }), workOf(data, after.block));
+    : joinWithDot(t("alerts.nextBlock", { time }), workLabel(data.tasks, after.block));
 }
 
 export function messageFor(data: Data, boundary: Boundary): AlertMessage {
@@ -38,7 +34,7 @@ export function messageFor(data: Data, boundary: Boundary): AlertMessage {
     id,
     title:
       phase === "focus"
-        ? joinWithDot(t("alerts.focusOver"), workOf(data, block))
+        ? joinWithDot(t("alerts.focusOver"), workLabel(data.tasks, block))
         : t("alerts.breakOver"),
     body: joinWithDot(whatComesNext(data, boundary), deadline && deadlineText(deadline)),
   };

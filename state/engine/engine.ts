@@ -1,26 +1,30 @@
 // The one path by which the data changes: catch up, run the rules, save, then sync the alerts.
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { createTicker } from "./ticker";
-import { messageFor } from "../alerts/plan";
-import { createAlertSync, LEAD } from "../alerts/sync";
+import type { Ringer } from "../alerts/ringer";
+import type { SyncAlerts } from "../alerts/sync";
 import { createQueue } from "../queue";
-import { changedKeys } from "../storage/keys";
-import type { Vault } from "../storage/persistence";
-import { setToast, type Store } from "../store";
+import type { Store } from "../store";
+import { type Commit, createStorageSync, type StorageSync } from "./storageSync";
+import { createTicker } from "./ticker";
 
-import { dayOf, SECOND } from "@/lib/calendar";
+import { dayOf, SECOND, workdayAt } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
-import type { Boundary } from "@/lib/timer/advance";
+import { restoreInvariants } from "@/lib/invariants";
+import { setBack } from "@/lib/timer/advance";
 import { touch } from "@/lib/timer/controls";
 import { catchUp } from "@/lib/timer/session";
-import { isRunning } from "@/lib/timer/state";
+import { isRunning, type Timer } from "@/lib/timer/state";
+import { logged } from "@/platform/log";
 import type { Device } from "@/platform/types";
 
 /** A boundary older than this was slept through, and a bell for it would only startle. */
 const LATEST_CHIME = 30 * SECOND;
 
-export type CommandError = "full" | "cadenceInUse";
+export type CommandError = "notReady" | "full" | "cadenceInUse" | "cadenceChosen";
+
+/** Null when the change was made. */
+export type CommandResult = CommandError | null;
 
 export interface CommandContext {
   now: number;
@@ -28,14 +32,14 @@ export interface CommandContext {
   phaseJustEnded: boolean;
 }
 
-export type Change = (data: Data, moment: CommandContext) => Data | CommandError;
+export type Change = (data: Data, context: CommandContext) => Data | CommandError;
 
-interface Step {
+interface Action {
   change?: Change;
   /** The user is there, which extends auto-start. */
   isTouch?: boolean;
   /** The app has just come to the front, so it rings for nothing that ended meanwhile. */
-  isArrival?: boolean;
+  isForegrounding?: boolean;
   /** Retry the unsaved keys and schedule every alert again, even if nothing changed. */
   force?: boolean;
 }
@@ -43,81 +47,82 @@ interface Step {
 export interface Engine {
   /** The time, apart from the store so that a tick wakes only what shows it. */
   clock: StoreApi<number>;
-  step: (step?: Step) => CommandError | null;
-  /** Stops ticking, silences the bell and lets the screen sleep, until the next step in front. */
-  rest: () => void;
-  syncAlerts: (force: boolean) => Promise<void>;
-  /** Resolves to whether the bell could be played. */
-  chime: () => Promise<boolean>;
+  storage: StorageSync;
+  dispatch: (action?: Action) => CommandResult;
+  /** Stops ticking, silences the bell and lets the screen sleep, until the next action in front. */
+  suspend: () => void;
+  syncAlerts: SyncAlerts;
 }
 
-export function createEngine(device: Device, store: Store, vault: Vault): Engine {
+const withTimer = (data: Data, timer: Timer): Data =>
+  timer === data.timer ? data : { ...data, timer };
+
+export function createEngine(
+  device: Device,
+  store: Store,
+  ringer: Ringer,
+  syncAlerts: SyncAlerts,
+): Engine {
   const clock = createStore(() => Date.now());
-  const syncAlerts = createAlertSync(device.alerts, store);
-  const ticker = createTicker((clockJumped) => step({ force: clockJumped }));
+  const ticker = createTicker((clockJumped) => dispatch({ force: clockJumped }));
   const enqueue = createQueue();
   let isKeptAwake = false;
+
+  const commit: Commit = (changed, alongside) => {
+    const state = store.getState();
+    const now = Date.now();
+    const today = workdayAt(now, changed.settings);
+    const calendarDay = dayOf(now);
+    const isSameDay = today === state.today && calendarDay === state.calendarDay;
+    if (changed === state.data && isSameDay && !alongside) return;
+    const data = restoreInvariants(changed, { areProjectsRead: storage.isRead("projects") });
+    store.setState({ ...alongside, data, today, calendarDay });
+  };
+  const storage = createStorageSync(device, store, commit);
 
   function keepAwake(on: boolean): void {
     if (on === isKeptAwake) return;
     isKeptAwake = on;
     // If the system refuses, the screen sleeps and the scheduled alert takes over.
-    enqueue(() => device.keepAwake(on)).catch(() => null);
+    enqueue(() => device.keepAwake(on)).catch(logged("keep the screen on"));
   }
 
-  function rest(): void {
+  function suspend(): void {
     ticker.stop();
-    device.bell.silence();
+    ringer.silence();
     keepAwake(false);
   }
 
-  async function chime(): Promise<boolean> {
-    const { chimeTone, chimeVolume } = store.getState().data.settings;
-    const hasPlayed = await device.bell.play(chimeTone, chimeVolume).then(
-      () => true,
-      () => false,
-    );
-    setToast(store, "bellFailed", !hasPlayed);
-    return hasPlayed;
-  }
-
-  /** The boundary's own alert is not shown in front, so a chime that fails needs another. */
-  async function ring(data: Data, boundary: Boundary): Promise<void> {
-    device.bell.vibrate();
-    if (await chime()) return;
-    const message = { ...messageFor(data, boundary), id: "failed-chime" };
-    await device.alerts
-      .schedule(Date.now() + LEAD, data.settings.chimeTone, message)
-      .catch(() => null);
-  }
-
-  function step({ change, isTouch, isArrival, force = false }: Step = {}): CommandError | null {
-    const { status, data: before, today } = store.getState();
-    if (status !== "ready") return null;
+  function dispatch({
+    change,
+    isTouch,
+    isForegrounding,
+    force = false,
+  }: Action = {}): CommandResult {
+    const { status, data: before } = store.getState();
+    if (status !== "ready") return "notReady";
     const now = Date.now();
-    const inFront = device.presence.isInFront();
 
-    const { data: current, boundaries } = catchUp(before, now);
+    const onTime = withTimer(before, setBack(before.timer, clock.getState() - now));
+    const { data: current, boundaries } = catchUp(onTime, now);
     const lastBoundary = boundaries.at(-1);
     const result = change ? change(current, { now, phaseJustEnded: !!lastBoundary }) : current;
-    let data = typeof result === "string" ? current : result;
-    if (isTouch && data.timer.block) data = { ...data, timer: touch(data.timer, now) };
+    const changed = typeof result === "string" ? current : result;
+    const data = isTouch ? withTimer(changed, touch(changed.timer, now)) : changed;
 
     clock.setState(now);
-    if (data !== before || dayOf(now) !== today) store.setState({ data, today: dayOf(now) });
-    if (data !== before || force) {
-      void vault.save(changedKeys(before, data)).then(() => syncAlerts(force));
-    }
+    commit(data);
+    if (data !== before || force) void storage.save().then(() => syncAlerts(force));
 
-    if (inFront) {
+    if (isTouch) ringer.noteTouch();
+    if (device.presence.isInFront()) {
       ticker.follow(data.timer, now);
       keepAwake(data.settings.keepAwake && isRunning(data.timer));
-      if (lastBoundary && !isArrival && now - lastBoundary.at < LATEST_CHIME) {
-        void ring(data, lastBoundary);
-      }
+      if (lastBoundary && !isForegrounding && now - lastBoundary.at < LATEST_CHIME)
+        void ringer.ring(lastBoundary);
     }
     return typeof result === "string" ? result : null;
   }
 
-  return { clock, step, rest, syncAlerts, chime };
+  return { clock, storage, dispatch, suspend, syncAlerts };
 }

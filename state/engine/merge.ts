@@ -1,33 +1,46 @@
-// Joins a value that was read late with the changes made while it was unread, losing neither.
+// Joins a stored value with the changes that were made without knowing it, losing neither.
 import { type Key, valueAt, withValue } from "../storage/keys";
 
 import type { Data } from "@/lib/data";
-import { byId, type Identified, oldestFirst } from "@/lib/months";
-import { DEFAULT_SETTINGS, type Settings } from "@/lib/records";
+import { byId, type Identified, oldestFirst } from "@/lib/lists";
+import type { Settings } from "@/lib/records";
 import { stop } from "@/lib/timer/controls";
 import { catchUp, press } from "@/lib/timer/session";
 import { isActive, type Timer } from "@/lib/timer/state";
 
-function mergeSettings(data: Data, stored: Settings): Data {
+type List = readonly Identified[];
+
+function mergeSettings(data: Data, stored: Settings, previous: Settings): Data {
   const changed = Object.entries(data.settings).filter(
-    ([name, value]) => value !== DEFAULT_SETTINGS[name as keyof Settings],
+    ([name, value]) => value !== previous[name as keyof Settings],
   );
   return { ...data, settings: { ...stored, ...Object.fromEntries(changed) } };
 }
 
-/** If both timers have a block, the stored one is recorded as far as the start of the newer. */
-function mergeTimer(data: Data, stored: Timer): Data {
-  if (!isActive(stored)) return data;
-  const restored = { ...data, timer: stored };
-  if (!isActive(data.timer)) return restored;
-  const handover = Date.parse(data.timer.block.startedAt);
-  return { ...press(catchUp(restored, handover).data, stop, handover), timer: data.timer };
+/** If the timers have different blocks, the older is recorded as far as the start of the newer. */
+function mergeTimer(data: Data, stored: Timer, previous: Timer): Data {
+  const own = data.timer;
+  if (!isActive(stored) || [previous.block?.id, own.block?.id].includes(stored.block.id))
+    return data;
+  if (!isActive(own)) return { ...data, timer: stored };
+  const [older, newer] = stored.block.id < own.block.id ? [stored, own] : [own, stored];
+  const handover = Date.parse(newer.block.startedAt);
+  const { data: caughtUp } = catchUp({ ...data, timer: older }, handover);
+  return { ...press(caughtUp, stop, handover), timer: newer };
 }
 
-export function merge(data: Data, key: Key, stored: unknown): Data {
-  if (key === "settings") return mergeSettings(data, stored as Settings);
-  if (key === "timer") return mergeTimer(data, stored as Timer);
-  const records = stored as Identified[];
-  const added = (valueAt(data, key) as Identified[]).filter(({ id }) => !byId(records, id));
-  return withValue(data, key, [...records, ...added].sort(oldestFirst));
+function mergeLists(own: List, stored: List, previous: List): List {
+  const changed = own.filter((record) => record !== byId(previous, record.id));
+  const isDeleted = (id: string): boolean => !!byId(previous, id) && !byId(own, id);
+  const others = stored.filter(({ id }) => !byId(changed, id) && !isDeleted(id));
+  return [...others, ...changed].sort(oldestFirst);
+}
+
+/** `previous` is the value from which the changes in `data` began. */
+export function merge(data: Data, key: Key, stored: unknown, previous: unknown): Data {
+  const own = valueAt(data, key);
+  if (own === previous) return withValue(data, key, stored);
+  if (key === "settings") return mergeSettings(data, stored as Settings, previous as Settings);
+  if (key === "timer") return mergeTimer(data, stored as Timer, previous as Timer);
+  return withValue(data, key, mergeLists(own as List, stored as List, (previous ?? []) as List));
 }

@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from "@/lib/calendar";
 import { isRunning, type Timer } from "@/lib/timer/state";
 
-/** A beat this far from its time means that the clock was changed, or that the device slept. */
+/** A tick this far from its time means that the clock was changed, or that the device slept. */
 const JUMP = 2 * SECOND;
 
 export interface Ticker {

@@ -1,16 +1,15 @@
-// Launching, leaving and returning, loading the history, and starting over.
-import { type AlertPermission, TEST_ALERT_ID } from "../alerts/permission";
+// The app's status: opening, ready or blocked, handed to another tab, closed, or started over.
+import { TEST_ALERT_ID } from "../alerts/permission";
 import type { Engine } from "../engine/engine";
-import { CORE_KEYS, type Key, locate } from "../storage/keys";
-import type { Vault } from "../storage/persistence";
-import { initialState, setToast, type Store } from "../store";
+import { CORE_KEYS, type Key } from "../storage/keys";
+import { NOTHING_LOADED, type Store } from "../store";
+import { setToast } from "../toasts";
+import type { Foreground } from "./foreground";
+import { isEssentialUnread, monthsNeededAtLaunch } from "./launchKeys";
+import { loadMonths } from "./loadMonths";
 
-import { dayOf } from "@/lib/calendar";
-import { completedByDayNumber, completedByTask, monthsHolding, summarise } from "@/lib/history";
-import { monthOf } from "@/lib/months";
-import { openTasks } from "@/lib/taskGroups";
-import { ALERT_IDS, type Timer } from "@/lib/timer/state";
-import type { Device, Unsubscribe } from "@/platform/types";
+import { logError, logged } from "@/platform/log";
+import type { Device } from "@/platform/types";
 
 export interface Lifecycle {
   /** Reads what the Timer needs and catches up. Older months wait for `loadHistory`. */
@@ -20,139 +19,75 @@ export interface Lifecycle {
   retry: () => Promise<void>;
   /** Opens a blocked app, leaving the keys that it cannot read untouched. */
   continueWithout: () => Promise<void>;
-  /** Leaves the storage and the alerts to another browser tab. */
+  /** Leaves the storage and the alerts to another browser tab. Unsaved changes wait here. */
   yieldToOtherTab: () => void;
   /** Stops running. Saves that are under way finish, and the scheduled alerts stay. */
   close: () => void;
   eraseAll: () => Promise<void>;
 }
 
-/** Today's blocks, any block that the timer may have left since, and the tasks that it names. */
-function neededAtLaunch(keys: readonly Key[], { block, taskId }: Timer): Key[] {
-  const [since = ""] = [
-    ...monthsHolding(dayOf(Date.now())),
-    ...(block ? [monthOf(block.id)] : []),
-  ].sort();
-  return keys.filter((key) => {
-    const { collection, month } = locate(key);
-    if (month === null) return false;
-    return collection === "blocks"
-      ? month >= since
-      : [taskId, block?.taskId].some((id) => id?.startsWith(month));
-  });
-}
-
-const newestFirst = (a: Key, b: Key): number =>
-  (locate(a).month ?? "~") < (locate(b).month ?? "~") ? 1 : -1;
-
 export function createLifecycle(
   device: Device,
   store: Store,
-  vault: Vault,
   engine: Engine,
-  permission: AlertPermission,
+  foreground: Foreground,
 ): Lifecycle {
-  let stopWatching: Unsubscribe | undefined;
-  let wasInFront = false;
+  const { storage } = engine;
   // Counts launches and closes, so that work from an earlier one stops where it is.
   let epoch = 0;
 
-  function arrive(): void {
-    engine.step({ isArrival: true, isTouch: wasInFront, force: true });
-    void permission.refresh();
-    if (wasInFront) device.tray.clear().catch(() => null);
+  function watchEpoch(): () => boolean {
+    const started = epoch;
+    return () => started !== epoch;
   }
 
-  function followPresence(): void {
-    if (device.presence.isInFront() === wasInFront) return;
-    wasInFront = !wasInFront;
-    if (wasInFront) return arrive();
-    // From here the scheduled alerts ring; a tick could cancel one just before it does.
-    engine.rest();
-    void vault.save([]);
+  function stop(): void {
+    foreground.stop();
+    epoch += 1;
   }
 
-  function shouldShowAlert(id: string): boolean {
-    if (!ALERT_IDS.includes(id) || !wasInFront || store.getState().status !== "ready") return true;
-    engine.step();
-    return false;
-  }
-
-  function stop(): number {
-    stopWatching?.();
-    stopWatching = undefined;
-    engine.rest();
-    return ++epoch;
-  }
-
-  /** What the catch-up depends on. An unreadable month of blocks can be merged in later. */
-  function isEssentialUnread(): boolean {
-    const { faults, data } = store.getState();
-    return (Object.keys(faults) as Key[]).some((key) => {
-      const { collection, month } = locate(key);
-      return month === null || (collection === "tasks" && data.timer.block !== null);
-    });
-  }
+  const load = (keys: readonly Key[]): Promise<void> =>
+    loadMonths(store, engine, keys, watchEpoch());
 
   async function open({ despiteFaults = false } = {}): Promise<void> {
-    const started = epoch;
-    if (!despiteFaults) await vault.load(CORE_KEYS);
-    await vault.load(neededAtLaunch(vault.unreadKeys(), store.getState().data.timer));
-    if (started !== epoch || store.getState().status === "ready") return;
-    if (!despiteFaults && isEssentialUnread()) return store.setState({ status: "blocked" });
+    const isCancelled = watchEpoch();
+    if (!despiteFaults) await storage.load(CORE_KEYS);
+    await storage.load(monthsNeededAtLaunch(storage.unreadKeys(), store.getState()));
+    if (isCancelled() || store.getState().status === "ready") return;
+    if (!despiteFaults && isEssentialUnread(store.getState()))
+      return store.setState({ status: "blocked" });
     store.setState({ status: "ready" });
-    wasInFront = device.presence.isInFront();
-    stopWatching = device.presence.onChange(followPresence);
-    arrive();
+    foreground.start();
   }
 
   async function launch(): Promise<void> {
-    const started = stop();
-    store.setState(initialState());
-    device.tray.onDue(shouldShowAlert);
-    const isOpen = await vault.open().then(
-      () => true,
-      () => false,
-    );
-    if (started !== epoch) return;
+    stop();
+    const isCancelled = watchEpoch();
+    store.setState({ ...NOTHING_LOADED, status: "opening" });
+    engine.clock.setState(Date.now());
+    foreground.prepare();
+    const isOpen = await storage.open().then(() => true, logged("open the storage", false));
+    if (isCancelled()) return;
     if (isOpen) await open();
     else store.setState({ status: "blocked" });
-  }
-
-  async function load(keys: readonly Key[]): Promise<void> {
-    const started = epoch;
-    // A month at a time, so that ticks, taps and saves get their turn in between.
-    for (const key of [...keys].sort(newestFirst)) {
-      await vault.load([key]);
-      if (started !== epoch) return;
-      const { collection, month } = locate(key);
-      if (collection === "blocks") summarise(store.getState().data.blocks[month] ?? []);
-    }
-    // Built now, so that no screen has to on its first opening.
-    const { blocks, tasks } = store.getState().data;
-    completedByTask(blocks);
-    completedByDayNumber(blocks);
-    openTasks(tasks);
-    store.setState({ historyLoaded: true });
-    await vault.save([]);
   }
 
   return {
     launch,
     continueWithout: () => open({ despiteFaults: true }),
 
-    loadHistory: () => load(vault.unreadKeys().filter((key) => !store.getState().faults[key])),
+    loadHistory: () => load(storage.unreadKeys().filter((key) => !store.getState().faults[key])),
 
     async retry() {
       const { status, faults } = store.getState();
       if (status === "blocked") return Object.keys(faults).length > 0 ? open() : launch();
-      await load(vault.unreadKeys());
-      engine.step({ isArrival: true, force: true });
+      await load(storage.unreadKeys());
+      engine.dispatch({ isForegrounding: true, force: true });
     },
 
     yieldToOtherTab() {
       stop();
-      vault.close();
+      storage.close();
       store.setState({ status: "otherTab" });
       void engine.syncAlerts(false);
     },
@@ -163,17 +98,21 @@ export function createLifecycle(
     },
 
     async eraseAll() {
-      const erased = vault.erase();
       epoch += 1;
-      const { permission: kept } = store.getState();
-      store.setState({ ...initialState(), status: "ready", historyLoaded: true, permission: kept });
-      engine.step({ force: true });
-      void Promise.allSettled([device.alerts.cancel(TEST_ALERT_ID), device.tray.clear()]);
-      await erased.catch(async () => {
+      const erased = storage.erase();
+      store.setState({ ...NOTHING_LOADED, historyLoaded: true });
+      engine.dispatch({ force: true, isTouch: true });
+      device.alerts.cancel(TEST_ALERT_ID).catch(logged("cancel the test alert"));
+      device.tray.clear().catch(logged("clear the alerts"));
+      try {
+        await erased;
+        setToast(store, "erased", true);
+      } catch (cause) {
+        logError("delete the data", cause);
         await launch();
         setToast(store, "eraseFailed", true);
-        await load(vault.unreadKeys());
-      });
+        await load(storage.unreadKeys());
+      }
     },
   };
 }

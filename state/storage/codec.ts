@@ -1,38 +1,38 @@
-// A key's value as text, and what can be kept of text that is damaged.
+// Stored values as text. Reading goes parse, migrate, validate, salvage.
 import * as v from "valibot";
 
-import { type Key, locate } from "./keys";
+import type { Collection } from "./keys";
+import { migrate, SCHEMA_VERSION } from "./migrations";
 
 import { EMPTY_DATA } from "@/lib/data";
-import { type Identified, monthOf } from "@/lib/months";
+import type { Identified } from "@/lib/lists";
 import {
   blockSchema,
   cadenceSchema,
   DEFAULT_SETTINGS,
+  draftSchema,
   projectSchema,
   settingsSchema,
   taskSchema,
 } from "@/lib/records";
 import { timerSchema } from "@/lib/timer/state";
 
-const SCHEMA_VERSION = 1;
-
 export interface Decoded {
+  /** All that was valid. */
   value: unknown;
-  isDamaged: boolean;
+  /** The records, or the settings, that were not. */
+  invalidCount: number;
 }
 
 const RECORD_SCHEMAS = {
   cadences: cadenceSchema,
   projects: projectSchema,
+  drafts: draftSchema,
   blocks: blockSchema,
   tasks: taskSchema,
 };
 
 const envelopeSchema = v.object({ schemaVersion: v.number(), data: v.optional(v.unknown()) });
-
-/** An object with no object inside it, as every record is. */
-const FLAT_OBJECT = /\{(?:[^{}"]|"(?:[^"\\]|\\.)*")*\}/g;
 
 export const encode = (data: unknown): string =>
   JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
@@ -45,34 +45,58 @@ function parseJson(text: string): unknown {
   }
 }
 
-function decodeSettings(data: unknown): Decoded {
+/** A list that was cut short is not JSON, but the objects before the cut still are. */
+function completeObjects(text: string): unknown[] {
+  const objects: unknown[] = [];
+  const starts: number[] = [];
+  for (const { 0: token, index } of text.matchAll(/"(?:[^"\\]|\\.)*"|[{}]/g)) {
+    if (token === "{") starts.push(index);
+    if (token === "}") objects.push(parseJson(text.slice(starts.pop() ?? index, index + 1)));
+  }
+  return objects;
+}
+
+function readSettings(data: unknown): Decoded {
   const stored: Record<string, unknown> = Object(data);
-  const valid = Object.entries(settingsSchema.entries)
+  const entries = Object.entries(settingsSchema.entries);
+  const valid = entries
     .filter(([name, schema]) => v.is(schema, stored[name]))
     .map(([name]) => [name, stored[name]]);
   return {
     value: { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) },
-    isDamaged: !v.is(settingsSchema, data),
+    invalidCount: entries.length - valid.length,
   };
 }
 
-export function decode(key: Key, text: string): Decoded | "newer" {
-  const envelope = parseJson(text);
-  const { schemaVersion = 0, data } = v.is(envelopeSchema, envelope) ? envelope : {};
-  if (schemaVersion > SCHEMA_VERSION) return "newer";
-
-  const { collection, month } = locate(key);
-  if (collection === "settings") return decodeSettings(data);
+/** Migrates, validates and salvages one parsed collection, from storage or from a backup file. */
+export function readCollection(collection: Collection, version: number, data: unknown): Decoded {
+  if (collection === "settings") return readSettings(migrate(collection, version, data));
   if (collection === "timer") {
-    const isValid = v.is(timerSchema, data);
-    return { value: isValid ? data : EMPTY_DATA.timer, isDamaged: !isValid };
+    const timer = migrate(collection, version, data);
+    const isValid = v.is(timerSchema, timer);
+    return { value: isValid ? timer : EMPTY_DATA.timer, invalidCount: isValid ? 0 : 1 };
   }
+  if (!Array.isArray(data)) return { value: [], invalidCount: 1 };
 
-  // A list that was cut short is not JSON, but the records before the cut still are.
-  const candidates = Array.isArray(data) ? data : (text.match(FLAT_OBJECT) ?? []).map(parseJson);
   const schema: v.GenericSchema<Identified> = RECORD_SCHEMAS[collection];
-  const value = candidates.filter(
-    (record) => v.is(schema, record) && (month === null || monthOf(record.id) === month),
-  );
-  return { value, isDamaged: candidates !== data || value.length < candidates.length };
+  const valid = new Map<string, Identified>();
+  for (const stored of data) {
+    const record = migrate(collection, version, stored);
+    if (v.is(schema, record) && !valid.has(record.id)) valid.set(record.id, record);
+  }
+  return { value: [...valid.values()], invalidCount: data.length - valid.size };
+}
+
+export function decode(collection: Collection, text: string): Decoded | "newer" {
+  const parsed = parseJson(text);
+  const envelope = v.is(envelopeSchema, parsed) ? parsed : null;
+  const version =
+    envelope?.schemaVersion ?? Number(/"schemaVersion":\s*(\d+)/.exec(text)?.[1] ?? 1);
+  if (version > SCHEMA_VERSION) return "newer";
+
+  const data = envelope?.data;
+  if (Array.isArray(data) || !(collection in RECORD_SCHEMAS))
+    return readCollection(collection, version, data);
+  const { value, invalidCount } = readCollection(collection, version, completeObjects(text));
+  return { value, invalidCount: invalidCount + 1 };
 }

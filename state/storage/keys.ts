@@ -1,20 +1,32 @@
 // Which part of the data lives under which storage key.
-import { bytesOf, isOverCapacity } from "@/lib/capacity";
+import { bytesOf, isMonthOverCapacity, isOverCapacity } from "@/lib/capacity";
 import type { Data } from "@/lib/data";
 
-export const CORE_KEYS = ["timer", "settings", "cadences", "projects"] as const;
+export const CORE_KEYS = ["timer", "settings", "cadences", "projects", "drafts"] as const;
 const MONTHLY = ["blocks", "tasks"] as const;
 
 type CoreKey = (typeof CORE_KEYS)[number];
 type Monthly = (typeof MONTHLY)[number];
+export type Collection = CoreKey | Monthly;
 export type Key = CoreKey | `${Monthly}:${string}`;
 export type Location =
   { collection: CoreKey; month: null } | { collection: Monthly; month: string };
 
 const PREFIX = "focus-timer:";
 const KEY_PATTERN = new RegExp(
-  `^${PREFIX}(${CORE_KEYS.join("|")}|(?:${MONTHLY.join("|")}):\\d{4}-\\d\\d)$`,
+  `^${PREFIX}(${CORE_KEYS.join("|")}|(?:${MONTHLY.join("|")}):\\d{4}-(?:0[1-9]|1[0-2]))$`,
 );
+
+/** Blocks go before the timer that has moved past them, and a draft outlives its record's save. */
+const WRITE_ORDER: readonly Collection[] = [
+  "blocks",
+  "timer",
+  "cadences",
+  "projects",
+  "settings",
+  "tasks",
+  "drafts",
+];
 
 export const nameOf = (key: Key): string => PREFIX + key;
 
@@ -36,10 +48,17 @@ export function valueAt(data: Data, key: Key): unknown {
   return month === null ? data[collection] : data[collection][month];
 }
 
-/** Blocks go before the timer that has moved past them; the rest follows. */
+export function withValue(data: Data, key: Key, value: unknown): Data {
+  const { collection, month } = locate(key);
+  return {
+    ...data,
+    [collection]: month === null ? value : { ...data[collection], [month]: value },
+  };
+}
+
 export const inWriteOrder = (keys: Iterable<Key>): Key[] => {
-  const rank = (key: Key): number => ["timer", "blocks"].indexOf(locate(key).collection);
-  return [...keys].sort((a, b) => rank(b) - rank(a) || (a < b ? -1 : 1));
+  const rank = (key: Key): number => WRITE_ORDER.indexOf(locate(key).collection);
+  return [...keys].sort((a, b) => rank(a) - rank(b) || (a < b ? -1 : 1));
 };
 
 export function changedKeys(before: Data, after: Data): Key[] {
@@ -58,13 +77,6 @@ export const outgrowsKey = (before: Data, after: Data): boolean =>
   changedKeys(before, after).some((key) => {
     const [old = [], current] = [valueAt(before, key), valueAt(after, key)];
     if (!Array.isArray(old) || !Array.isArray(current)) return false;
-    return isOverCapacity(current) && bytesOf(current) > bytesOf(old);
+    const isOver = locate(key).month === null ? isOverCapacity : isMonthOverCapacity;
+    return isOver(current) && bytesOf(current) > bytesOf(old);
   });
-
-export function withValue(data: Data, key: Key, value: unknown): Data {
-  const { collection, month } = locate(key);
-  return {
-    ...data,
-    [collection]: month === null ? value : { ...data[collection], [month]: value },
-  };
-}

@@ -1,11 +1,9 @@
-// Moves data between the store and the device's storage, so that no failure or kill loses any.
-import { createQueue } from "../queue";
-import { type Fault, setToast, type Store } from "../store";
+// Reads and writes the device's storage, and reports what happened. It knows nothing of the store.
 import { decode, encode } from "./codec";
 import {
   backupName,
   changedKeys,
-  inWriteOrder,
+  type Collection,
   isOurs,
   type Key,
   keyNamed,
@@ -14,70 +12,82 @@ import {
   valueAt,
   withValue,
 } from "./keys";
-import { merge } from "../engine/merge";
+import { planWrites, type Write } from "./writePlan";
 
+import { type Data, EMPTY_DATA } from "@/lib/data";
+import { logError, logged } from "@/platform/log";
 import type { KeyValueStorage } from "@/platform/types";
 
-export interface Vault {
-  /** Forgets everything, queued work included, and learns which keys are stored. */
+/** Why a stored key is not in memory. Nothing is written to it while this lasts. */
+export type Fault = "unreadable" | "newer";
+
+/** A key without a status has been read, or was never stored. */
+type KeyStatus = "unread" | Fault;
+
+export type ReadResult =
+  | { key: Key; fault: Fault }
+  /** `previous` is what the key was thought to hold, from which any unsaved change began. */
+  | { key: Key; fault: null; value: unknown; previous: unknown; isDamaged: boolean };
+
+export interface WriteResult {
+  failed: Key[];
+  isFull: boolean;
+  /** Damaged keys whose original has no backup copy yet. */
+  withoutBackup: Key[];
+}
+
+export interface Persistence {
+  /** Learns which keys are stored. */
   open: () => Promise<void>;
-  /** Drops queued reads and writes. */
+  /** Ends the work that is under way at its next step. */
   close: () => void;
+  /** What the storage is known to hold. */
+  onDisk: () => Data;
   unreadKeys: () => Key[];
-  load: (keys: readonly Key[]) => Promise<void>;
-  /** Writes these keys and any that are still unsaved. */
-  save: (keys: readonly Key[]) => Promise<void>;
-  erase: () => Promise<void>;
+  statusOf: (key: Key) => KeyStatus | undefined;
+  unsavedKeys: (data: Data) => Key[];
+  read: (key: Key) => Promise<ReadResult>;
+  /** Writes whatever differs from the storage. */
+  write: (data: Data) => Promise<WriteResult>;
 }
 
-interface Ledger {
-  unread: Set<Key>;
-  unsaved: Set<Key>;
-  /** The text of damaged keys, until it has been copied to a backup. */
-  damaged: Map<Key, string>;
-}
+/** The words of browsers, SQLite and iOS for it. */
+const FULL = /quota|is full|no space|out of space|enough space/i;
 
-const emptyLedger = (): Ledger => ({ unread: new Set(), unsaved: new Set(), damaged: new Map() });
+/** `presumed` is what an earlier session knew of the keys whose changes it could not save. */
+export function createPersistence(storage: KeyValueStorage, presumed = EMPTY_DATA): Persistence {
+  let onDisk = presumed;
+  let isClosed = false;
+  let statuses = new Map<Key, KeyStatus>();
+  /** The original text of damaged keys, or null once it has been copied to a backup. */
+  const damaged = new Map<Key, string | null>();
 
-export function createVault(storage: KeyValueStorage, store: Store): Vault {
-  const enqueue = createQueue();
-  // Replaced on close, which tells work that is under way to stop.
-  let current = emptyLedger();
+  const unsavedKeys = (data: Data): Key[] => [
+    ...new Set([...changedKeys(onDisk, data), ...damaged.keys()]),
+  ];
 
-  const close = (): void => {
-    current = emptyLedger();
-  };
-
-  function setFault(key: Key, fault: Fault): void {
-    store.setState(({ faults }) => ({ faults: { ...faults, [key]: fault } }));
+  function fail(key: Key, fault: Fault): ReadResult {
+    statuses.set(key, fault);
+    return { key, fault };
   }
 
-  async function read(ledger: Ledger, key: Key): Promise<void> {
-    if (!ledger.unread.has(key)) return;
-    const text = await storage.getItem(nameOf(key)).catch(() => undefined);
-    if (ledger !== current) return;
-
-    const { data, faults, repaired } = store.getState();
-    const { [key]: earlierFault, ...otherFaults } = faults;
+  async function read(key: Key): Promise<ReadResult> {
+    const text = await storage.getItem(nameOf(key)).catch(logged(`read ${key}`));
     // iOS rejects an unreadable value once, and from then on calls it missing.
-    if (text === undefined || (text === null && earlierFault)) return setFault(key, "unreadable");
-    if (text === null) return void ledger.unread.delete(key);
-    const decoded = decode(key, text);
-    if (decoded === "newer") return setFault(key, "newer");
+    const hasVanished = text === null && statuses.get(key) !== "unread";
+    if (text === undefined || hasVanished) return fail(key, "unreadable");
+    const decoded =
+      text === null
+        ? { value: valueAt(EMPTY_DATA, key) ?? [], invalidCount: 0 }
+        : decode(locate(key).collection, text);
+    if (decoded === "newer") return fail(key, "newer");
 
-    ledger.unread.delete(key);
-    const wasChanged = ledger.unsaved.has(key);
-    const loaded = (wasChanged ? merge : withValue)(data, key, decoded.value);
-    if (wasChanged) changedKeys(data, loaded).forEach((changed) => ledger.unsaved.add(changed));
-    if (decoded.isDamaged) {
-      ledger.damaged.set(key, text);
-      ledger.unsaved.add(key);
-    }
-    store.setState({
-      data: loaded,
-      faults: earlierFault ? otherFaults : faults,
-      repaired: decoded.isDamaged ? [...repaired, key] : repaired,
-    });
+    const { value, invalidCount } = decoded;
+    const previous = valueAt(onDisk, key);
+    statuses.delete(key);
+    onDisk = withValue(onDisk, key, value);
+    if (invalidCount > 0) damaged.set(key, text);
+    return { key, fault: null, value, previous, isDamaged: invalidCount > 0 };
   }
 
   async function backUp(key: Key, text: string): Promise<void> {
@@ -85,73 +95,55 @@ export function createVault(storage: KeyValueStorage, store: Store): Vault {
     let copy = 1;
     while (names.includes(backupName(key, copy))) copy += 1;
     await storage.setItem(backupName(key, copy), text);
+    damaged.set(key, null);
   }
 
-  async function write(ledger: Ledger, key: Key, value: unknown): Promise<boolean> {
-    if (ledger.unread.has(key)) return false;
-    try {
-      const damaged = ledger.damaged.get(key);
-      if (damaged !== undefined) await backUp(key, damaged);
-      ledger.damaged.delete(key);
-      await storage.setItem(nameOf(key), encode(value));
-      return true;
-    } catch {
-      return false;
-    }
+  async function writeOne({ key, value }: Write): Promise<void> {
+    const original = damaged.get(key);
+    if (typeof original === "string") await backUp(key, original);
+    await storage.setItem(nameOf(key), encode(value));
+    damaged.delete(key);
+    onDisk = withValue(onDisk, key, value);
   }
 
-  async function flush(ledger: Ledger): Promise<void> {
-    for (const key of ledger.unsaved) {
-      if (ledger.unread.has(key) && !store.getState().faults[key]) await read(ledger, key);
+  async function write(data: Data): Promise<WriteResult> {
+    const failed = new Set<Collection>();
+    let isFull = false;
+    for (const planned of planWrites(unsavedKeys(data), onDisk, data)) {
+      const { key, needs } = planned;
+      if (isClosed) break;
+      if (statuses.has(key) || (needs && failed.has(needs))) {
+        failed.add(locate(key).collection);
+        continue;
+      }
+      await writeOne(planned).catch((cause) => {
+        logError(`save ${key}`, cause);
+        failed.add(locate(key).collection);
+        isFull ||= FULL.test(String(cause));
+      });
     }
-    // One snapshot for all keys, so that the timer is never written ahead of its blocks.
-    const { data } = store.getState();
-    const keys = inWriteOrder(ledger.unsaved);
-    ledger.unsaved.clear();
-
-    const failed: Key[] = [];
-    for (const key of keys) {
-      if (ledger !== current) return;
-      const mustWait =
-        key === "timer" && failed.some((other) => locate(other).collection === "blocks");
-      if (mustWait || !(await write(ledger, key, valueAt(data, key)))) failed.push(key);
-    }
-    failed.forEach((key) => ledger.unsaved.add(key));
-    if (ledger === current) setToast(store, "saveFailed", failed.length > 0);
+    const withoutBackup = [...damaged].flatMap(([key, text]) => (text === null ? [] : key));
+    return { failed: unsavedKeys(data), isFull, withoutBackup };
   }
 
   return {
-    close,
-
-    open() {
-      close();
-      const ledger = current;
-      return enqueue(async () => {
-        const names = await storage.getAllKeys();
-        ledger.unread = new Set(names.flatMap((name) => keyNamed(name) ?? []));
-      });
+    read,
+    write,
+    unsavedKeys,
+    async open() {
+      const stored = (await storage.getAllKeys()).flatMap((name) => keyNamed(name) ?? []);
+      const keys = [...stored, ...changedKeys(EMPTY_DATA, presumed)];
+      statuses = new Map(keys.map((key) => [key, "unread"]));
     },
-
-    unreadKeys: () => [...current.unread],
-
-    load(keys) {
-      const ledger = current;
-      return enqueue(async () => void (await Promise.all(keys.map((key) => read(ledger, key)))));
-    },
-
-    save(keys) {
-      const ledger = current;
-      keys.forEach((key) => ledger.unsaved.add(key));
-      return enqueue(() => flush(ledger));
-    },
-
-    erase() {
-      close();
-      return enqueue(async () => {
-        // The timer goes first: left behind by a kill, it would record its block again.
-        await storage.multiRemove([nameOf("timer")]);
-        await storage.multiRemove((await storage.getAllKeys()).filter(isOurs));
-      });
-    },
+    close: () => void (isClosed = true),
+    onDisk: () => onDisk,
+    unreadKeys: () => [...statuses.keys()],
+    statusOf: (key) => statuses.get(key),
   };
+}
+
+export async function eraseStorage(storage: KeyValueStorage): Promise<void> {
+  // The timer goes first: left behind by a kill, it would record its block again.
+  await storage.multiRemove([nameOf("timer")]);
+  await storage.multiRemove((await storage.getAllKeys()).filter(isOurs));
 }

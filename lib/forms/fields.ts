@@ -1,0 +1,71 @@
+// Turns what was typed into record fields, or names what is wrong with it.
+import * as v from "valibot";
+
+import { discipline, DISCIPLINES, type Limit } from "../records";
+import { lengthOf, oneLine, visibleText } from "../text";
+
+import { t } from "@/locales/i18n";
+
+export type Form<Typed, Fields> = v.GenericSchema<Typed, Fields>;
+export type FieldErrors<Typed> = Partial<Record<keyof Typed, string>>;
+
+export const line = ({ min, max }: Limit): Form<string, string> =>
+  v.pipe(
+    v.string(),
+    v.transform((text) => (visibleText(oneLine(text)) === "" ? "" : oneLine(text))),
+    v.minLength(min, () => t("invalid.blank")),
+    v.check(
+      (text) => lengthOf(text) <= max,
+      ({ input }) => t("invalid.tooLong", { max, count: lengthOf(input) - max }),
+    ),
+  );
+
+/** Number pads give full-width, Arabic or Persian digits in some languages. */
+export const westernDigits = (text: string): string =>
+  text
+    .normalize("NFKC")
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
+
+export const wholeNumber = ({ min, max }: Limit): Form<string, number> =>
+  v.pipe(
+    v.string(),
+    v.transform((text) => westernDigits(text).trim()),
+    v.check(
+      (text) => !/^\d*[.,]\d+$/.test(text),
+      () => t("invalid.fraction"),
+    ),
+    v.regex(/^[+-]?\d+$/, () => t("invalid.notNumber", { min, max })),
+    v.transform((text) => Number(text)),
+    v.check(
+      (value) => value >= min && value <= max,
+      () => t("invalid.outOfRange", { min, max }),
+    ),
+  );
+
+/** A name that no reader could take for that of one of `others`. */
+export function uniqueName(
+  limit: Limit,
+  others: readonly { name: string }[],
+  message: () => string,
+): Form<string, string> {
+  const taken = new Set(others.map(({ name }) => visibleText(name)));
+  return v.pipe(
+    line(limit),
+    v.check((name) => !taken.has(visibleText(name)), message),
+  );
+}
+
+export const requiredDiscipline = v.pipe(
+  v.nullable(discipline),
+  v.picklist(DISCIPLINES, () => t("invalid.discipline")),
+);
+
+export function readForm<Typed, Fields>(
+  form: Form<Typed, Fields>,
+  typed: Typed,
+): { fields: Fields | null; errors: FieldErrors<Typed> } {
+  const result = v.safeParse(form, typed, { abortPipeEarly: true });
+  if (result.success) return { fields: result.output, errors: {} };
+  const errors = result.issues.map((issue) => [v.getDotPath(issue), issue.message]);
+  return { fields: null, errors: Object.fromEntries(errors) };
+}

@@ -1,0 +1,16 @@
+import * as v from "valibot";
+
+import { LIMITS, type Task, taskSchema } from "../records";
+import { requiredDiscipline, line, wholeNumber } from "./fields";
+
+export type TaskFields = Omit<Task, "id" | "createdAt" | "completedAt">;
+
+export const estimateForm = wholeNumber(LIMITS.estimateBlocks);
+
+export const taskForm = v.object({
+  title: line(LIMITS.taskTitle),
+  projectId: taskSchema.entries.projectId,
+  discipline: requiredDiscipline,
+  estimateBlocks: estimateForm,
+  status: taskSchema.entries.status,
+});

@@ -1,0 +1,40 @@
+// What holds for the data as a whole, however its parts were loaded, merged or changed.
+import type { Data } from "./data";
+import { byId } from "./lists";
+import { memoizeWeak } from "./memoize";
+import { type ByMonth, mapRecords, refile } from "./months";
+import type { Project, Task } from "./records";
+
+/** Of several active projects, the newest was chosen last. */
+const withOneActive = memoizeWeak((projects: readonly Project[]): readonly Project[] => {
+  const displaced = projects.filter((project) => project.active).slice(0, -1);
+  return displaced.length === 0
+    ? projects
+    : projects.map((each) => (displaced.includes(each) ? { ...each, active: false } : each));
+});
+
+const projectIdsOf = memoizeWeak((tasks: readonly Task[]) => [
+  ...new Set(tasks.map((task) => task.projectId)),
+]);
+
+const withoutDeletedProjects = memoizeWeak((projects: readonly Project[]) => {
+  const isDeleted = (id: string | null): boolean => id !== null && !byId(projects, id);
+  const namesDeleted = memoizeWeak((month: readonly Task[]) => projectIdsOf(month).some(isDeleted));
+  return memoizeWeak((tasks: ByMonth<Task>) =>
+    Object.values(tasks).some(namesDeleted)
+      ? mapRecords(tasks, (task) =>
+          isDeleted(task.projectId) ? { ...task, projectId: null } : task,
+        )
+      : tasks,
+  );
+});
+
+/** While the stored projects are unread, a task's project may exist though it is not in `data`. */
+export function restoreInvariants(data: Data, { areProjectsRead = true } = {}): Data {
+  const projects = withOneActive(data.projects);
+  const blocks = refile(data.blocks);
+  const refiled = refile(data.tasks);
+  const tasks = areProjectsRead ? withoutDeletedProjects(projects)(refiled) : refiled;
+  const wasSound = projects === data.projects && blocks === data.blocks && tasks === data.tasks;
+  return wasSound ? data : { ...data, projects, blocks, tasks };
+}

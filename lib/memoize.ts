@@ -1,0 +1,13 @@
+/** Remembers a result for as long as its input, which is never mutated, is in use. */
+export function memoizeWeak<Input extends object, Result>(
+  compute: (input: Input) => Result,
+): (input: Input) => Result {
+  const results = new WeakMap<Input, Result>();
+  return (input) => {
+    const known = results.get(input);
+    if (known !== undefined) return known;
+    const result = compute(input);
+    results.set(input, result);
+    return result;
+  };
+}

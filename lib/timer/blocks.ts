@@ -1,0 +1,55 @@
+// A running block, and the records that it leaves.
+import { localTimeOf, toIso } from "../calendar";
+import { idAt } from "../lists";
+import type { Block } from "../records";
+import {
+  type ActiveTimer,
+  type BlockPlan,
+  elapsedMs,
+  focusedSecs,
+  type LiveBlock,
+  plannedMs,
+} from "./state";
+
+const startingAt = (at: number): Pick<LiveBlock, "id" | "startedAt" | "day" | "time"> => ({
+  id: idAt(at),
+  startedAt: toIso(at),
+  ...localTimeOf(at),
+});
+
+export const liveBlock = (plan: BlockPlan, at: number, unattended: boolean): LiveBlock => ({
+  ...startingAt(at),
+  taskId: plan.taskId,
+  discipline: plan.discipline,
+  cadenceId: plan.cadence.id,
+  cadenceName: plan.cadence.name,
+  plannedFocusMin: plan.cadence.focusMin,
+  breakMin: plan.cadence.breakMin,
+  unattended,
+  partsSecs: 0,
+});
+
+/** The block in which the focus carries on from `at`, after a part of so many seconds. */
+export const continuationOf = (block: LiveBlock, at: number, partSecs: number): LiveBlock => ({
+  ...block,
+  ...startingAt(at),
+  partsSecs: block.partsSecs + partSecs,
+});
+
+export const isPlanMet = (timer: ActiveTimer, now: number): boolean =>
+  elapsedMs(timer, now) >= plannedMs(timer);
+
+/** The record of a focus phase that ends now. If it is paused, its work ended with the pause. */
+export function recordOf(timer: ActiveTimer, now: number, completed: boolean): Block {
+  const { breakMin: _breakMin, partsSecs: _partsSecs, unattended, ...start } = timer.block;
+  const end = timer.phase === "paused" ? Math.min(Date.parse(timer.phaseStartedAt), now) : now;
+  const prompt = unattended ? "unattended" : "note";
+  return {
+    ...start,
+    endedAt: toIso(Math.max(end, Date.parse(start.startedAt))),
+    focusSecs: focusedSecs(timer, now),
+    completed,
+    note: "",
+    prompt: completed ? prompt : null,
+  };
+}

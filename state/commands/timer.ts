@@ -1,0 +1,85 @@
+import type { AlertPermission } from "../alerts/permission";
+import type { CommandResult } from "../engine/engine";
+import type { Store } from "../store";
+import { setToast } from "../toasts";
+import type { Runner } from "./runner";
+
+import { dayOf } from "@/lib/calendar";
+import { hasRoomForBlocks } from "@/lib/capacity";
+import { choose, chooseCadence, chooseTask } from "@/lib/edits/choice";
+import { setTaskStatus } from "@/lib/edits/tasks";
+import type { Discipline, Work } from "@/lib/records";
+import { extend, finishNow, type SwitchScope, switchWork } from "@/lib/timer/adjustments";
+import { type Control, pause, resume, skip, start, stop } from "@/lib/timer/controls";
+import { discard, disown, keep } from "@/lib/timer/disown";
+import { claimOvertime } from "@/lib/timer/overtime";
+import { nextBlock, press } from "@/lib/timer/session";
+
+export interface TimerCommands {
+  start: () => CommandResult;
+  pause: () => CommandResult;
+  resume: () => CommandResult;
+  skip: () => CommandResult;
+  stop: () => CommandResult;
+  extend: () => CommandResult;
+  finishNow: () => CommandResult;
+  /** `doneTaskId` is a task to complete with the switch. */
+  switchWork: (work: Work, scope: SwitchScope, doneTaskId?: string | null) => CommandResult;
+  claimOvertime: (blockId: string) => CommandResult;
+  /** For an auto-started block: one that is recorded, and the one that is running. */
+  disownBlock: (blockId: string) => CommandResult;
+  discardBlock: () => CommandResult;
+  keepBlock: () => CommandResult;
+  chooseCadence: (id: string) => CommandResult;
+  chooseTask: (id: string | null) => CommandResult;
+  chooseDiscipline: (discipline: Discipline) => CommandResult;
+}
+
+export function createTimerCommands(
+  { run, add }: Runner,
+  store: Store,
+  permission: AlertPermission,
+): TimerCommands {
+  const control = (button: Control) => (): CommandResult =>
+    run((data, { now }) => press(data, button, now));
+
+  /** These were meant for the phase on screen, not for one that began this instant. */
+  const forShownPhase = (button: Control) => (): CommandResult =>
+    run((data, { now, phaseJustEnded }) => (phaseJustEnded ? data : press(data, button, now)));
+
+  return {
+    start() {
+      const error = run((data, { now }) =>
+        hasRoomForBlocks(data.blocks, dayOf(now))
+          ? press(data, start(nextBlock(data)), now)
+          : "full",
+      );
+      setToast(store, "full", error === "full");
+      if (!error) permission.requestOnce();
+      return error;
+    },
+    pause: control(pause),
+    resume: control(resume),
+    skip: forShownPhase(skip),
+    stop: forShownPhase(stop),
+    extend: forShownPhase(extend),
+    finishNow: forShownPhase(finishNow),
+    discardBlock: forShownPhase(discard),
+    keepBlock: control(keep),
+
+    switchWork(work, scope, doneTaskId) {
+      const error = add((data, now) => {
+        const switched = press(data, switchWork(work, scope), now);
+        return doneTaskId ? setTaskStatus(switched, doneTaskId, "done", now) : switched;
+      });
+      setToast(store, "full", error === "full");
+      return error;
+    },
+    claimOvertime: (id) => run((data, { now }) => claimOvertime(data, id, now)),
+    disownBlock: (id) => run((data) => disown(data, id)),
+
+    chooseCadence: (id) => run((data) => chooseCadence(data, id)),
+    chooseTask: (id) => run((data) => chooseTask(data, id)),
+    chooseDiscipline: (discipline) => run((data) => choose(data, { discipline, taskId: null })),
+  };
+}

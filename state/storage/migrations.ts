@@ -1,0 +1,49 @@
+// Brings a value that an earlier release stored up to the current schema. Validation comes after.
+import type { Collection } from "./keys";
+
+import { MINUTE } from "@/lib/calendar";
+
+type Stored = Record<string, unknown>;
+
+/** What changes in each record of a collection. A collection that is not named stays as it is. */
+type Migration = Partial<Record<Collection, (stored: Stored) => Stored>>;
+
+const isObject = (value: unknown): value is Stored => typeof value === "object" && value !== null;
+
+function timerFromSchema1(timer: Stored): Stored {
+  const { block, phase, pausedPhase } = timer;
+  if (!isObject(block)) return { lastBlock: null, ...timer };
+  const minutes = (pausedPhase ?? phase) === "focus" ? block.plannedFocusMin : block.breakMin;
+  return {
+    phaseLengthMs: Number(minutes) * MINUTE,
+    chain: "open",
+    ...timer,
+    block: { partsSecs: 0, ...block },
+    // Pausing was a touch, and the last touch is all that schema 1 kept.
+    ...(phase === "paused" && { phaseStartedAt: timer.touchedAt }),
+  };
+}
+
+/** The first leads from schema 1 to 2, and so on. A released one is never changed. */
+const MIGRATIONS: readonly Migration[] = [
+  {
+    timer: timerFromSchema1,
+    settings: (settings) => ({
+      milestoneGoal: null,
+      dayStartHour: 0,
+      lastBackupAt: null,
+      ...settings,
+    }),
+  },
+];
+
+export const SCHEMA_VERSION = MIGRATIONS.length + 1;
+
+export function migrate(collection: Collection, version: number, record: unknown): unknown {
+  let migrated = record;
+  for (let from = Math.max(version, 1); from < SCHEMA_VERSION; from++) {
+    const step = MIGRATIONS[from - 1]?.[collection];
+    if (step && isObject(migrated)) migrated = step(migrated);
+  }
+  return migrated;
+}
