@@ -3,23 +3,19 @@ import { type ReactNode, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Arc, ARC_WIDTH } from "./Arc";
+import { DIAL_TEXT_CAP, DialCaption } from "./DialCaption";
 import { useFullSeconds, useSecondsLeft } from "./useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
 import { palette, corners, gaps } from "@/constants/theme";
-import { progressToday } from "@/lib/stats/goal";
-import { chosenCadence } from "@/lib/timer/session";
 import { isActive, timedPhaseOf } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useData } from "@/state/AppProvider";
 
 const SMALLEST = 164;
 const LARGEST = 288;
 const REST_OF_SCREEN = 550;
-
-/** The dial cannot grow with the system's text size, so its text grows only this far. */
-const DIAL_TEXT_CAP = 1.2;
 
 function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
   const seconds = useSecondsLeft();
@@ -35,25 +31,6 @@ function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): R
     >
       {countdownText(seconds)}
     </AppText>
-  );
-}
-
-function Caption({ size }: { size: number }): ReactNode {
-  const today = useToday();
-  const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
-  const done = useData((data) => progressToday(data, today).completed);
-  const goal = useData((data) => progressToday(data, today).goal);
-  const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
-  return (
-    <View style={[styles.caption, { maxWidth: size * 0.7 }]}>
-      <AppText {...text} numberOfLines={1}>
-        {cadenceName}
-      </AppText>
-      <AppText {...text} aria-hidden style={styles.rigid}>
-        ·
-      </AppText>
-      <AppText {...text} testID="goal-count" style={styles.rigid}>{`${done}/${goal}`}</AppText>
-    </View>
   );
 }
 
@@ -82,7 +59,7 @@ function Face({ size }: { size: number }): ReactNode {
         {t(`timer.phase.${timer.phase}`)}
       </AppText>
       <Digits size={size} fullSeconds={fullSeconds} />
-      <Caption size={size} />
+      <DialCaption size={size} />
     </View>
   );
 }
@@ -122,6 +99,4 @@ const styles = StyleSheet.create({
   },
   face: { position: "absolute", alignItems: "center", justifyContent: "center" },
   disc: { position: "absolute", inset: DISC_INSET, borderRadius: corners.pill },
-  caption: { flexDirection: "row", gap: gaps.xs },
-  rigid: { flexShrink: 0 },
 });

@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { gaps } from "@/constants/theme";
+import { progressToday } from "@/lib/stats/goal";
+import { chosenCadence } from "@/lib/timer/session";
+import { useData, useToday } from "@/state/AppProvider";
+
+/** The dial cannot grow with the system's text size, so its text grows only this far. */
+export const DIAL_TEXT_CAP = 1.2;
+
+export function DialCaption({ size }: { size: number }): ReactNode {
+  const today = useToday();
+  const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
+  const done = useData((data) => progressToday(data, today).completed);
+  const goal = useData((data) => progressToday(data, today).goal);
+  const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
+  return (
+    <View style={[styles.caption, { maxWidth: size * 0.7 }]}>
+      <AppText {...text} numberOfLines={1}>
+        {cadenceName}
+      </AppText>
+      <AppText {...text} aria-hidden style={styles.rigid}>
+        ·
+      </AppText>
+      <AppText {...text} testID="goal-count" style={styles.rigid}>{`${done}/${goal}`}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: "row", gap: gaps.xs },
+  rigid: { flexShrink: 0 },
+});
