@@ -5,6 +5,19 @@ import { version } from "./package.json";
 
 const APP_ID = "app.gamedevfocustimer";
 
+/** A free Apple ID cannot sign every entitlement, so this build for iOS asks for none. */
+const isFreeAppleId = process.env.FREE_APPLE_ID === "1";
+
+const TIME_SENSITIVE = { "com.apple.developer.usernotifications.time-sensitive": true };
+
+/** An app extension draws the Live Activity, and reads its layout from an App Group. */
+const LIVE_ACTIVITY: [string, object] = [
+  "expo-widgets",
+  { bundleIdentifier: `${APP_ID}.lockscreen`, groupIdentifier: `group.${APP_ID}` },
+];
+
+const SOUNDS = ["bell_low", "bell_mid", "bell_high", "silence"];
+
 const config: ExpoConfig = {
   name: "Focus Timer",
   slug: "game-dev-focus-timer",
@@ -13,11 +26,11 @@ const config: ExpoConfig = {
   orientation: "portrait",
   icon: "./assets/images/icon.png",
   backgroundColor: palette.ground,
+  userInterfaceStyle: "dark",
   ios: {
     bundleIdentifier: APP_ID,
-    userInterfaceStyle: "dark",
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
-    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    entitlements: isFreeAppleId ? {} : TIME_SENSITIVE,
   },
   android: {
     package: APP_ID,
@@ -45,14 +58,17 @@ const config: ExpoConfig = {
     "./plugins/withExactAlarms",
     "./plugins/withLargeDatabase",
     "./plugins/withDebugInternet",
-    // Before expo-notifications, whose changes it undoes: plugins apply from last to first.
+    // Built with Xcode 27, an app without scenes crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    // Before the two that follow, whose changes it undoes: plugins apply from last to first.
     "./plugins/withoutPush",
+    ...(isFreeAppleId ? [] : [LIVE_ACTIVITY]),
     [
       "expo-notifications",
       {
         icon: "./assets/images/notification-icon.png",
         color: palette.accent,
-        sounds: ["low", "mid", "high"].map((tone) => `./assets/sounds/bell_${tone}.wav`),
+        sounds: SOUNDS.map((name) => `./assets/sounds/${name}.wav`),
       },
     ],
     [

@@ -10,7 +10,7 @@ const FIREBASE_SWITCHES = [
   "firebase_analytics_collection_enabled",
 ];
 
-/** expo-notifications prepares for remote push, which this app never uses. */
+/** expo-notifications and expo-widgets prepare for remote push, which this app never uses. */
 const withoutPush: ConfigPlugin = (config) => {
   const withoutApns = withEntitlementsPlist(config, (mod) => {
     delete mod.modResults["aps-environment"];
