@@ -65,9 +65,12 @@ export const instantOf = ({ day, time }: LocalTime): number => parseISO(`${day}T
 
 export const hourOf = (time: string): number => Number(time.slice(0, 2));
 
-/** The clock's reading so much later in the same zone, wherever the phone is now. */
-export const timeAfter = (time: string, elapsed: number): string =>
-  toIso(Date.parse(`2000-01-01T${time}Z`) + elapsed).slice(11, 16);
+/** The clock's reading at a block's end, in the zone where it began. */
+export function endTimeOf(block: { time: string; startedAt: string; endedAt: string }): string {
+  const minuteOf = (instant: string): number => Math.floor(Date.parse(instant) / MINUTE);
+  const elapsed = (minuteOf(block.endedAt) - minuteOf(block.startedAt)) * MINUTE;
+  return toIso(Date.parse(`2000-01-01T${block.time}Z`) + elapsed).slice(11, 16);
+}
 
 export const isBeforeDayStart = (time: string, { dayStartHour }: DayStart): boolean =>
   dayStartHour > 0 && hourOf(time) < dayStartHour;

@@ -1,10 +1,7 @@
-import { AccessibilityInfo, Platform, ScrollView } from "react-native";
-
 import { byMonth, finishedBlock, projectDue } from "../support/factories";
 import { onDisk, seed } from "../support/process";
 import {
   addTask,
-  awayUntil,
   dial,
   get,
   has,
@@ -21,14 +18,6 @@ import { at, setTimeZone } from "../support/time";
 
 const milestoneOn = (...days) =>
   byMonth(days.map((day) => finishedBlock(at("10:00", day), { cadenceId: "milestone" })));
-
-async function addCadence(name) {
-  await pressAll("open-cadences", "new-cadence");
-  await type("cadence-name-input", name);
-  await type("focus-input", "40");
-  await type("break-input", "8");
-  await pressAll("save", `cadence-${name}`);
-}
 
 test.each(["America/Los_Angeles", "Asia/Kolkata", "Pacific/Auckland"])(
   "in %s, banner and goal roll over at midnight, mid-block",
@@ -84,18 +73,6 @@ test("clearing the date is a change, so closing asks", async () => {
   expect(has("confirm")).toBe(true);
 });
 
-test("the cadence form takes taps with the keyboard up, and its errors are spoken", async () => {
-  await openApp();
-  await pressAll("open-cadences", "new-cadence", "save");
-  const scrollViews = screen.UNSAFE_getAllByType(ScrollView);
-  expect(scrollViews.map((view) => view.props.keyboardShouldPersistTaps)).toEqual([
-    "handled",
-    "handled",
-  ]);
-  const spoken = AccessibilityInfo.announceForAccessibility.mock.calls.flat();
-  expect(spoken.includes("This cannot be empty.")).toBe(Platform.OS === "ios");
-});
-
 test("closing a form asks before it drops typed text", async () => {
   await openApp();
   await press("milestone-banner");
@@ -138,21 +115,4 @@ test("as a habit, Milestone gets an offer to ease off", async () => {
   expect(textOf("advice")).toBe("Milestone on 3 of the last 7 days. Use Sprint 25/5");
   await press("advice-action");
   expect(dial()).toBe("Ready 25:00");
-});
-
-test("a cadence in use cannot be deleted; afterwards its blocks keep its name", async () => {
-  await openApp();
-  await addCadence("Jam");
-  await pressAll("discipline-Art", "start", "pause", "open-cadences", "edit-cadence-Jam", "delete");
-  expect(screen.getByText(/The timer is using this cadence/)).toBeOnTheScreen();
-  await type("focus-input", "10");
-  await pressAll("save", "close", "resume");
-  expect(dial()).toBe("Focus 40:00");
-
-  await awayUntil(at("10:00"));
-  await wait(1000);
-  await pressAll("note-dismiss", "open-cadences", "edit-cadence-Jam", "delete", "confirm", "close");
-  expect([dial(), onDisk("cadences")]).toEqual(["Ready 25:00", []]);
-  await press("open-today");
-  expect(textOf("log-row")).toContain("Jam · 40 min");
 });

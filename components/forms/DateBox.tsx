@@ -11,35 +11,51 @@ import { Sheet } from "../ui/Sheet";
 import { Touchable } from "../ui/Touchable";
 
 import { palette } from "@/constants/theme";
-import { dayOf, startOf } from "@/lib/calendar";
-import { dayText, joinWithDot } from "@/lib/wording";
+import { type Day, dayOf, instantOf, startOf, timeOf } from "@/lib/calendar";
+import { clockText, dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
+import { useStoreState } from "@/state/AppProvider";
 
 export interface DateBoxProps {
   label: string;
-  /** A day, or "" for none. In a browser it may also be what was typed instead of a day. */
+  /** A day or an `HH:MM` time, or "" for none. In a browser it may also be a mistyped one. */
   value: string;
+  mode?: "date" | "time";
+  /** The last day that the picker offers. */
+  lastDay?: Day;
   onChange: (value: string) => void;
   testID: string;
 }
 
-export function DateBox({ label, value, onChange, testID }: DateBoxProps): ReactNode {
-  // iOS reports only a change of date, so its calendar needs a button to accept the first one.
+function dateOf(value: string, isTime: boolean): Date {
+  if (!value) return new Date();
+  return isTime ? new Date(instantOf({ day: dayOf(Date.now()), time: value })) : startOf(value);
+}
+
+export function DateBox(props: DateBoxProps): ReactNode {
+  const { label, value, mode = "date", lastDay, onChange, testID } = props;
+  // iOS reports only a change, so its picker needs a button to accept the first value.
   const [draft, setDraft] = useState<Date | null>(null);
-  const shown = value ? dayText(value) : t("common.pickDate");
+  const is24Hour = useStoreState((state) => state.uses24HourClock);
+  const isTime = mode === "time";
+  const valueText = value && (isTime ? clockText(value, is24Hour) : dayText(value));
+  const shown = valueText || t(isTime ? "common.pickTime" : "common.pickDate");
+  const maximumDate = lastDay ? new Date(instantOf({ day: lastDay, time: "23:59" })) : undefined;
 
   function accept(date: Date): void {
     setDraft(null);
-    onChange(dayOf(date));
+    onChange(isTime ? timeOf(date.getTime()) : dayOf(date));
   }
 
   function open(): void {
-    const date = value ? startOf(value) : new Date();
+    const date = dateOf(value, isTime);
     if (Platform.OS === "ios") setDraft(date);
     else
       DateTimePickerAndroid.open({
         value: date,
-        mode: "date",
+        mode,
+        is24Hour,
+        maximumDate,
         onValueChange: (_, picked) => accept(picked),
       });
   }
@@ -55,7 +71,7 @@ export function DateBox({ label, value, onChange, testID }: DateBoxProps): React
         <AppText fills color={value ? "text" : "quiet"}>
           {shown}
         </AppText>
-        <Icon name="calendar" />
+        <Icon name={isTime ? "clock" : "calendar"} />
       </Touchable>
       {draft && (
         <Sheet
@@ -64,7 +80,7 @@ export function DateBox({ label, value, onChange, testID }: DateBoxProps): React
           footer={
             <ActionButton
               kind="main"
-              label={t("common.useDate")}
+              label={t(isTime ? "common.useTime" : "common.useDate")}
               onPress={() => accept(draft)}
               testID="confirm"
             />
@@ -72,8 +88,9 @@ export function DateBox({ label, value, onChange, testID }: DateBoxProps): React
         >
           <DateTimePicker
             value={draft}
-            mode="date"
-            display="inline"
+            mode={mode}
+            display={isTime ? "spinner" : "inline"}
+            maximumDate={maximumDate}
             themeVariant="dark"
             accentColor={palette.accent}
             onValueChange={(_, picked) => setDraft(picked)}

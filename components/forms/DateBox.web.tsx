@@ -8,7 +8,8 @@ import { gaps } from "@/constants/theme";
 /** The browser reports 30 February as "", which would pass for "no date". */
 const NOT_A_DATE = "?";
 
-export function DateBox({ label, value, onChange, testID }: DateBoxProps): ReactNode {
+export function DateBox(props: DateBoxProps): ReactNode {
+  const { label, value, mode = "date", lastDay = "9999-12-31", onChange, testID } = props;
   const input = useRef<HTMLInputElement>(null);
 
   // Setting the value while a date is half typed would wipe the typing.
@@ -26,8 +27,8 @@ export function DateBox({ label, value, onChange, testID }: DateBoxProps): React
   return (
     <input
       ref={input}
-      type="date"
-      max="9999-12-31"
+      type={mode}
+      max={mode === "date" ? lastDay : undefined}
       aria-label={label}
       data-testid={testID}
       onChange={report}

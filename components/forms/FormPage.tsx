@@ -3,9 +3,11 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 
-import { ErrorLine } from "./Labelled";
+import { ErrorLine, RestoredLine } from "./Labelled";
+import type { FormStatus } from "./useForm";
 import { ActionButton } from "../ui/ActionButton";
 import { ConfirmSheet, type Question } from "../ui/ConfirmSheet";
+import { DiscardQuestion } from "../ui/DiscardQuestion";
 import { layout } from "../ui/layout";
 import { useModalLock } from "../ui/ModalLock";
 import { goBack, ModalPage } from "../ui/Page";
@@ -14,38 +16,30 @@ import { t } from "@/locales/i18n";
 
 interface Props {
   title: string;
-  isDirty: boolean;
-  problem?: string;
+  form: FormStatus;
   /** Returns whether it saved, which closes the page. */
   onSave: () => boolean;
-  /** A second way to save, beside Save. */
+  /** A second way to save, beside Save. It too returns whether the page should close. */
   shortcut?: { label: string; testID: string; onSave: () => boolean };
-  deletion?: Question & { onDelete: () => void };
+  deletion?: Question & { onDelete: () => void; testID?: string };
   children: ReactNode;
 }
 
 /** A screen that edits one record, and asks before it drops typed text or deletes. */
-export function FormPage({
-  title,
-  isDirty,
-  problem,
-  onSave,
-  shortcut,
-  deletion,
-  children,
-}: Props): ReactNode {
+export function FormPage({ title, form, onSave, shortcut, deletion, children }: Props): ReactNode {
   const navigation = useNavigation();
   const [asking, setAsking] = useState<"discard" | "delete" | null>(null);
   const isFinished = useRef(false);
   useModalLock(true);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(form.isDirty, ({ data }) => {
     if (isFinished.current) navigation.dispatch(data.action);
     else setAsking("discard");
   });
 
   function finish(): void {
     isFinished.current = true;
+    form.discard();
     setAsking(null);
     goBack();
   }
@@ -54,9 +48,9 @@ export function FormPage({
     if (!isFinished.current && save()) finish();
   }
 
-  const footer = (
+  const buttons = (
     <>
-      <ErrorLine message={problem} />
+      <ErrorLine message={form.problem} />
       <View style={layout.row}>
         {shortcut && (
           <ActionButton
@@ -76,32 +70,26 @@ export function FormPage({
       </View>
     </>
   );
+  const question = <DiscardQuestion onDiscard={finish} onKeep={() => setAsking(null)} />;
 
   return (
-    <ModalPage title={title} footer={footer}>
+    <ModalPage title={title} footer={asking === "discard" ? question : buttons}>
+      <RestoredLine form={form} />
       {children}
       {deletion && (
         <ActionButton
+          bare
           kind="danger"
           icon="trash-2"
           label={t("common.delete")}
           onPress={() => setAsking("delete")}
-          testID="delete"
-        />
-      )}
-      {asking === "discard" && (
-        <ConfirmSheet
-          title={t("discard.title")}
-          message={t("discard.message")}
-          confirmLabel={t("discard.confirm")}
-          cancelLabel={t("discard.keep")}
-          onConfirm={finish}
-          onCancel={() => setAsking(null)}
+          testID={deletion.testID ?? "delete"}
         />
       )}
       {asking === "delete" && deletion && (
         <ConfirmSheet
-          {...deletion}
+          title={deletion.title}
+          message={deletion.message}
           confirmLabel={t("common.delete")}
           onConfirm={() => {
             deletion.onDelete();

@@ -1,9 +1,13 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { type FormStatus, useFailedSubmits } from "./useForm";
 import { AppText } from "../ui/AppText";
 import { layout } from "../ui/layout";
+import { useReveal } from "../ui/ScrollArea";
 import { useAnnounce } from "../ui/useAnnounce";
+
+import { t } from "@/locales/i18n";
 
 interface Props {
   label?: string;
@@ -32,12 +36,27 @@ export function Labelled({ label, error, hint, children }: Props): ReactNode {
   );
 }
 
-export function ErrorLine({ message }: { message?: string }): ReactNode {
+function ErrorText({ message }: { message: string }): ReactNode {
   useAnnounce(message);
-  if (!message) return null;
   return (
-    <AppText variant="small" color="danger" role="alert" aria-live="polite">
-      {message}
+    <View ref={useReveal(1 + useFailedSubmits())} collapsable={false}>
+      <AppText variant="small" color="danger" role="alert" aria-live="polite">
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+/** Scrolls into view as it appears, and again at each Save that fails. */
+export function ErrorLine({ message }: { message?: string }): ReactNode {
+  return message ? <ErrorText message={message} /> : null;
+}
+
+export function RestoredLine({ form }: { form: FormStatus }): ReactNode {
+  if (!form.isRestored || !form.isDirty) return null;
+  return (
+    <AppText variant="small" color="accent" testID="draft-restored">
+      {t("common.restored")}
     </AppText>
   );
 }

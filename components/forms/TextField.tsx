@@ -1,13 +1,25 @@
-import { type ReactNode, useState } from "react";
+import {
+  type ReactNode,
+  type Ref,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { Labelled } from "./Labelled";
+import { useModalLock } from "../ui/ModalLock";
+import { IsWindowReady } from "../ui/SheetHost";
+import { useScreenEvent } from "../ui/useScreenEvent";
 
 import { palette, corners, fonts, gaps } from "@/constants/theme";
 
 export interface TextBoxProps extends TextInputProps {
   label: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 /** The bare input; its label is for screen readers. */
@@ -17,9 +29,22 @@ export function TextBox({
   style,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...input
 }: TextBoxProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current as TextInput, []);
+  // A sheet that came up now would take the rest of the typing.
+  useModalLock(isFocused);
+  useScreenEvent("blur", () => box.current?.blur());
+
+  const takesFocus = use(IsWindowReady) && autoFocus;
+  useEffect(() => {
+    if (takesFocus) box.current?.focus();
+  }, [takesFocus]);
+
   return (
     <TextInput
       aria-label={label}
@@ -29,7 +54,9 @@ export function TextBox({
       keyboardAppearance="dark"
       returnKeyType="done"
       autoComplete="off"
+      autoFocus={takesFocus}
       {...input}
+      ref={box}
       onFocus={(event) => {
         setFocused(true);
         onFocus?.(event);

@@ -1,17 +1,30 @@
 import { useState } from "react";
+import { createStore, useStore } from "zustand";
 
 import { type FieldErrors, type Form, readForm } from "@/lib/forms/fields";
+import { byId } from "@/lib/lists";
+import type { Draft } from "@/lib/records";
 import { t } from "@/locales/i18n";
-import type { CommandError } from "@/state/engine/engine";
+import { useApp } from "@/state/AppProvider";
+import type { CommandResult } from "@/state/engine/engine";
 
-export interface FormState<Typed, Fields> {
-  typed: Typed;
-  /** Empty until the first attempt to save, so that nobody is scolded mid-word. */
-  errors: FieldErrors<Typed>;
+/** What the frame around a form needs to know. */
+export interface FormStatus {
   /** Why the store refused valid fields. */
   problem?: string;
   /** Whether closing would lose something that was entered. */
   isDirty: boolean;
+  /** It opened with what was typed into it before and never saved. */
+  isRestored: boolean;
+  /** Forgets the draft. */
+  discard: () => void;
+}
+
+export interface FormState<Typed, Fields> extends FormStatus {
+  typed: Typed;
+  /** Empty until the first attempt to save, so that nobody is scolded mid-word. */
+  errors: FieldErrors<Typed>;
+  change: (changes: Partial<Typed>) => void;
   set: <Name extends keyof Typed>(name: Name) => (value: Typed[Name]) => void;
   /** The props that tie a text field to its entry. */
   text: (name: keyof Typed) => {
@@ -19,47 +32,84 @@ export interface FormState<Typed, Fields> {
     onChangeText: (text: string) => void;
     error?: string;
   };
-  submit: (save: (fields: Fields) => CommandError | null) => boolean;
+  submit: (save: (fields: Fields) => CommandResult) => boolean;
+  /** Starts again from these values, as after "Save and add another". */
   reset: (typed: Typed) => void;
 }
 
-export function useForm<Typed extends object, Fields>(
+interface Progress<Typed> {
+  initial: Typed;
+  typed: Typed;
+  isRestored: boolean;
+  wasTried: boolean;
+  error: CommandResult;
+}
+
+const failedSubmits = createStore(() => 0);
+
+/** Rises with every Save that a form turns down, so that its message can be shown again. */
+export const useFailedSubmits = (): number => useStore(failedSubmits);
+
+function begin<Typed>(initial: Typed, draft?: Draft): Progress<Typed> {
+  const typed = { ...initial, ...draft?.fields };
+  return { initial, typed, isRestored: !!draft, wasTried: false, error: null };
+}
+
+const changedFields = (typed: Draft["fields"], initial: Draft["fields"]): Draft["fields"] =>
+  Object.fromEntries(Object.entries(typed).filter(([name, value]) => value !== initial[name]));
+
+/**
+ * With a `draftId`, every change is stored until it is saved or discarded, so that it outlives a
+ * kill, a reload or a browser's Back. Give the component a new `key` when the id changes.
+ */
+export function useForm<Typed extends Draft["fields"], Fields>(
   form: Form<Typed, Fields>,
   first: Typed,
+  draftId?: string,
 ): FormState<Typed, Fields> {
-  const fresh = (
-    typed: Typed,
-  ): { initial: Typed; typed: Typed; tried: boolean; refusal: CommandError | null } => ({
-    initial: typed,
-    typed,
-    tried: false,
-    refusal: null,
-  });
-  const [{ initial, typed, tried, refusal }, setState] = useState(fresh(first));
+  const { store, commands } = useApp();
+  const [progress, setProgress] = useState(() =>
+    begin(first, byId(store.getState().data.drafts, draftId ?? null)),
+  );
+  const { initial, typed, isRestored, wasTried, error } = progress;
   const { fields, errors: found } = readForm(form, typed);
-  const errors: FieldErrors<Typed> = tried ? found : {};
+  const errors: FieldErrors<Typed> = wasTried ? found : {};
+
+  function keepDraft(changed: Draft["fields"]): void {
+    if (draftId) commands.saveDraft(draftId, Object.keys(changed).length > 0 ? changed : null);
+  }
+
+  function change(changes: Partial<Typed>): void {
+    setProgress((last) => ({ ...last, typed: { ...last.typed, ...changes } }));
+    keepDraft(changedFields({ ...typed, ...changes }, initial));
+  }
 
   const set =
     (name: keyof Typed) =>
     (value: unknown): void =>
-      setState((state) => ({ ...state, typed: { ...state.typed, [name]: value } }));
+      change({ [name]: value } as Partial<Typed>);
 
   return {
     typed,
     errors,
-    problem: refusal ? t(`refusal.${refusal}`) : undefined,
-    isDirty: (Object.keys(typed) as (keyof Typed)[]).some((name) => {
-      // A required field that was emptied holds nothing that could have been saved.
-      const isEmptied = String(typed[name]).trim() === "" && name in found;
-      return typed[name] !== initial[name] && !isEmptied;
-    }),
+    isRestored,
+    problem: error ? t(`refusal.${error}`) : undefined,
+    // A required field that was emptied holds nothing that could have been saved.
+    isDirty: Object.entries(changedFields(typed, initial)).some(
+      ([name, value]) => !(String(value).trim() === "" && name in found),
+    ),
+    change,
     set,
     text: (name) => ({ value: String(typed[name]), onChangeText: set(name), error: errors[name] }),
+    discard: () => keepDraft({}),
+    reset: (next) => setProgress(begin(next)),
     submit(save) {
-      const verdict = fields ? save(fields) : null;
-      setState((state) => ({ ...state, tried: true, refusal: verdict }));
-      return fields !== null && verdict === null;
+      const result = fields ? save(fields) : null;
+      const isSaved = fields !== null && result === null;
+      setProgress((last) => ({ ...last, wasTried: !isSaved, error: result }));
+      if (isSaved) keepDraft({});
+      else failedSubmits.setState((count) => count + 1);
+      return isSaved;
     },
-    reset: (next) => setState(fresh(next)),
   };
 }

@@ -6,7 +6,11 @@ import { goBack, ModalPage } from "../ui/Page";
 
 import { t } from "@/locales/i18n";
 
-export function NotFound({ what }: { what: "task" | "project" | "day" | "page" }): ReactNode {
+export function NotFound({
+  what,
+}: {
+  what: "task" | "block" | "project" | "day" | "page";
+}): ReactNode {
   return (
     <ModalPage title={t("missing.title")}>
       <Placeholder icon="compass" title={t(`missing.${what}`)}>

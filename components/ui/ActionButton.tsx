@@ -17,6 +17,13 @@ interface Props {
   disabled?: boolean;
   /** Shares a row equally with its neighbours. */
   fills?: boolean;
+  /** As low as a thumb allows, for a side matter. */
+  compact?: boolean;
+  /** Compact, and with no card behind its words. */
+  bare?: boolean;
+  "aria-label"?: string;
+  /** Quick taps in a row each count. */
+  repeats?: boolean;
   testID?: string;
 }
 
@@ -27,6 +34,8 @@ export function ActionButton({
   kind = "plain",
   icon,
   fills,
+  compact,
+  bare,
   ...touchable
 }: Props): ReactNode {
   const isHighlighted = kind === "main" && !touchable.disabled;
@@ -38,6 +47,8 @@ export function ActionButton({
         layout.card,
         layout.row,
         styles.button,
+        (compact || bare) && styles.compact,
+        bare && styles.bare,
         isHighlighted && styles.highlighted,
         fills && styles.share,
       ]}
@@ -60,6 +71,8 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: { minHeight: sizes.button, paddingVertical: gaps.sm, paddingHorizontal: gaps.sm },
+  compact: { minHeight: sizes.touch, paddingVertical: gaps.xs },
+  bare: { backgroundColor: palette.clear, borderColor: palette.clear },
   highlighted: { backgroundColor: palette.accent, borderColor: palette.accent, boxShadow: glow },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: corners.card - 1 },
   share: { flex: 1, alignSelf: "stretch" },

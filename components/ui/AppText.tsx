@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { type Color, palette, fonts, TEXT_SCALE_CAP, textStyles } from "@/constants/theme";
 
@@ -28,7 +28,8 @@ export function AppText({
       {...rest}
       style={[
         textStyles[variant],
-        { color: palette[color], flexShrink: 1 },
+        styles.wrapping,
+        { color: palette[color] },
         centered && { textAlign: "center" },
         fills && { flex: 1 },
         style,
@@ -36,3 +37,8 @@ export function AppText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Without these a browser lets one long word, such as a file path, widen its row.
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+});

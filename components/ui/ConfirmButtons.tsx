@@ -9,6 +9,7 @@ import { t } from "@/locales/i18n";
 export interface ConfirmButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
+  confirmID?: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -16,13 +17,20 @@ export interface ConfirmButtonsProps {
 export function ConfirmButtons({
   confirmLabel,
   cancelLabel = t("common.cancel"),
+  confirmID = "confirm",
   onConfirm,
   onCancel,
 }: ConfirmButtonsProps): ReactNode {
   return (
     <View style={layout.row}>
       <ActionButton fills label={cancelLabel} onPress={onCancel} testID="cancel" />
-      <ActionButton fills kind="danger" label={confirmLabel} onPress={onConfirm} testID="confirm" />
+      <ActionButton
+        fills
+        kind="danger"
+        label={confirmLabel}
+        onPress={onConfirm}
+        testID={confirmID}
+      />
     </View>
   );
 }

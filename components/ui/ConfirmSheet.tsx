@@ -2,23 +2,23 @@ import type { ReactNode } from "react";
 
 import { AppText } from "./AppText";
 import { ConfirmButtons, type ConfirmButtonsProps } from "./ConfirmButtons";
-import { Sheet, type SheetProps } from "./Sheet";
+import { Sheet } from "./Sheet";
 
 export interface Question {
   title: string;
   message: string;
 }
 
-type Props = Question & ConfirmButtonsProps;
+interface Props extends Question, ConfirmButtonsProps {
+  /** Further answers, above the two buttons. */
+  children?: ReactNode;
+}
 
-/** A question as the content of a sheet, for one that is already open. */
-export const confirmContent = ({ title, message, ...buttons }: Props): SheetProps => ({
-  title,
-  onClose: buttons.onCancel,
-  children: <AppText color="soft">{message}</AppText>,
-  footer: <ConfirmButtons {...buttons} />,
-});
-
-export function ConfirmSheet(props: Props): ReactNode {
-  return <Sheet {...confirmContent(props)} />;
+export function ConfirmSheet({ title, message, children, ...buttons }: Props): ReactNode {
+  return (
+    <Sheet title={title} onClose={buttons.onCancel} footer={<ConfirmButtons {...buttons} />}>
+      <AppText color="soft">{message}</AppText>
+      {children}
+    </Sheet>
+  );
 }

@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
+import { AppText } from "./AppText";
+import { layout } from "./layout";
 import { Pill } from "./Pill";
 import { PillChoice, type PillChoiceProps } from "./PillChoice";
 
 import { disciplineColors } from "@/constants/theme";
 import { type Discipline, DISCIPLINES } from "@/lib/records";
+import { joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 
 const OPTIONS = DISCIPLINES.map((value) => ({ value, label: value, hue: disciplineColors[value] }));
@@ -23,4 +27,26 @@ export function DisciplinePill({
   selected?: boolean;
 }): ReactNode {
   return <Pill label={discipline} hue={disciplineColors[discipline]} selected={selected} />;
+}
+
+export function DisciplineDot({ discipline }: { discipline: Discipline }): ReactNode {
+  return <View style={[layout.dot, { backgroundColor: disciplineColors[discipline] }]} />;
+}
+
+interface LineProps {
+  discipline: Discipline;
+  /** What follows the discipline's name. */
+  details?: (string | false | null | undefined)[];
+}
+
+/** A row's second line, such as "Code · Sprint · 25 min" behind a dot. */
+export function DisciplineLine({ discipline, details = [] }: LineProps): ReactNode {
+  return (
+    <View style={layout.row}>
+      <DisciplineDot discipline={discipline} />
+      <AppText variant="small" color="quiet" fills>
+        {joinWithDot(discipline, ...details)}
+      </AppText>
+    </View>
+  );
 }

@@ -1,26 +1,44 @@
-// One thing at a time: the note prompt waits while a sheet or a form is open.
+// One thing at a time: the note prompt waits while a sheet, a form or a field is in use.
 import { createContext, type ReactNode, use, useLayoutEffect, useState } from "react";
 import { Platform } from "react-native";
-import { createStore, useStore } from "zustand";
+import { createStore, type StoreApi, useStore } from "zustand";
 
-const OpenCount = createContext(createStore(() => 0));
+interface Counts {
+  locks: number;
+  sheets: number;
+}
+
+const createCounts = (): StoreApi<Counts> => createStore(() => ({ locks: 0, sheets: 0 }));
+
+const OpenCounts = createContext(createCounts());
 
 /** iOS drops a modal that is presented while the last one is still sliding away. */
-const IOS_DISMISSAL_MS = 600;
+const RELEASE_DELAY_MS = Platform.OS === "ios" ? 600 : 0;
 
 export function ModalLockProvider({ children }: { children: ReactNode }): ReactNode {
-  const [openCount] = useState(() => createStore(() => 0));
-  return <OpenCount value={openCount}>{children}</OpenCount>;
+  const [counts] = useState(createCounts);
+  return <OpenCounts value={counts}>{children}</OpenCounts>;
 }
 
-export function useModalLock(isLocked: boolean): void {
-  const openCount = use(OpenCount);
+function useCounted(name: keyof Counts, isCounted: boolean, releaseDelay: number): void {
+  const counts = use(OpenCounts);
   useLayoutEffect(() => {
-    if (!isLocked) return;
-    openCount.setState((count) => count + 1);
-    const release = (): void => openCount.setState((count) => count - 1);
-    return Platform.OS === "ios" ? () => void setTimeout(release, IOS_DISMISSAL_MS) : release;
-  }, [isLocked, openCount]);
+    if (!isCounted) return;
+    const add = (amount: number): void =>
+      counts.setState((now) => ({ [name]: now[name] + amount }));
+    add(1);
+    return () => void (releaseDelay > 0 ? setTimeout(add, releaseDelay, -1) : add(-1));
+  }, [name, isCounted, releaseDelay, counts]);
 }
 
-export const useIsModalLocked = (): boolean => useStore(use(OpenCount), (count) => count > 0);
+export const useModalLock = (isLocked: boolean): void =>
+  useCounted("locks", isLocked, RELEASE_DELAY_MS);
+
+export function useCountSheet(): void {
+  useModalLock(true);
+  useCounted("sheets", true, 0);
+}
+
+export const useIsModalLocked = (): boolean => useStore(use(OpenCounts), ({ locks }) => locks > 0);
+
+export const useIsSheetOpen = (): boolean => useStore(use(OpenCounts), ({ sheets }) => sheets > 0);

@@ -11,19 +11,25 @@ import { useAnnounce } from "./useAnnounce";
 import { gaps } from "@/constants/theme";
 import { t } from "@/locales/i18n";
 
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface Props {
   icon: IconName;
   text: string;
-  /** "quiet" is a bare line, "info" a card, "problem" a red card that is read out. */
-  kind: "quiet" | "info" | "problem";
-  action?: { label: string; onPress: () => void };
+  /** "quiet" is a bare line, the others are cards. A success or a red problem is read out. */
+  kind: "quiet" | "info" | "success" | "problem";
+  action?: NoticeAction;
   onDismiss?: () => void;
   testID: string;
 }
 
 export function Notice({ icon, text, kind, action, onDismiss, testID }: Props): ReactNode {
   const isProblem = kind === "problem";
-  useAnnounce(isProblem ? text : undefined);
+  const isNews = isProblem || kind === "success";
+  useAnnounce(isNews ? text : undefined);
   const words = (
     <>
       <Icon name={icon} color={isProblem ? "danger" : "quiet"} size={16} />
@@ -40,8 +46,8 @@ export function Notice({ icon, text, kind, action, onDismiss, testID }: Props): 
   );
   return (
     <View
-      role={isProblem ? "alert" : undefined}
-      aria-live={isProblem ? "polite" : undefined}
+      role={isNews ? "alert" : undefined}
+      aria-live={isNews ? "polite" : undefined}
       testID={testID}
       style={[kind !== "quiet" && layout.card, isProblem && layout.alarming, styles.notice]}
     >

@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "./AppText";
 import { IconAction } from "./IconAction";
 import { layout } from "./layout";
+import { ScrollArea } from "./ScrollArea";
 
 import { gaps, sizes } from "@/constants/theme";
 import { t } from "@/locales/i18n";
@@ -34,12 +35,7 @@ export function Page({ title, action, footer, holdsList, children }: Props): Rea
       {holdsList ? (
         <View style={layout.fill}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.content, styles.grows]}
-        >
-          {children}
-        </ScrollView>
+        <ScrollArea contentContainerStyle={[layout.content, styles.grows]}>{children}</ScrollArea>
       )}
       {footer && <View style={[layout.content, layout.stack, styles.footer]}>{footer}</View>}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { layout } from "./layout";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 import { palette, corners, gaps, tinted } from "@/constants/theme";
@@ -26,7 +27,7 @@ export function Pill({ label, hue, selected, icon, compact }: PillProps): ReactN
         selected && { borderColor: color, backgroundColor: tinted(color) },
       ]}
     >
-      {hue && <View style={[styles.dot, { backgroundColor: hue }]} />}
+      {hue && <View style={[layout.dot, { backgroundColor: hue }]} />}
       <AppText
         variant={compact ? "tiny" : "label"}
         color={selected ? "text" : "soft"}
@@ -71,5 +72,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
   },
   compact: { paddingHorizontal: 6, gap: gaps.xs },
-  dot: { width: 7, height: 7, borderRadius: corners.pill },
 });

@@ -19,6 +19,7 @@ export const layout = StyleSheet.create({
     paddingHorizontal: gaps.md,
     paddingVertical: gaps.smd,
   },
+  dot: { width: 7, height: 7, borderRadius: corners.pill },
   chosen: { borderColor: palette.accent, backgroundColor: palette.accentTint },
   alarming: { borderColor: palette.danger, backgroundColor: palette.dangerTint },
 });

@@ -1,11 +1,15 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { FlatList, View } from "react-native";
 
+import { CadenceEditor } from "./CadenceEditor";
 import { CadenceRow } from "./CadenceRow";
-import { useCadenceEditor } from "./useCadenceEditor";
 
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { renderScrollArea } from "@/components/ui/ScrollArea";
 import { Sheet } from "@/components/ui/Sheet";
+import { SheetHost } from "@/components/ui/SheetHost";
 import { BUILT_IN_CADENCES } from "@/lib/cadences";
 import type { Cadence } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";
@@ -13,51 +17,98 @@ import { isActive } from "@/lib/timer/state";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 
-/** The picker. Its form takes over the same sheet, because iOS shows one at a time. */
-export function CadencePicker({ onClose }: { onClose: () => void }): ReactNode {
+const FIRST_ROWS = 14;
+
+interface ListProps {
+  /** The name of the cadence that was just saved. */
+  savedName: string | null;
+  onEdit: (cadence: Cadence | null) => void;
+  onClose: () => void;
+}
+
+function Legend({ children }: { children: string }): ReactNode {
+  return (
+    <AppText variant="small" color="quiet">
+      {children}
+    </AppText>
+  );
+}
+
+function CadenceList({ savedName, onEdit, onClose }: ListProps): ReactNode {
   const commands = useCommands();
   const custom = useData((data) => data.cadences);
   const chosen = useData(chosenCadence);
   const isForNextBlock = useData((data) => isActive(data.timer));
-  const editor = useCadenceEditor();
-  if (editor.sheet) return <Sheet {...editor.sheet} />;
+  const cadences = [...BUILT_IN_CADENCES, ...[...custom].reverse()];
 
-  const row = (cadence: Cadence): ReactNode => (
-    <CadenceRow
-      key={cadence.id}
-      cadence={cadence}
-      isChosen={cadence === chosen}
-      onEdit={() => editor.open(cadence)}
-      onChoose={() => {
-        commands.chooseCadence(cadence.id);
-        onClose();
-      }}
-    />
-  );
+  function choose({ id }: Cadence): void {
+    commands.chooseCadence(id);
+    onClose();
+  }
 
   return (
     <Sheet
       title={t("common.cadence")}
       onClose={onClose}
+      holdsList
       footer={
         <ActionButton
           icon="plus"
           label={t("cadences.new")}
-          onPress={() => editor.open(null)}
+          onPress={() => onEdit(null)}
           testID="new-cadence"
         />
       }
     >
-      <AppText variant="small" color="quiet">
-        {t(isForNextBlock ? "cadences.legendNext" : "cadences.legend")}
-      </AppText>
-      {BUILT_IN_CADENCES.map(row)}
-      {custom.length > 0 && (
-        <AppText variant="small" color="quiet">
-          {t("cadences.yours")}
-        </AppText>
-      )}
-      {custom.map(row)}
+      <FlatList
+        data={cadences}
+        renderItem={({ item, index }) => (
+          <View style={layout.stack}>
+            {index === BUILT_IN_CADENCES.length && <Legend>{t("cadences.yours")}</Legend>}
+            <CadenceRow
+              cadence={item}
+              isChosen={item === chosen}
+              isFresh={item.name === savedName}
+              onEdit={() => onEdit(item)}
+              onChoose={() => choose(item)}
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          <Legend>{t(isForNextBlock ? "cadences.legendNext" : "cadences.legend")}</Legend>
+        }
+        initialNumToRender={Math.max(
+          FIRST_ROWS,
+          1 + cadences.findIndex(({ name }) => name === savedName),
+        )}
+        windowSize={5}
+        renderScrollComponent={renderScrollArea}
+        contentContainerStyle={[layout.content, layout.stack]}
+      />
     </Sheet>
+  );
+}
+
+export function CadencePicker({ onClose }: { onClose: () => void }): ReactNode {
+  const [editing, setEditing] = useState<{ cadence: Cadence | null } | null>(null);
+  const [savedName, setSavedName] = useState<string | null>(null);
+
+  function showList(name: string | null): void {
+    setSavedName(name);
+    setEditing(null);
+  }
+
+  return (
+    <SheetHost onLeave={onClose}>
+      {editing ? (
+        <CadenceEditor {...editing} onSaved={showList} onClose={() => showList(null)} />
+      ) : (
+        <CadenceList
+          savedName={savedName}
+          onEdit={(cadence) => setEditing({ cadence })}
+          onClose={onClose}
+        />
+      )}
+    </SheetHost>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
+import { useReveal } from "@/components/ui/ScrollArea";
 import { Touchable } from "@/components/ui/Touchable";
 import { palette, corners, gaps } from "@/constants/theme";
 import { MILESTONE } from "@/lib/cadences";
@@ -54,14 +55,16 @@ function MilestoneFacts(): ReactNode {
 interface Props {
   cadence: Cadence;
   isChosen: boolean;
+  /** It was just saved, and so is scrolled into view. */
+  isFresh: boolean;
   onChoose: () => void;
   onEdit: () => void;
 }
 
-export function CadenceRow({ cadence, isChosen, onChoose, onEdit }: Props): ReactNode {
+export function CadenceRow({ cadence, isChosen, isFresh, onChoose, onEdit }: Props): ReactNode {
   const isMilestone = cadence === MILESTONE;
   return (
-    <View style={[layout.card, styles.card, isChosen && layout.chosen]}>
+    <View ref={useReveal(isFresh)} style={[layout.card, styles.card, isChosen && layout.chosen]}>
       <Touchable
         role="radio"
         aria-checked={isChosen}

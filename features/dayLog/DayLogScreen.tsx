@@ -1,134 +1,119 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 
 import { DaySelector } from "./DaySelector";
-import { LogRow } from "./LogRow";
-import { useNoteEditor } from "./useNoteEditor";
+import { LogList } from "./LogList";
+import { savedBlock } from "./savedBlock";
+import { useNoteEditing } from "./useNoteEditing";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
-import { Placeholder } from "@/components/states/Placeholder";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { layout } from "@/components/ui/layout";
 import { useModalLock } from "@/components/ui/ModalLock";
 import { ModalPage } from "@/components/ui/Page";
-import { type Day, isDay } from "@/lib/calendar";
+import { useScreenEvent } from "@/components/ui/useScreenEvent";
+import { type Day, isDay, type LocalTime, workdayOf } from "@/lib/calendar";
 import { devlog } from "@/lib/devlog";
-import { blocksOn, countCompleted, totalMinutes } from "@/lib/history";
-import type { Block } from "@/lib/records";
-import { dayText, joinWithDot, durationText } from "@/lib/wording";
+import { blocksOn } from "@/lib/history";
 import { t } from "@/locales/i18n";
+import { logged } from "@/platform/log";
 import { shareMarkdown } from "@/platform/share";
-import { useApp, useStoreState } from "@/state/AppProvider";
+import { useApp, useStoreState, useToday } from "@/state/AppProvider";
 import { isLoaded, selectHistoryOfDay } from "@/state/selectors";
 
-function Summary({ day, blocks }: { day: Day; blocks: readonly Block[] }): ReactNode {
+function DayButtons({ day, hasBlocks }: { day: Day; hasBlocks: boolean }): ReactNode {
+  const { commands, store } = useApp();
+  const [isSharing, setSharing] = useState(false);
+  useModalLock(isSharing);
+
+  async function share(): Promise<void> {
+    setSharing(true);
+    const hasFailed = await shareMarkdown(`devlog-${day}`, devlog(store.getState().data, day)).then(
+      () => false,
+      logged("share the log", true),
+    );
+    commands.setToast("shareFailed", hasFailed);
+    setSharing(false);
+  }
+
   return (
-    <AppText variant="small" color="quiet" centered testID="log-summary">
-      {joinWithDot(
-        dayText(day, "EEEE"),
-        t("dayLog.finished", { count: countCompleted(blocks) }),
-        t("timer.focused", { duration: durationText(totalMinutes(blocks)) }),
-      )}
-    </AppText>
+    <View style={layout.row}>
+      <ActionButton
+        fills
+        icon="plus"
+        label={t("block.add")}
+        disabled={day > useToday()}
+        onPress={() => router.push(`/block/new?day=${day}`)}
+        testID="add-block"
+      />
+      <ActionButton
+        fills
+        kind="main"
+        icon="share"
+        label={t("dayLog.export")}
+        disabled={!hasBlocks}
+        onPress={share}
+        testID="export"
+      />
+    </View>
   );
 }
 
 function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
-  const { commands, store } = useApp();
+  const { store } = useApp();
   const navigation = useNavigation();
-  const [day, setDay] = useState(firstDay);
-  const [pendingDelete, setPendingDelete] = useState<Block | null>(null);
-  const [isSharing, setSharing] = useState(false);
-  const history = useStoreState((state) => selectHistoryOfDay(state, day));
-  const blocks = isLoaded(history) ? blocksOn(history, day) : [];
-  const editor = useNoteEditor();
-
-  useModalLock(editor.blockId !== null || isSharing);
-  usePreventRemove(editor.blockId !== null, ({ data }) => {
-    if (editor.finish()) navigation.dispatch(data.action);
+  const [{ day, saved }, setView] = useState<{ day: Day; saved: LocalTime | null }>({
+    day: firstDay,
+    saved: null,
   });
+  const loadable = useStoreState((state) => selectHistoryOfDay(state, day));
+  const blocks = isLoaded(loadable) ? blocksOn(loadable, day) : [];
+  const editing = useNoteEditing(blocks);
 
-  async function share(): Promise<void> {
-    setSharing(true);
-    await shareMarkdown(`devlog-${day}`, devlog(store.getState().data, day)).then(
-      () => commands.setToast("shareFailed", false),
-      () => commands.setToast("shareFailed", true),
-    );
-    setSharing(false);
-  }
+  useModalLock(editing.blockId !== null);
+  usePreventRemove(editing.blockId !== null, ({ data }) => {
+    if (editing.finish()) navigation.dispatch(data.action);
+  });
+  useScreenEvent("focus", () => {
+    const { start } = savedBlock.getState();
+    savedBlock.setState({ start: null });
+    if (start) setView({ day: workdayOf(start, store.getState().data.settings), saved: start });
+  });
 
   const noteButtons = (
     <View style={layout.row}>
-      <ActionButton fills label={t("common.cancel")} onPress={editor.cancel} testID="cancel" />
+      <ActionButton fills label={t("common.cancel")} onPress={editing.cancel} testID="cancel" />
       <ActionButton
         fills
         kind="main"
         label={t("common.save")}
-        onPress={editor.finish}
+        onPress={editing.finish}
         testID="save"
       />
     </View>
-  );
-  const exportButton = (
-    <ActionButton
-      kind="main"
-      icon="share"
-      label={t("dayLog.export")}
-      disabled={blocks.length === 0}
-      onPress={share}
-      testID="export"
-    />
   );
 
   return (
     <ModalPage
       title={t("dayLog.title")}
-      footer={editor.blockId ? noteButtons : exportButton}
+      footer={
+        editing.blockId ? noteButtons : <DayButtons day={day} hasBlocks={blocks.length > 0} />
+      }
       holdsList
     >
-      <DaySelector day={day} onChange={(next) => editor.finish() && setDay(next)} />
-      <HistoryGate value={history}>
-        {() => (
-          <FlatList
-            data={blocks}
-            renderItem={({ item }) => (
-              <LogRow
-                block={item}
-                editor={editor}
-                onDelete={() => editor.finish() && setPendingDelete(item)}
-              />
-            )}
-            ListHeaderComponent={blocks.length > 0 ? <Summary day={day} blocks={blocks} /> : null}
-            ListEmptyComponent={
-              <Placeholder
-                icon="book-open"
-                title={t("dayLog.empty")}
-                detail={t("dayLog.emptyDetail")}
-              />
-            }
-            keyboardShouldPersistTaps="handled"
-            removeClippedSubviews={false}
-            contentContainerStyle={[layout.content, layout.stack, { flexGrow: 1 }]}
-          />
+      <DaySelector
+        day={day}
+        onChange={(to) => editing.finish() && setView({ day: to, saved: null })}
+      />
+      <HistoryGate value={loadable}>
+        {(history) => (
+          // A list of its own for each day and each save, which starts from the top.
+          <LogList key={`${day} ${saved?.time}`} {...{ day, blocks, history, editing, saved }} />
         )}
       </HistoryGate>
-      {pendingDelete && (
-        <ConfirmSheet
-          title={t("dayLog.delete")}
-          message={t("dayLog.deleteMessage", { time: pendingDelete.time })}
-          confirmLabel={t("common.delete")}
-          onCancel={() => setPendingDelete(null)}
-          onConfirm={() => {
-            commands.deleteBlock(pendingDelete.id);
-            setPendingDelete(null);
-          }}
-        />
-      )}
     </ModalPage>
   );
 }

@@ -7,6 +7,7 @@ import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { type Day, isDay, shiftDay } from "@/lib/calendar";
 import { t } from "@/locales/i18n";
+import { useToday } from "@/state/AppProvider";
 
 interface Props {
   day: Day;
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function DaySelector({ day, onChange }: Props): ReactNode {
+  const today = useToday();
   // In a browser a date is typed, and is not a day until it is complete.
   const [unfinished, setUnfinished] = useState<string | null>(null);
 
@@ -44,6 +46,7 @@ export function DaySelector({ day, onChange }: Props): ReactNode {
           icon="chevron-right"
           label={t("dayLog.next")}
           repeats
+          disabled={day >= today}
           onPress={() => go(shiftDay(day, 1))}
           testID="next-day"
         />

@@ -1,72 +1,62 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { NoteEditor } from "./useNoteEditor";
-
-import { ErrorLine } from "@/components/forms/Labelled";
-import { TextBox } from "@/components/forms/TextField";
 import { AppText } from "@/components/ui/AppText";
-import { DisciplinePill } from "@/components/ui/Disciplines";
+import { DisciplineLine } from "@/components/ui/Disciplines";
+import { GroupedRow, type RowPosition } from "@/components/ui/GroupedRow";
 import { Icon } from "@/components/ui/Icon";
-import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
-import { minutesOf } from "@/lib/history";
+import { minutesOf, wasWorked } from "@/lib/history";
 import type { Block } from "@/lib/records";
-import { joinWithDot, taskTitle } from "@/lib/wording";
+import { isolate } from "@/lib/text";
 import { t } from "@/locales/i18n";
-import { useData } from "@/state/AppProvider";
 
-function NoteField({ editor: { form, finish } }: { editor: NoteEditor }): ReactNode {
-  return (
-    <View style={[layout.tightStack, styles.note]}>
-      <TextBox
-        {...form.text("note")}
-        label={t("note.label")}
-        autoFocus
-        onSubmitEditing={finish}
-        testID="log-note-input"
-      />
-      <ErrorLine message={form.errors.note ?? form.problem} />
-    </View>
-  );
+function lengthText(block: Block): string {
+  const length = wasWorked(block)
+    ? t("duration.minutes", { minutes: minutesOf(block) })
+    : t("duration.seconds", { count: block.focusSecs });
+  if (block.completed) return length;
+  return t(block.continuedAt ? "dayLog.part" : "dayLog.stopped", { length });
 }
 
-interface Props {
+interface Props extends RowPosition {
   block: Block;
-  editor: NoteEditor;
-  onDelete: () => void;
+  time: string;
+  title: string;
+  isFresh: boolean;
+  /** Takes the note's place while it is being edited. */
+  noteField: ReactNode;
+  onEdit: () => void;
+  onEditNote: () => void;
 }
 
-export function LogRow({ block, editor, onDelete }: Props): ReactNode {
-  const title = useData((data) => taskTitle(data.tasks, block.taskId));
-  const length = t(block.completed ? "duration.minutes" : "dayLog.stopped", {
-    minutes: minutesOf(block),
-  });
+export function LogRow(props: Props): ReactNode {
+  const { block, time, title, noteField, onEdit, onEditNote, ...position } = props;
+  const origin = block.added ? t("dayLog.added") : isolate(block.cadenceName);
   return (
-    <View testID="log-row" style={[layout.card, styles.card]}>
-      <View style={[layout.row, styles.top]}>
-        <View style={[layout.wrap, styles.when]}>
-          <AppText variant="figure">{block.time}</AppText>
-          <DisciplinePill discipline={block.discipline} />
+    <GroupedRow {...position} testID="log-row">
+      <Touchable
+        onPress={onEdit}
+        accessibilityHint={t("dayLog.editBlock")}
+        testID="edit-block"
+        style={styles.block}
+      >
+        <View style={[layout.row, styles.top]}>
+          <AppText variant="strong" style={styles.time}>
+            {time}
+          </AppText>
+          <AppText variant="strong" fills>
+            {title}
+          </AppText>
+          <Icon name="chevron-right" />
         </View>
-        <IconAction
-          icon="trash-2"
-          label={t("dayLog.deleteAt", { time: block.time })}
-          onPress={onDelete}
-          testID="delete-block"
-        />
-      </View>
-      <AppText variant="strong">{title}</AppText>
-      <AppText variant="small" color="quiet">
-        {joinWithDot(block.cadenceName, length)}
-      </AppText>
-      {editor.blockId === block.id ? (
-        <NoteField editor={editor} />
-      ) : (
+        <DisciplineLine discipline={block.discipline} details={[origin, lengthText(block)]} />
+      </Touchable>
+      {noteField || (
         <Touchable
-          onPress={() => editor.begin(block)}
+          onPress={onEditNote}
           accessibilityHint={t("dayLog.editNote")}
           testID="log-note"
           style={layout.row}
@@ -77,13 +67,13 @@ export function LogRow({ block, editor, onDelete }: Props): ReactNode {
           <Icon name="edit-2" size={16} />
         </Touchable>
       )}
-    </View>
+    </GroupedRow>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: gaps.xs, gap: 2 },
-  top: { marginRight: -gaps.smd },
-  when: { flex: 1, alignItems: "center" },
+  block: { paddingTop: gaps.smd, paddingBottom: 2, gap: 2 },
+  top: { alignItems: "flex-start" },
+  time: { flexShrink: 0, fontVariant: ["tabular-nums"] },
   note: { paddingVertical: gaps.sm },
 });

@@ -22,20 +22,23 @@ import { useCommands, useData } from "@/state/AppProvider";
 function ProjectForm({ project }: { project?: Project }): ReactNode {
   const commands = useCommands();
   const active = useData((data) => activeProject(data.projects));
-  const form = useForm(projectForm, {
-    name: project?.name ?? "",
-    milestoneName: project?.milestoneName ?? "",
-    milestoneDate: project?.milestoneDate ?? "",
-    active: project?.active ?? !active,
-  });
+  const form = useForm(
+    projectForm,
+    {
+      name: project?.name ?? "",
+      milestoneName: project?.milestoneName ?? "",
+      milestoneDate: project?.milestoneDate ?? "",
+      active: project?.active ?? !active,
+    },
+    `project:${project?.id ?? "new"}`,
+  );
   const setDate = form.set("milestoneDate");
   const replaced = active && active.id !== project?.id ? active : undefined;
 
   return (
     <FormPage
       title={t(project ? "projects.edit" : "projects.new")}
-      isDirty={form.isDirty}
-      problem={form.problem}
+      form={form}
       onSave={() => form.submit((fields) => commands.saveProject(project?.id ?? null, fields))}
       deletion={
         project && {

@@ -2,28 +2,35 @@ import type { ReactNode } from "react";
 
 import { AlertsPanel } from "./AlertsPanel";
 import { ChimePanel } from "./ChimePanel";
+import { DayPanel } from "./DayPanel";
 import { ErasePanel } from "./ErasePanel";
-import { GoalStepper } from "./GoalStepper";
 
 import { ToggleRow } from "@/components/forms/ToggleRow";
 import { Page } from "@/components/ui/Page";
 import { Panel } from "@/components/ui/Panel";
+import { isolate } from "@/lib/text";
+import { chosenCadence } from "@/lib/timer/session";
+import { unattendedRun } from "@/lib/timer/unattendedRun";
+import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 
 export function SettingsScreen(): ReactNode {
   const { changeSettings } = useCommands();
   const settings = useData((data) => data.settings);
+  const cadence = useData(chosenCadence);
+  const run = unattendedRun(cadence);
   return (
     <Page title={t("tabs.settings")}>
+      <DayPanel />
       <Panel title={t("tabs.timer")}>
-        <GoalStepper
-          goal={settings.dailyGoal}
-          onChange={(dailyGoal) => changeSettings({ dailyGoal })}
-        />
         <ToggleRow
           label={t("settings.autoStart")}
-          hint={t("settings.autoStartHint")}
+          hint={t("settings.autoStartHint", {
+            count: run.blocks,
+            duration: durationText(run.minutes),
+            cadence: isolate(cadence.name),
+          })}
           value={settings.autoStart}
           onChange={(autoStart) => changeSettings({ autoStart })}
           testID="auto-start"

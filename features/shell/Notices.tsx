@@ -3,19 +3,19 @@ import { View } from "react-native";
 
 import { faultsText, keysText } from "./storageWording";
 
+import { Toasts } from "@/components/states/Toasts";
 import { layout } from "@/components/ui/layout";
+import { useIsSheetOpen } from "@/components/ui/ModalLock";
 import { Notice } from "@/components/ui/Notice";
 import { t } from "@/locales/i18n";
 import { useApp, useStoreState } from "@/state/AppProvider";
 
-/** Toasts and storage problems. They stay until they are mended or dismissed. */
-export function Notices(): ReactNode {
+function StorageNotices(): ReactNode {
   const { commands, lifecycle } = useApp();
-  const toasts = useStoreState((state) => state.toasts);
   const repaired = useStoreState((state) => state.repaired);
   const lacksBackup = useStoreState((state) => state.withoutBackup.length > 0);
   const faults = faultsText(useStoreState((state) => state.faults));
-  if (toasts.length === 0 && repaired.length === 0 && !faults) return null;
+  if (repaired.length === 0 && !faults) return null;
 
   return (
     <View style={[layout.content, layout.stack]}>
@@ -39,16 +39,17 @@ export function Notices(): ReactNode {
           testID="storage-repaired"
         />
       )}
-      {toasts.map((toast) => (
-        <Notice
-          key={toast}
-          kind="problem"
-          icon="alert-circle"
-          text={toast === "full" ? t("refusal.full") : t(`toast.${toast}`)}
-          onDismiss={() => commands.setToast(toast, false)}
-          testID="toast"
-        />
-      ))}
     </View>
+  );
+}
+
+/** What needs the user's attention, above every screen. An open sheet shows the toasts itself. */
+export function Notices(): ReactNode {
+  const isSheetOpen = useIsSheetOpen();
+  return (
+    <>
+      <StorageNotices />
+      {!isSheetOpen && <Toasts />}
+    </>
   );
 }

@@ -10,7 +10,7 @@ import { disciplineColors, gaps, TEXT_SCALE_CAP } from "@/constants/theme";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
 import type { History } from "@/lib/history";
 import { type DisciplineMinutes, weekSplit } from "@/lib/stats/week";
-import { dayText } from "@/lib/wording";
+import { dayText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useToday } from "@/state/AppProvider";
 
@@ -58,6 +58,7 @@ export function WeekCard({ history }: { history: History }): ReactNode {
   const [weeksBack, setWeeksBack] = useState(0);
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
   const split = weekSplit(history, monday);
+  const total = split.reduce((sum, { minutes }) => sum + minutes, 0);
   const most = Math.max(split[0]?.minutes ?? 0, 1);
   return (
     <Panel>
@@ -92,6 +93,11 @@ export function WeekCard({ history }: { history: History }): ReactNode {
       {split.map((share) => (
         <Bar key={share.discipline} {...share} most={most} />
       ))}
+      {split.length > 0 && (
+        <AppText variant="small" color="soft" testID="week-total" style={styles.total}>
+          {t("stats.weekTotal", { duration: durationText(total) })}
+        </AppText>
+      )}
       {split.length === 0 && (
         <AppText variant="small" color="quiet" centered>
           {t("stats.emptyWeek")}
@@ -102,5 +108,6 @@ export function WeekCard({ history }: { history: History }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  total: { textAlign: "right" },
   selector: { marginHorizontal: -gaps.smd, marginVertical: -gaps.sm },
 });

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Text } from "react-native-svg";
 
+import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { palette, fonts, gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
 import type { History } from "@/lib/history";
 import { blocksByHour } from "@/lib/stats/wheel";
 import { t } from "@/locales/i18n";
-import { useToday } from "@/state/AppProvider";
+import { useClockText, useToday } from "@/state/AppProvider";
 
 const HUB = 17;
 const RIM = 54;
@@ -20,9 +21,9 @@ function pointAt(hour: number, radius: number): { x: number; y: number } {
   return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
 }
 
-function spokenWheel(counts: readonly number[]): string {
+function spokenWheel(counts: readonly number[], hourText: (hour: number) => string): string {
   const hours = counts.flatMap((count, hour) =>
-    count > 0 ? t("stats.wheelHour", { hour: twoDigits(hour), count }) : [],
+    count > 0 ? t("stats.wheelHour", { time: hourText(hour), count }) : [],
   );
   return t("stats.wheelLabel", { hours: hours.join(", ") || t("stats.wheelEmpty") });
 }
@@ -30,12 +31,15 @@ function spokenWheel(counts: readonly number[]): string {
 export function WheelCard({ history }: { history: History }): ReactNode {
   const counts = blocksByHour(history, useToday());
   const most = Math.max(...counts, 1);
+  const clockText = useClockText();
+  const hourText = (hour: number): string => clockText(`${twoDigits(hour)}:00`);
+  const busiest = counts.indexOf(most);
   return (
     <Panel title={t("stats.wheel")} style={styles.card}>
       <View
         accessible
         role="img"
-        aria-label={spokenWheel(counts)}
+        aria-label={spokenWheel(counts, hourText)}
         testID="wheel"
         style={styles.wheel}
       >
@@ -73,6 +77,11 @@ export function WheelCard({ history }: { history: History }): ReactNode {
           ))}
         </Svg>
       </View>
+      {busiest >= 0 && (
+        <AppText variant="small" color="quiet" centered testID="wheel-busiest">
+          {t("stats.busiest", { time: hourText(busiest), count: most })}
+        </AppText>
+      )}
     </Panel>
   );
 }

@@ -41,13 +41,17 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
   const commands = useCommands();
   const isForTimer = useLocalSearchParams().from === "timer" && !task;
   const projects = activeFirst(useData((data) => data.projects));
-  const form = useForm(taskForm, {
-    title: task?.title ?? "",
-    projectId: (task ? byId(projects, task.projectId) : activeProject(projects))?.id ?? null,
-    discipline: task?.discipline ?? null,
-    estimateBlocks: String(task?.estimateBlocks ?? ""),
-    status: task?.status ?? "open",
-  });
+  const form = useForm(
+    taskForm,
+    {
+      title: task?.title ?? "",
+      projectId: (task ? byId(projects, task.projectId) : activeProject(projects))?.id ?? null,
+      discipline: task?.discipline ?? null,
+      estimateBlocks: String(task?.estimateBlocks ?? ""),
+      status: task?.status ?? "open",
+    },
+    `task:${task?.id ?? "new"}`,
+  );
   const estimateHint = useEstimateHint(form.typed.estimateBlocks);
   const projectOptions = [
     ...projects.map(({ id, name }) => ({ value: id, label: name })),
@@ -65,8 +69,7 @@ function TaskForm({ task }: { task?: Task }): ReactNode {
   return (
     <FormPage
       title={t(task ? "tasks.edit" : "tasks.new")}
-      isDirty={form.isDirty}
-      problem={form.problem}
+      form={form}
       onSave={save}
       shortcut={
         task && {

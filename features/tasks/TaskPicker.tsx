@@ -13,71 +13,69 @@ import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
-import { chosenTask } from "@/lib/timer/session";
-import { isActive } from "@/lib/timer/state";
+import type { Discipline, Task } from "@/lib/records";
+import type { TaskFilter } from "@/lib/taskGroups";
 import { t } from "@/locales/i18n";
-import { useCommands, useData, useStoreState } from "@/state/AppProvider";
+import { useStoreState } from "@/state/AppProvider";
 import { selectReadableHistory } from "@/state/selectors";
 
-export function TaskPicker({ onClose }: { onClose: () => void }): ReactNode {
-  const commands = useCommands();
-  const history = useStoreState(selectReadableHistory);
-  const chosen = useData(chosenTask);
-  const timer = useData((data) => data.timer);
+interface Props {
+  title: string;
+  filter?: TaskFilter;
+  chosenId: string | null;
+  onPick: (task: Task | null) => void;
+  /** For a screen that has no room for the disciplines itself. */
+  disciplines?: { value: Discipline | null; onChange: (value: Discipline) => void; testID: string };
+  /** Offers a new task, which becomes the chosen one once it is saved. */
+  onNewTask?: () => void;
+  onClose: () => void;
+}
 
-  const thenClose =
-    <Value,>(act: (value: Value) => void) =>
-    (value: Value): void => {
-      act(value);
-      onClose();
-    };
-  const choose = thenClose(commands.chooseTask);
+export function TaskPicker(props: Props): ReactNode {
+  const { title, filter = "open", chosenId, onPick, disciplines, onNewTask, onClose } = props;
+  const history = useStoreState(selectReadableHistory);
+  const hasNone = chosenId === null;
 
   const noTask = (
     <View style={[layout.tightStack, { paddingVertical: gaps.sm }]}>
       <Touchable
         role="radio"
-        aria-checked={!chosen}
-        onPress={() => choose(null)}
+        aria-checked={hasNone}
+        onPress={() => onPick(null)}
         testID="no-task"
-        style={[layout.card, layout.row, !chosen && layout.chosen]}
+        style={[layout.card, layout.row, hasNone && layout.chosen]}
       >
         <AppText variant="strong" fills>
           {t("tasks.none")}
         </AppText>
-        {!chosen && <Icon name="check" color="accent" size={16} />}
+        {hasNone && <Icon name="check" color="accent" size={16} />}
       </Touchable>
-      {/* The Timer has no room for these while a block runs. */}
-      {isActive(timer) && (
-        <DisciplineChoice
-          value={chosen ? null : timer.discipline}
-          onChange={thenClose(commands.chooseDiscipline)}
-          testID="next-discipline"
-        />
+      {disciplines && (
+        <DisciplineChoice {...disciplines} compact value={hasNone ? disciplines.value : null} />
       )}
     </View>
   );
 
+  const newTask = onNewTask && (
+    <ActionButton
+      icon="plus"
+      label={t("tasks.new")}
+      onPress={() => {
+        onNewTask();
+        router.push("/task/new?from=timer");
+      }}
+      testID="new-task"
+    />
+  );
+
   return (
-    <Sheet
-      title={t(isActive(timer) ? "tasks.next" : "common.task")}
-      onClose={onClose}
-      footer={
-        <ActionButton
-          icon="plus"
-          label={t("tasks.new")}
-          onPress={() => thenClose(router.push)("/task/new?from=timer")}
-          testID="new-task"
-        />
-      }
-      holdsList
-    >
+    <Sheet title={title} onClose={onClose} footer={newTask} holdsList>
       <HistoryGate value={history}>
         {() => (
           <TaskList
-            filter="open"
-            chosenId={chosen?.id}
-            onPress={({ id }) => choose(id)}
+            filter={filter}
+            chosenId={chosenId ?? undefined}
+            onPress={onPick}
             header={noTask}
             empty={
               <AppText variant="small" color="quiet">

@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { type Ending, EndingQuestion } from "./EndingQuestion";
+
 import { ActionButton } from "@/components/ui/ActionButton";
-import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { layout } from "@/components/ui/layout";
+import { canExtend, EXTENSION_MIN } from "@/lib/timer/adjustments";
 import { needsConfirm } from "@/lib/timer/controls";
 import { chosenDiscipline } from "@/lib/timer/session";
-import { isActive, isInFocus, type Timer } from "@/lib/timer/state";
+import { type ActiveTimer, isActive, isInFocus, type Timer } from "@/lib/timer/state";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 
-type Ending = "skip" | "stop";
-
-/** One button throughout, so that keyboard and screen-reader focus stay on it. */
+/** One button throughout, so that the thumb, the keyboard and a screen reader stay on it. */
 function MainButton({ timer }: { timer: Timer }): ReactNode {
   const commands = useCommands();
   const needsDiscipline = useData((data) => chosenDiscipline(data) === null) && !isActive(timer);
@@ -21,7 +21,7 @@ function MainButton({ timer }: { timer: Timer }): ReactNode {
   const label = timer.phase === "breakDone" ? t("timer.startNext") : t(`timer.${action}`);
   return (
     <ActionButton
-      kind="main"
+      kind={action === "pause" ? "plain" : "main"}
       icon={action === "pause" ? "pause" : "play"}
       label={needsDiscipline ? t("timer.needsDiscipline") : label}
       disabled={needsDiscipline}
@@ -31,54 +31,61 @@ function MainButton({ timer }: { timer: Timer }): ReactNode {
   );
 }
 
-export function Controls(): ReactNode {
+function SideButtons({ timer }: { timer: ActiveTimer }): ReactNode {
   const commands = useCommands();
-  const timer = useData((data) => data.timer);
-  const [asked, setAsked] = useState<{ ending: Ending; blockId?: string } | null>(null);
+  const [asked, setAsked] = useState<{ ending: Ending; blockId: string } | null>(null);
   // The question lapses when its focus ends by itself.
-  const ending = isInFocus(timer) && asked?.blockId === timer.block?.id ? asked?.ending : undefined;
+  if (asked && !(isInFocus(timer) && asked.blockId === timer.block.id)) setAsked(null);
 
-  function end(how: Ending): void {
-    setAsked(null);
-    commands[how]();
-  }
-
-  function request(how: Ending): void {
-    if (needsConfirm(timer, Date.now())) setAsked({ ending: how, blockId: timer.block?.id });
-    else end(how);
+  function request(ending: Ending): void {
+    if (needsConfirm(timer, Date.now())) setAsked({ ending, blockId: timer.block.id });
+    else commands[ending]();
   }
 
   return (
-    <>
-      <MainButton timer={timer} />
-      {isActive(timer) && (
-        <View style={layout.row}>
-          <ActionButton
-            fills
-            icon="skip-forward"
-            label={t("timer.skip")}
-            onPress={() => request("skip")}
-            testID="skip"
-          />
-          <ActionButton
-            fills
-            icon="square"
-            label={t("timer.stop")}
-            onPress={() => request("stop")}
-            testID="stop"
-          />
-        </View>
-      )}
-      {ending && (
-        <ConfirmSheet
-          title={t(`timer.confirm.${ending}`)}
-          message={t("timer.confirm.message")}
-          confirmLabel={t(`timer.${ending}`)}
-          cancelLabel={t("timer.confirm.cancel")}
-          onConfirm={() => end(ending)}
-          onCancel={() => setAsked(null)}
+    <View style={layout.row}>
+      {isInFocus(timer) && (
+        <ActionButton
+          fills
+          compact
+          repeats
+          icon="plus"
+          label={t("duration.minutes", { minutes: EXTENSION_MIN })}
+          aria-label={t("timer.extend", { minutes: EXTENSION_MIN })}
+          disabled={!canExtend(timer)}
+          onPress={commands.extend}
+          testID="extend"
         />
       )}
+      <ActionButton
+        fills
+        compact
+        icon="skip-forward"
+        label={t("timer.skip")}
+        onPress={() => request("skip")}
+        testID="skip"
+      />
+      <ActionButton
+        fills
+        compact
+        icon="square"
+        label={t("timer.stop")}
+        onPress={() => request("stop")}
+        testID="stop"
+      />
+      {asked && (
+        <EndingQuestion timer={timer} ending={asked.ending} onClose={() => setAsked(null)} />
+      )}
+    </View>
+  );
+}
+
+export function Controls(): ReactNode {
+  const timer = useData((data) => data.timer);
+  return (
+    <>
+      {isActive(timer) && <SideButtons timer={timer} />}
+      <MainButton timer={timer} />
     </>
   );
 }

@@ -1,30 +1,33 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useProgressToday } from "./useProgressToday";
+
 import { AppText } from "@/components/ui/AppText";
 import { gaps } from "@/constants/theme";
-import { progressToday } from "@/lib/stats/goal";
 import { chosenCadence } from "@/lib/timer/session";
-import { useData, useToday } from "@/state/AppProvider";
+import { t } from "@/locales/i18n";
+import { useData } from "@/state/AppProvider";
 
 /** The dial cannot grow with the system's text size, so its text grows only this far. */
 export const DIAL_TEXT_CAP = 1.2;
 
 export function DialCaption({ size }: { size: number }): ReactNode {
-  const today = useToday();
   const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
-  const done = useData((data) => progressToday(data, today).completed);
-  const goal = useData((data) => progressToday(data, today).goal);
+  const { completed, goal } = useProgressToday();
   const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
   return (
-    <View style={[styles.caption, { maxWidth: size * 0.7 }]}>
+    <View style={[styles.caption, { maxWidth: size * 0.76 }]}>
       <AppText {...text} numberOfLines={1}>
         {cadenceName}
       </AppText>
       <AppText {...text} aria-hidden style={styles.rigid}>
         ·
       </AppText>
-      <AppText {...text} testID="goal-count" style={styles.rigid}>{`${done}/${goal}`}</AppText>
+      <AppText {...text} testID="goal-count" style={styles.rigid}>{`${completed}/${goal}`}</AppText>
+      <AppText {...text} style={styles.rigid}>
+        {t("timer.goalToday")}
+      </AppText>
     </View>
   );
 }

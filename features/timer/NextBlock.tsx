@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { NextTaskPicker } from "./NextTaskPicker";
+
 import { AppText } from "@/components/ui/AppText";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { Icon } from "@/components/ui/Icon";
@@ -9,7 +11,6 @@ import { PillButton } from "@/components/ui/Pill";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { CadencePicker } from "@/features/cadences/CadencePicker";
-import { TaskPicker } from "@/features/tasks/TaskPicker";
 import { chosenCadence, chosenTask } from "@/lib/timer/session";
 import { isActive } from "@/lib/timer/state";
 import { cadenceText, joinWithDot } from "@/lib/wording";
@@ -72,7 +73,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
         )}
         <Opener
           label={t("common.task")}
-          value={task?.title ?? t("tasks.none")}
+          value={task?.title ?? ((isQuiet && discipline) || t("tasks.none"))}
           isQuiet={isQuiet}
           onPress={() => setOpen("tasks")}
           testID="open-tasks"
@@ -94,7 +95,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
           testID="discipline"
         />
       )}
-      {open === "tasks" && <TaskPicker onClose={() => setOpen(null)} />}
+      {open === "tasks" && <NextTaskPicker onClose={() => setOpen(null)} />}
       {open === "cadences" && <CadencePicker onClose={() => setOpen(null)} />}
     </View>
   );

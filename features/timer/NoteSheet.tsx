@@ -1,25 +1,23 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { NoteExtras } from "./NoteExtras";
 import { useSecondsLeft } from "./useSecondsLeft";
 
 import { ErrorLine } from "@/components/forms/Labelled";
 import { TextBox } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
-import { useOnBackground } from "@/components/forms/useOnBackground";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
-import { PillButton } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
-import { timeOf } from "@/lib/calendar";
-import { noteForm } from "@/lib/forms/block";
-import { byId } from "@/lib/lists";
+import { endTimeOf } from "@/lib/calendar";
+import { noteDraftId, noteForm } from "@/lib/forms/block";
 import { type Block, LIMITS } from "@/lib/records";
 import { lengthOf, oneLine } from "@/lib/text";
-import { countdownText, dayText, joinWithDot, taskTitle } from "@/lib/wording";
+import { countdownText, dayText, joinWithDot, workLabel } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCommands, useData, useToday } from "@/state/AppProvider";
+import { useCalendarDay, useClockText, useCommands, useData } from "@/state/AppProvider";
 
 function TimerStatus(): ReactNode {
   const phase = useData((data) => data.timer.phase);
@@ -31,57 +29,57 @@ function TimerStatus(): ReactNode {
   );
 }
 
-export function NoteSheet({
-  block,
-  waiting,
-}: {
+/** In the block's own time, as the Day log has it. */
+function BlockLine({ block }: { block: Block }): ReactNode {
+  const clockText = useClockText();
+  const isToday = useCalendarDay() === block.day;
+  const work = useData((data) => workLabel(data.tasks, block));
+  return (
+    <AppText variant="small" color="quiet" testID="note-block">
+      {joinWithDot(
+        !isToday && dayText(block.day, "EEE d MMM"),
+        `${clockText(block.time)}–${clockText(endTimeOf(block))}`,
+        work,
+      )}
+    </AppText>
+  );
+}
+
+interface Props {
   block: Block;
   waiting: readonly Block[];
-}): ReactNode {
+  isNewEnter: () => boolean;
+}
+
+export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
   const commands = useCommands();
-  const today = useToday();
-  const work = useData((data) =>
-    block.taskId ? taskTitle(data.tasks, block.taskId) : block.discipline,
-  );
-  const draft = useData((data) => byId(data.drafts, block.id));
-  const form = useForm(noteForm, { note: String(draft?.fields.note ?? block.note) });
+  const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
   const length = lengthOf(oneLine(form.typed.note));
-
-  // The sheet stays up for the next waiting block, so the form has to be started again for it.
-  const [formBlockId, setFormBlockId] = useState(block.id);
-  if (formBlockId !== block.id) {
-    setFormBlockId(block.id);
-    form.reset({ note: block.note });
-  }
-
   const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
-  const dismiss = (): unknown => commands.dismissPrompts([block.id]);
-  useOnBackground(() => commands.saveDraft(block.id, form.typed));
 
-  const buttons = (
+  const buttons = (requestClose: () => void): ReactNode => (
     <View style={layout.row}>
-      <ActionButton fills label={t("note.none")} onPress={dismiss} testID="note-dismiss" />
+      <ActionButton fills label={t("note.none")} onPress={requestClose} testID="note-dismiss" />
       <ActionButton fills kind="main" label={t("common.save")} onPress={save} testID="note-save" />
     </View>
   );
 
   return (
-    <Sheet title={t("note.title")} onClose={dismiss} isDirty={length > 0} footer={buttons}>
-      <AppText variant="small" color="quiet" testID="note-block">
-        {joinWithDot(
-          block.day !== today && dayText(block.day, "EEE d MMM"),
-          `${timeOf(block.startedAt)}–${timeOf(block.endedAt)}`,
-          work,
-        )}
-      </AppText>
+    <Sheet
+      title={t("note.title")}
+      onClose={() => commands.dismissPrompts([block.id])}
+      form={{ isDirty: length > 0, discard: form.discard }}
+      footer={buttons}
+    >
+      <BlockLine block={block} />
       <TextBox
-        key={block.id}
         {...form.text("note")}
         label={t("note.label")}
         placeholder={t("note.placeholder")}
         autoFocus
         submitBehavior="submit"
-        onSubmitEditing={save}
+        blurOnSubmit={false}
+        onSubmitEditing={() => (isNewEnter() || length > 0) && save()}
         testID="note-input"
       />
       <ErrorLine message={form.errors.note ?? form.problem} />
@@ -91,24 +89,7 @@ export function NoteSheet({
           {`${length}/${LIMITS.note.max}`}
         </AppText>
       </View>
-      {length === 0 && (block.prompt === "unattended" || waiting.length > 1) && (
-        <View style={layout.wrap}>
-          {block.prompt === "unattended" && (
-            <PillButton
-              label={t("note.notWorking")}
-              onPress={() => commands.disownBlock(block.id)}
-              testID="note-not-working"
-            />
-          )}
-          {waiting.length > 1 && (
-            <PillButton
-              label={t("note.dismissAll", { total: waiting.length })}
-              onPress={() => commands.dismissPrompts(waiting.map(({ id }) => id))}
-              testID="note-dismiss-all"
-            />
-          )}
-        </View>
-      )}
+      <NoteExtras block={block} waiting={waiting} hasNote={length > 0} onDropped={form.discard} />
     </Sheet>
   );
 }

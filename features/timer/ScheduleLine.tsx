@@ -1,34 +1,44 @@
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
-import { MINUTE, timeOf } from "@/lib/calendar";
+import { dayOf, MINUTE, timeOf } from "@/lib/calendar";
 import type { Cadence } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";
 import { isRunning, type Timer } from "@/lib/timer/state";
+import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClock, useData } from "@/state/AppProvider";
+import { useClock, useClockText, useData } from "@/state/AppProvider";
 
-function focusText(endsAt: number, breakMin: number): string {
-  const times = { time: timeOf(endsAt), breakTime: timeOf(endsAt + breakMin * MINUTE) };
+type TimeText = (instant: number) => string;
+
+function focusText(endsAt: number, breakMin: number, timeText: TimeText): string {
+  const times = { time: timeText(endsAt), breakTime: timeText(endsAt + breakMin * MINUTE) };
   return t(breakMin > 0 ? "timer.endsWithBreak" : "timer.ends", times);
 }
 
-function scheduleText(timer: Timer, cadence: Cadence, now: number): string {
-  if (timer.phase === "paused") return t(`timer.paused.${timer.pausedPhase}`);
-  if (!isRunning(timer)) return focusText(now + cadence.focusMin * MINUTE, cadence.breakMin);
+function scheduleText(timer: Timer, cadence: Cadence, now: number, timeText: TimeText): string {
+  if (timer.phase === "paused") {
+    const since = Date.parse(timer.phaseStartedAt);
+    const day = dayOf(since) === dayOf(now) ? "" : `${dayText(dayOf(since), "EEE d MMM")}, `;
+    return t(`timer.paused.${timer.pausedPhase}`, { time: day + timeText(since) });
+  }
+  if (!isRunning(timer))
+    return focusText(now + cadence.focusMin * MINUTE, cadence.breakMin, timeText);
+  const endsAt = Date.parse(timer.phaseEndsAt);
   return timer.phase === "break"
-    ? t("timer.breakUntil", { time: timeOf(timer.phaseEndsAt) })
-    : focusText(Date.parse(timer.phaseEndsAt), timer.block.breakMin);
+    ? t("timer.breakUntil", { time: timeText(endsAt) })
+    : focusText(endsAt, timer.block.breakMin, timeText);
 }
 
 export function ScheduleLine(): ReactNode {
   const timer = useData((data) => data.timer);
   const cadence = useData(chosenCadence);
-  // Only a timer that has not started moves with the clock.
-  const minute = useClock((now) => (timer.block ? 0 : now - (now % MINUTE)));
+  const clockText = useClockText();
+  // A running phase's line does not move with the clock.
+  const minute = useClock((now) => (isRunning(timer) ? 0 : now - (now % MINUTE)));
   return (
     <AppText variant="small" color="quiet" centered testID="schedule">
-      {scheduleText(timer, cadence, minute)}
+      {scheduleText(timer, cadence, minute, (instant) => clockText(timeOf(instant)))}
     </AppText>
   );
 }

@@ -1,22 +1,44 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+
+import { useProgressToday } from "./useProgressToday";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { palette, corners, gaps } from "@/constants/theme";
-import { blocksOn, countCompleted, historyOf, totalMinutes } from "@/lib/history";
+import { workdayOf } from "@/lib/calendar";
+import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
+import { focusedSecs, isActive, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useData, useToday } from "@/state/AppProvider";
+import { useClock, useData, useToday } from "@/state/AppProvider";
+
+/** It follows the running block by the minute, so keep it a leaf. */
+function FocusedTime(): ReactNode {
+  const today = useToday();
+  const history = useData(historyOf);
+  const recorded = useMemo(() => totalMinutes(blocksOn(history, today)), [history, today]);
+  const running = useData(({ timer, settings }) =>
+    isActive(timer) && isInFocus(timer) && workdayOf(timer.block, settings) === today
+      ? timer
+      : null,
+  );
+  const minutes = useClock((now) =>
+    running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
+  );
+  return (
+    <AppText variant="strong" fills capped testID="today-minutes">
+      {t("timer.focused", { duration: durationText(recorded + minutes) })}
+    </AppText>
+  );
+}
 
 export function TodayCard(): ReactNode {
   const today = useToday();
-  const blocks = blocksOn(useData(historyOf), today);
-  const goal = useData((data) => data.settings.dailyGoal);
-  const done = countCompleted(blocks);
+  const { completed, goal } = useProgressToday();
   return (
     <Touchable
       onPress={() => router.push(`/day/${today}`)}
@@ -24,9 +46,7 @@ export function TodayCard(): ReactNode {
       style={[layout.card, styles.card]}
     >
       <View style={layout.row}>
-        <AppText variant="strong" fills capped>
-          {t("timer.focused", { duration: durationText(totalMinutes(blocks)) })}
-        </AppText>
+        <FocusedTime />
         <AppText variant="label" color="accent" capped>
           {t("common.today")}
         </AppText>
@@ -34,7 +54,7 @@ export function TodayCard(): ReactNode {
       </View>
       <View style={styles.goal}>
         {Array.from({ length: goal }, (_, index) => (
-          <View key={index} style={[styles.segment, index < done && styles.done]} />
+          <View key={index} style={[styles.segment, index < completed && styles.done]} />
         ))}
       </View>
     </Touchable>

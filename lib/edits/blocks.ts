@@ -1,27 +1,11 @@
 // Correcting the record in the Day log.
-import { instantOf, MINUTE, SECOND, toIso } from "../calendar";
+import { type Span, spanOf } from "../blockSpan";
 import type { Data } from "../data";
 import type { BlockFields } from "../forms/block";
-import { minutesOf } from "../history";
 import { identityAt } from "../lists";
 import { findById, remove, upsert } from "../months";
 import type { Block } from "../records";
 import { chosenCadence } from "../timer/session";
-
-type Span = Pick<Block, "startedAt" | "endedAt" | "focusSecs">;
-
-/** What the user left alone stays exact: the seconds, the pauses and the zone of the start. */
-export function spanOf(fields: Pick<BlockFields, "day" | "time" | "minutes">, old?: Block): Span {
-  const keepsStart = old?.day === fields.day && old.time === fields.time;
-  const keepsLength = old && minutesOf(old) === fields.minutes;
-  const start = keepsStart ? Date.parse(old.startedAt) : instantOf(fields);
-  const length = keepsLength
-    ? Date.parse(old.endedAt) - Date.parse(old.startedAt)
-    : fields.minutes * MINUTE;
-  const focusSecs = keepsLength ? old.focusSecs : length / SECOND;
-  const end = start + (keepsStart ? length : focusSecs * SECOND);
-  return { startedAt: toIso(start), endedAt: toIso(end), focusSecs };
-}
 
 function newBlock(data: Data, now: number): Omit<Block, keyof Span | keyof BlockFields> {
   const { timer, blocks } = data;

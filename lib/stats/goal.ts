@@ -6,6 +6,12 @@ import { blocksOn, countCompleted, type History } from "../history";
 import type { Block, Settings } from "../records";
 import { isActive, isInFocus } from "../timer/state";
 
+/** As many Milestone blocks as fit in six hours. */
+const SUGGESTED_GOAL = Math.floor((6 * 60) / MILESTONE.focusMin);
+
+export const suggestedMilestoneGoal = ({ dailyGoal }: Settings): number =>
+  Math.min(dailyGoal, SUGGESTED_GOAL);
+
 export const isFinishedMilestone = (block: Block): boolean =>
   block.completed && block.cadenceId === MILESTONE.id;
 
@@ -33,6 +39,3 @@ export function progressOn(history: History, day: Day, expected: readonly Day[])
   const isMilestoneDay = expected.includes(day) || blocks.some(isFinishedMilestone);
   return { completed: countCompleted(blocks), goal: goalFor(history.settings, isMilestoneDay) };
 }
-
-export const progressToday = (data: Data, today: Day): DayProgress =>
-  progressOn(data, today, expectedMilestoneDays(data, today));

@@ -1,0 +1,1 @@
+export { BlockEditScreen as default } from "@/features/dayLog/BlockEditScreen";

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { layout } from "../ui/layout";
+import { Notice, type NoticeAction } from "../ui/Notice";
+
+import { t } from "@/locales/i18n";
+import { useCommands, useStoreState } from "@/state/AppProvider";
+import type { Toast } from "@/state/toasts";
+
+/** They stay until they are mended or dismissed. */
+export function Toasts({ actions }: { actions?: Partial<Record<Toast, NoticeAction>> }): ReactNode {
+  const { setToast } = useCommands();
+  const toasts = useStoreState((state) => state.toasts);
+  if (toasts.length === 0) return null;
+  return (
+    <View style={[layout.content, layout.stack]}>
+      {toasts.map((toast) => (
+        <Notice
+          key={toast}
+          kind={toast === "erased" ? "success" : "problem"}
+          icon={toast === "erased" ? "check" : "alert-circle"}
+          text={toast === "full" ? t("refusal.full") : t(`toast.${toast}`)}
+          action={actions?.[toast]}
+          onDismiss={() => setToast(toast, false)}
+          testID="toast"
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+// A scroll view whose content can ask to be seen.
+import {
+  createContext,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { ScrollView, type ScrollViewProps, type View } from "react-native";
+
+import { reveal } from "@/platform/reveal";
+
+const RequestReveal = createContext<((target: View) => void) | null>(null);
+
+export function ScrollArea({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const scrollView = useRef<ScrollView>(null);
+  const isRevealing = useRef(false);
+  useImperativeHandle(ref, () => scrollView.current as ScrollView, []);
+
+  // Of several that ask at once, the first is shown.
+  const [request] = useState(() => (target: View): void => {
+    if (isRevealing.current) return;
+    isRevealing.current = true;
+    queueMicrotask(() => {
+      isRevealing.current = false;
+      if (scrollView.current) reveal(target, scrollView.current);
+    });
+  });
+
+  return (
+    <RequestReveal value={request}>
+      <ScrollView keyboardShouldPersistTaps="handled" {...props} ref={scrollView} />
+    </RequestReveal>
+  );
+}
+
+/** A list's `renderScrollComponent`, so that its rows can ask too. */
+export const renderScrollArea = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <ScrollArea {...props} />
+);
+
+/** Scrolls the view that gets this ref into sight, whenever `cause` is something new. */
+export function useReveal(cause: unknown): RefObject<View | null> {
+  const target = useRef<View>(null);
+  const request = use(RequestReveal);
+  useEffect(() => {
+    if (cause && target.current) request?.(target.current);
+  }, [cause, request]);
+  return target;
+}

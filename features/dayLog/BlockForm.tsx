@@ -1,0 +1,145 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { savedBlock } from "./savedBlock";
+import { TaskField } from "./TaskField";
+
+import { DateBox } from "@/components/forms/DateBox";
+import { FormPage } from "@/components/forms/FormPage";
+import { Labelled } from "@/components/forms/Labelled";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { DisciplineChoice } from "@/components/ui/Disciplines";
+import { layout } from "@/components/ui/layout";
+import { PillChoice } from "@/components/ui/PillChoice";
+import { gaps } from "@/constants/theme";
+import { startOfMissedBlock } from "@/lib/blockSpan";
+import { type Day, MINUTE } from "@/lib/calendar";
+import type { Data } from "@/lib/data";
+import { type BlockFields, blockForm, type TypedBlock } from "@/lib/forms/block";
+import { minutesOf } from "@/lib/history";
+import { type Block, LIMITS } from "@/lib/records";
+import { chosenCadence, chosenDiscipline, chosenTask } from "@/lib/timer/session";
+import { t } from "@/locales/i18n";
+import { useApp, useCalendarDay, useClock, useClockText } from "@/state/AppProvider";
+import type { CommandResult } from "@/state/engine/engine";
+
+function typedOf(block: Block): TypedBlock {
+  const { taskId, discipline, day, time, completed, note } = block;
+  return { taskId, discipline, day, time, completed, note, minutes: String(minutesOf(block)) };
+}
+
+function missedBlock(data: Data, day: Day, now: number): TypedBlock {
+  const { focusMin } = chosenCadence(data);
+  return {
+    ...startOfMissedBlock(day, focusMin, now, data.settings),
+    taskId: chosenTask(data)?.id ?? null,
+    discipline: chosenDiscipline(data),
+    minutes: String(focusMin),
+    completed: true,
+    note: "",
+  };
+}
+
+/** Without a block it adds one, on `day`. */
+export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
+  const { commands, store } = useApp();
+  const clockText = useClockText();
+  const [first] = useState(() =>
+    block ? typedOf(block) : missedBlock(store.getState().data, day, Date.now()),
+  );
+  // The form knows whole minutes, so an end within this one is not in the future.
+  const endOfMinute = useClock((now) => now - (now % MINUTE) + MINUTE - 1);
+  const form = useForm(blockForm(endOfMinute, block), first, `block:${block?.id ?? `new:${day}`}`);
+  const { typed, errors } = form;
+  const outcomes = [
+    { value: "finished", label: t("block.finished") },
+    { value: "stopped", label: t(block?.continuedAt ? "block.part" : "block.stopped") },
+  ];
+
+  function save(fields: BlockFields): CommandResult {
+    const error = commands.saveBlock(block?.id ?? null, fields);
+    if (!error) savedBlock.setState({ start: { day: fields.day, time: fields.time } });
+    return error;
+  }
+
+  return (
+    <FormPage
+      title={t(block ? "block.edit" : "block.add")}
+      form={form}
+      onSave={() => form.submit(save)}
+      deletion={
+        block && {
+          title: t("block.delete"),
+          message: t("block.deleteMessage", { time: clockText(block.time) }),
+          onDelete: () => commands.deleteBlock(block.id),
+          testID: "delete-block",
+        }
+      }
+    >
+      <TaskField
+        taskId={typed.taskId}
+        onPick={(task) =>
+          form.change({
+            taskId: task?.id ?? null,
+            discipline: task?.discipline ?? typed.discipline,
+          })
+        }
+      />
+      <Labelled label={t("common.discipline")} error={errors.discipline}>
+        <DisciplineChoice
+          compact
+          value={typed.discipline}
+          onChange={form.set("discipline")}
+          testID="block-discipline"
+        />
+      </Labelled>
+      <Labelled label={t("block.date")} error={errors.day}>
+        <DateBox
+          label={t("block.date")}
+          value={typed.day}
+          lastDay={useCalendarDay()}
+          onChange={form.set("day")}
+          testID="block-date"
+        />
+      </Labelled>
+      <View style={[layout.wrap, styles.pair]}>
+        <View style={styles.half}>
+          <Labelled label={t("block.time")} error={errors.time}>
+            <DateBox
+              mode="time"
+              label={t("block.time")}
+              value={typed.time}
+              onChange={form.set("time")}
+              testID="block-time"
+            />
+          </Labelled>
+        </View>
+        <View style={styles.half}>
+          <TextField
+            {...form.text("minutes")}
+            label={t("block.minutes")}
+            hint={t("common.range", LIMITS.blockMin)}
+            inputMode="numeric"
+            testID="block-minutes"
+          />
+        </View>
+      </View>
+      <Labelled hint={t("block.outcomeHint")}>
+        <PillChoice
+          label={t("block.outcome")}
+          options={outcomes}
+          value={typed.completed ? "finished" : "stopped"}
+          onChange={(outcome) => form.change({ completed: outcome === "finished" })}
+          testID="block"
+        />
+      </Labelled>
+      <TextField {...form.text("note")} label={t("note.label")} testID="block-note" />
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { rowGap: gaps.smd },
+  half: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { LogRow } from "./LogRow";
+import { NoteField } from "./NoteField";
+import type { NoteEditing } from "./useNoteEditing";
+
+import { Placeholder } from "@/components/states/Placeholder";
+import { AppText } from "@/components/ui/AppText";
+import { positionOf } from "@/components/ui/GroupedRow";
+import { renderScrollArea } from "@/components/ui/ScrollArea";
+import { gaps } from "@/constants/theme";
+import type { Day, LocalTime } from "@/lib/calendar";
+import { countCompleted, type History, totalMinutes } from "@/lib/history";
+import type { Block } from "@/lib/records";
+import { dayText, durationText, joinWithDot, taskTitle } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useClockText } from "@/state/AppProvider";
+
+const FIRST_ROWS = 10;
+
+interface Props {
+  day: Day;
+  blocks: readonly Block[];
+  history: History;
+  editing: NoteEditing;
+  /** The start of a block that was just saved, which is scrolled into view. */
+  saved: LocalTime | null;
+}
+
+function Summary({ day, blocks }: Pick<Props, "day" | "blocks">): ReactNode {
+  return (
+    <AppText variant="small" color="quiet" centered testID="log-summary" style={styles.summary}>
+      {joinWithDot(
+        dayText(day, "EEEE"),
+        t("dayLog.finished", { count: countCompleted(blocks) }),
+        t("timer.focused", { duration: durationText(totalMinutes(blocks)) }),
+      )}
+    </AppText>
+  );
+}
+
+export function LogList({ day, blocks, history, editing, saved }: Props): ReactNode {
+  const clockText = useClockText();
+  const { blockId, field, begin, finish } = editing;
+  const isFresh = (block: Block): boolean => block.day === saved?.day && block.time === saved.time;
+  const lastNeeded = blocks.findLastIndex((block) => isFresh(block) || block.id === blockId);
+  return (
+    <FlatList
+      data={blocks}
+      renderItem={({ item: block, index }) => (
+        <LogRow
+          {...positionOf(index, blocks.length)}
+          block={block}
+          time={clockText(block.time)}
+          title={taskTitle(history.tasks, block.taskId)}
+          isFresh={isFresh(block)}
+          noteField={
+            block.id === blockId && <NoteField block={block} onSubmit={finish} ref={field} />
+          }
+          onEdit={() => finish() && router.push(`/block/${block.id}`)}
+          onEditNote={() => begin(block.id)}
+        />
+      )}
+      ListHeaderComponent={blocks.length > 0 ? <Summary day={day} blocks={blocks} /> : null}
+      ListEmptyComponent={
+        <Placeholder icon="book-open" title={t("dayLog.empty")} detail={t("dayLog.emptyDetail")} />
+      }
+      initialNumToRender={Math.max(FIRST_ROWS, lastNeeded + 1)}
+      renderScrollComponent={renderScrollArea}
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: gaps.md, paddingBottom: gaps.sm },
+  summary: { paddingBottom: gaps.smd },
+});

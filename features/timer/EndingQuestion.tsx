@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+
+import { ActionButton } from "@/components/ui/ActionButton";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { minutesOf } from "@/lib/history";
+import { canFinishNow } from "@/lib/timer/adjustments";
+import { isPlanMet } from "@/lib/timer/blocks";
+import { canDiscard } from "@/lib/timer/disown";
+import { type ActiveTimer, focusedSecs } from "@/lib/timer/state";
+import { t } from "@/locales/i18n";
+import { useClock, useCommands } from "@/state/AppProvider";
+
+export type Ending = "skip" | "stop";
+
+interface Props {
+  timer: ActiveTimer;
+  ending: Ending;
+  onClose: () => void;
+}
+
+/** What Stop and Skip ask in focus. The timer runs on beneath it. */
+export function EndingQuestion({ timer, ending, onClose }: Props): ReactNode {
+  const commands = useCommands();
+  const minutes = useClock((now) => minutesOf({ focusSecs: focusedSecs(timer, now) }));
+  const canFinish = useClock((now) => canFinishNow(timer, now));
+  const counts = useClock((now) => isPlanMet(timer, now));
+  const answer = (command: () => void) => (): void => {
+    onClose();
+    command();
+  };
+  const shortOfPlan = canFinish ? "canFinish" : "stopped";
+
+  return (
+    <ConfirmSheet
+      title={t(`timer.confirm.${ending}`)}
+      message={t(`timer.confirm.${counts ? "finished" : shortOfPlan}`, {
+        ending: t(`timer.${ending}`),
+      })}
+      confirmLabel={t(`timer.${ending}`)}
+      cancelLabel={t("timer.confirm.cancel")}
+      onConfirm={answer(commands[ending])}
+      onCancel={onClose}
+    >
+      {canFinish && (
+        <ActionButton
+          kind="main"
+          icon="check"
+          label={t("timer.finishNow", { minutes })}
+          onPress={answer(commands.finishNow)}
+          testID="finish-now"
+        />
+      )}
+      {canDiscard(timer) && (
+        <ActionButton
+          icon="trash-2"
+          label={t("timer.confirm.discard")}
+          onPress={answer(commands.discardBlock)}
+          testID="discard-block"
+        />
+      )}
+    </ConfirmSheet>
+  );
+}

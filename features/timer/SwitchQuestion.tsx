@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from "react";
+
+import { Checkbox } from "@/components/forms/Checkbox";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Sheet } from "@/components/ui/Sheet";
+import { minutesOf } from "@/lib/history";
+import { findById } from "@/lib/months";
+import type { Work } from "@/lib/records";
+import type { SwitchScope } from "@/lib/timer/adjustments";
+import { type ActiveTimer, focusedSecs } from "@/lib/timer/state";
+import { workLabel } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useClock, useCommands, useData } from "@/state/AppProvider";
+
+interface Props {
+  timer: ActiveTimer;
+  to: Work;
+  onClose: () => void;
+}
+
+/** Asks whose the minutes so far are. */
+export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
+  const commands = useCommands();
+  const tasks = useData((data) => data.tasks);
+  const minutes = useClock((now) => minutesOf({ focusSecs: focusedSecs(timer, now) }));
+  const [isDone, setDone] = useState(false);
+  const oldTask = findById(tasks, timer.block.taskId);
+  const work = workLabel(tasks, timer.block);
+
+  function answer(scope: SwitchScope): void {
+    commands.switchWork(to, scope, isDone ? oldTask?.id : null);
+    onClose();
+  }
+
+  const buttons = (
+    <>
+      <ActionButton
+        kind="main"
+        label={t("timer.switch.fromNow")}
+        onPress={() => answer("fromNow")}
+        testID="switch-now"
+      />
+      <ActionButton
+        label={t("timer.switch.wholeBlock")}
+        onPress={() => answer("wholeBlock")}
+        testID="switch-whole"
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t("timer.switch.title", { work: workLabel(tasks, to) })}
+      onClose={onClose}
+      footer={buttons}
+    >
+      <AppText variant="small" color="quiet">
+        {t("timer.switch.spent", { minutes, work })}
+      </AppText>
+      {oldTask?.status === "open" && oldTask.id !== to.taskId && (
+        <Checkbox
+          label={t("timer.switch.done", { work })}
+          value={isDone}
+          onChange={setDone}
+          testID="switch-task-done"
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+// When a block that is entered by hand starts and ends.
+import {
+  type Day,
+  instantOf,
+  isBeforeDayStart,
+  type LocalTime,
+  localTimeOf,
+  MINUTE,
+  SECOND,
+  shiftDay,
+  toIso,
+  workdayAt,
+} from "./calendar";
+import { minutesOf } from "./history";
+import type { Block, Settings } from "./records";
+
+export type Span = Pick<Block, "startedAt" | "endedAt" | "focusSecs">;
+
+/** What the user left alone stays exact: the seconds, the pauses and the zone of the start. */
+export function spanOf(fields: LocalTime & { minutes: number }, old?: Block): Span {
+  const keepsStart = old?.day === fields.day && old.time === fields.time;
+  const keepsLength = old && minutesOf(old) === fields.minutes;
+  const start = keepsStart ? Date.parse(old.startedAt) : instantOf(fields);
+  const focusSecs = keepsLength ? old.focusSecs : (fields.minutes * MINUTE) / SECOND;
+  const endedAt = keepsStart && keepsLength ? old.endedAt : toIso(start + focusSecs * SECOND);
+  return { startedAt: toIso(start), endedAt, focusSecs };
+}
+
+/** The start of a block that ends at this time of day, on the given day. */
+export function startOfMissedBlock(
+  day: Day,
+  minutes: number,
+  now: number,
+  settings: Settings,
+): LocalTime {
+  const start = localTimeOf(now - minutes * MINUTE);
+  if (day >= workdayAt(now, settings)) return start;
+  return { day: isBeforeDayStart(start.time, settings) ? shiftDay(day, 1) : day, time: start.time };
+}
