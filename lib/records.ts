@@ -89,6 +89,30 @@ export const cadenceSchema = v.object({
 });
 export type Cadence = v.InferOutput<typeof cadenceSchema>;
 
+const count = integer({ min: 0, max: Number.MAX_SAFE_INTEGER });
+
+const recapSchema = v.object({
+  /** "noTask" if no block was on a task of the project, so that those with no task were counted. */
+  basis: v.picklist(["tasks", "noTask"]),
+  minutes: count,
+  blocks: count,
+  tasksDone: count,
+  milestoneDays: count,
+  /** The three largest. */
+  disciplines: v.array(v.object({ discipline, minutes: count })),
+});
+export type Recap = v.InferOutput<typeof recapSchema>;
+
+const shippedSchema = v.object({
+  name: v.nullable(text(LIMITS.milestoneName)),
+  dueOn: day,
+  /** The local day, which travel does not move. */
+  shippedOn: day,
+  shippedAt: instant,
+  recap: recapSchema,
+});
+export type ShippedMilestone = v.InferOutput<typeof shippedSchema>;
+
 export const projectSchema = v.object({
   id: v.string(),
   name: text(LIMITS.projectName),
@@ -98,6 +122,11 @@ export const projectSchema = v.object({
   createdAt: instant,
   /** The milestone dates for which the offer of the Milestone cadence was turned down. */
   offerDismissedFor: v.array(day),
+  shipQuestionDismissedOn: v.nullable(day),
+  /** Oldest first. */
+  shipped: v.array(shippedSchema),
+  /** From shipping until another milestone is set. */
+  canUndoShipping: v.boolean(),
 });
 export type Project = v.InferOutput<typeof projectSchema>;
 
@@ -110,6 +139,11 @@ export const taskSchema = v.object({
   status: v.picklist(["open", "done"]),
   completedAt: v.nullable(instant),
   createdAt: instant,
+  /**
+   * Only a task that was put off has this: how many milestones its project had shipped by then.
+   * Shipping the next one brings the task back, and undoing that puts it off again, unwritten.
+   */
+  putOffFrom: v.optional(count),
 });
 export type Task = v.InferOutput<typeof taskSchema>;
 
@@ -162,6 +196,11 @@ export const settingsSchema = v.object({
   alertsAsked: v.boolean(),
   alertsBannerDismissed: v.boolean(),
   easeOffDismissedOn: v.nullable(day),
+  milestoneGoalOffered: v.boolean(),
+  /** The id of the cadence that Milestone last replaced. */
+  cadenceBeforeMilestone: v.nullable(v.string()),
+  /** A milestone shipped while Milestone was chosen, and the user has yet to leave or keep it. */
+  easeOffAfterShipping: v.boolean(),
   lastBackupAt: v.nullable(instant),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
@@ -177,5 +216,8 @@ export const DEFAULT_SETTINGS: Settings = {
   alertsAsked: false,
   alertsBannerDismissed: false,
   easeOffDismissedOn: null,
+  milestoneGoalOffered: false,
+  cadenceBeforeMilestone: null,
+  easeOffAfterShipping: false,
   lastBackupAt: null,
 };

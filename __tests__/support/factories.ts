@@ -80,6 +80,9 @@ export const projectDue = (milestoneDate: Day, changes: Partial<Project> = {}): 
   active: true,
   createdAt: toIso(0),
   offerDismissedFor: [],
+  shipQuestionDismissedOn: null,
+  shipped: [],
+  canUndoShipping: false,
   ...changes,
 });
 

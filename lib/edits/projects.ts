@@ -11,6 +11,9 @@ export function saveProject(
   const old = byId(data.projects, id) ?? {
     ...identityAt(now, (free) => byId(data.projects, free)),
     offerDismissedFor: [],
+    shipQuestionDismissedOn: null,
+    shipped: [],
+    canUndoShipping: false,
   };
   const others = data.projects.map((project) =>
     fields.active && project.active ? { ...project, active: false } : project,

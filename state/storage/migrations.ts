@@ -32,7 +32,16 @@ const MIGRATIONS: readonly Migration[] = [
       milestoneGoal: null,
       dayStartHour: 0,
       lastBackupAt: null,
+      milestoneGoalOffered: false,
+      cadenceBeforeMilestone: null,
+      easeOffAfterShipping: false,
       ...settings,
+    }),
+    projects: (project) => ({
+      shipQuestionDismissedOn: null,
+      shipped: [],
+      canUndoShipping: false,
+      ...project,
     }),
   },
 ];
