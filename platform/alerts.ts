@@ -1,55 +1,67 @@
 import * as Notifications from "expo-notifications";
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 
-import { VIBRATION_PATTERN } from "./bell";
+import {
+  alertSoundOf,
+  channelOf,
+  createChannel,
+  mutedSettingFor,
+  soundFileOf,
+} from "./alertSounds";
+import { logError, logged } from "./log";
 import type { AlertScheduler, AlertTray, Permission } from "./types";
+import { VIBRATION_PATTERN } from "./vibration";
 
-import { type Tone, TONES } from "@/lib/records";
+import { TONES } from "@/lib/records";
 import { t } from "@/locales/i18n";
 
-const soundOf = (tone: Tone): string => `bell_${tone}.wav`;
+/** Names both the button and the category of alerts that have it. */
+const START_NEXT = "startNext";
 
-/** Android fixes a channel's sound and importance for good: raise the version to change them. */
-const channelOf = (tone: Tone): string => `bell-${tone}-v1`;
-
-async function createChannel(tone: Tone): Promise<void> {
-  if (Platform.OS !== "android") return;
-  await Notifications.setNotificationChannelAsync(channelOf(tone), {
-    name: t("alerts.channel", { tone: t(`chime.tones.${tone}`) }),
-    importance: Notifications.AndroidImportance.MAX,
-    sound: soundOf(tone),
-    // Alarms still sound on silent, and under the Do Not Disturb of a phone lying face down.
-    audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
-    enableVibrate: true,
-    vibrationPattern: VIBRATION_PATTERN,
-    // Expo Go has no custom channels; the alert then rings with the default sound.
-  }).catch(() => null);
+async function createStartButton(): Promise<void> {
+  await Notifications.setNotificationCategoryAsync(START_NEXT, [
+    {
+      identifier: START_NEXT,
+      buttonTitle: t("alerts.startNext"),
+      // Otherwise the button does nothing once the process has been killed.
+      options: { opensAppToForeground: true },
+    },
+  ]).catch(logged("add the alert's button"));
 }
 
-/** Android 13 reports "denied" before it has ever asked, so go by whether it can ask. */
-function permissionOf(status: Notifications.NotificationPermissionsStatus): Permission {
-  if (status.granted) return "granted";
-  return status.canAskAgain ? "undetermined" : "denied";
+/**
+ * Android 13 says "denied" before it has ever asked, and keeps `granted` true when notifications
+ * have been turned off, which asking again would not change.
+ */
+function permissionOf(answer: Notifications.NotificationPermissionsStatus): Permission {
+  if (answer.status === "granted") return "granted";
+  return answer.canAskAgain && !answer.granted ? "undetermined" : "denied";
 }
 
 export const alerts: AlertScheduler = {
-  async schedule(phaseEndsAt, tone, { id, title, body }) {
+  async schedule(phaseEndsAt, tone, { id, title, body, volume, startsAfter }) {
     if ((await alerts.permissionStatus()) !== "granted") return null;
-    await createChannel(tone);
+    const sound = alertSoundOf(tone, volume);
+    await Promise.all([createChannel(sound), startsAfter && createStartButton()]);
     return Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
-        sound: soundOf(tone),
+        sound: soundFileOf(sound),
+        // With neither a sound nor this, Android would drop the channel's vibration too.
+        vibrate: VIBRATION_PATTERN,
         priority: Notifications.AndroidNotificationPriority.MAX,
         interruptionLevel: "timeSensitive",
+        // The Kotlin in patches/ reads `isAlarm`.
+        data: { isAlarm: true, ...(startsAfter && { startsAfter }) },
+        ...(startsAfter && { categoryIdentifier: START_NEXT }),
       },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         // iOS drops the milliseconds, which would ring before the phase is over.
         date: Math.ceil(phaseEndsAt / 1000) * 1000,
-        channelId: channelOf(tone),
+        channelId: channelOf(sound),
       },
     });
   },
@@ -65,17 +77,18 @@ export const alerts: AlertScheduler = {
 };
 
 export const tray: AlertTray = {
-  onDue(shouldShow) {
+  onDue(present) {
     Notifications.setNotificationHandler({
       async handleNotification({ request }) {
-        const show = shouldShow(request.identifier);
+        const presentation = present(request.identifier);
         return {
-          shouldShowBanner: show,
-          shouldShowList: show,
-          shouldPlaySound: show,
+          shouldShowBanner: presentation !== "hidden",
+          shouldShowList: presentation !== "hidden",
+          shouldPlaySound: presentation === "ring",
           shouldSetBadge: false,
         };
       },
+      handleError: (_id, cause) => logError("show an alert", cause),
     });
   },
 
@@ -84,7 +97,26 @@ export const tray: AlertTray = {
     return () => subscription.remove();
   },
 
-  clear: () => Notifications.dismissAllNotificationsAsync(),
+  // A listener subscribes too late for the press that launched the app.
+  takeStartRequest() {
+    const response = Notifications.getLastNotificationResponse();
+    if (response?.actionIdentifier !== START_NEXT) return null;
+    Notifications.clearLastNotificationResponse();
+    const startsAfter = response.notification.request.content.data?.startsAfter;
+    return typeof startsAfter === "string" ? startsAfter : null;
+  },
+
+  mutedSetting: (tone, volume) => mutedSettingFor(alertSoundOf(tone, volume)),
+
+  // One by one, since Android's lock screen card is a notification too.
+  async clear() {
+    const shown = await Notifications.getPresentedNotificationsAsync();
+    await Promise.all(
+      shown
+        .filter(({ request }) => request.content.data?.isAlarm)
+        .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+    );
+  },
 };
 
 /** Null where the app cannot open them. */

@@ -1,27 +1,28 @@
 // A page cannot hand alerts to the system, so they ring only while its tab is open.
-import { bell } from "./bell";
+import { bell, canPlay } from "./bell.web";
+import { logged } from "./log";
 import { nextTask } from "./nextTask";
-import type { AlertMessage, AlertScheduler, AlertTray, Permission } from "./types";
+import type { AlertMessage, AlertScheduler, AlertTray, Permission, Presentation } from "./types";
 
 import type { Tone } from "@/lib/records";
 
 const pending = new Map<string, ReturnType<typeof setTimeout>>();
 const shown = new Set<Notification>();
 const openedListeners = new Set<() => void>();
-let shouldShow: (id: string) => boolean = () => true;
+let present: (id: string) => Presentation = () => "ring";
 
 function currentPermission(): Permission {
   if (!("Notification" in window)) return "denied";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 
-function ring(tone: Tone, { id, title, body }: AlertMessage): void {
+function ring(tone: Tone, { id, title, body, volume }: AlertMessage): void {
   pending.delete(id);
-  if (!shouldShow(id)) return;
-  // A browser may refuse sound to a page that was never clicked; the notification still shows.
-  bell.play(tone, 1).catch(() => null);
+  if (present(id) === "hidden") return;
+  if (volume > 0) bell.play(tone, volume).catch(logged("play the bell"));
   if (currentPermission() !== "granted") return;
-  const notification = new Notification(title, { body });
+  // The system's own sound ignores the chosen volume, so it only stands in for a bell that fails.
+  const notification = new Notification(title, { body, silent: volume === 0 || canPlay(tone) });
   notification.onclick = () => {
     window.focus();
     openedListeners.forEach((listener) => listener());
@@ -53,13 +54,18 @@ export const alerts: AlertScheduler = {
 
 export const tray: AlertTray = {
   onDue(decide) {
-    shouldShow = decide;
+    present = decide;
   },
 
   onOpened(listener) {
     openedListeners.add(listener);
     return () => openedListeners.delete(listener);
   },
+
+  // Only a service worker's notifications can have buttons.
+  takeStartRequest: () => null,
+
+  mutedSetting: async () => null,
 
   async clear() {
     shown.forEach((notification) => notification.close());

@@ -1,31 +1,74 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
-import { Vibration } from "react-native";
 
+import { mediaVolume } from "./mediaVolume";
 import type { Bell } from "./types";
+import { stopVibrating, vibrate } from "./vibration";
 
 import { BELL_SOUNDS } from "@/assets/sounds";
-import type { Tone } from "@/lib/records";
+import { SECOND } from "@/lib/calendar";
 
-/** Long enough to notice on a desk. */
-export const VIBRATION_PATTERN = [0, 600, 500, 600, 500, 600];
+/** A bell lasts 4 seconds. A player that has not finished by now never will. */
+const STALLED_AFTER = 10 * SECOND;
 
-const players: Partial<Record<Tone, AudioPlayer>> = {};
+let isAudioModeSet = false;
+/** Ends the chime that is playing, or is about to. */
+let cutOff: (() => void) | undefined;
+
+/** Only once, because on Android every call also switches the speakerphone on. */
+async function setAudioMode(): Promise<void> {
+  if (isAudioModeSet) return;
+  // Left as it comes, expo-audio would pause the user's music.
+  await setAudioModeAsync({
+    interruptionMode: "mixWithOthers",
+    playsInSilentMode: true,
+    shouldPlayInBackground: false,
+  });
+  isAudioModeSet = true;
+}
+
+/** Load and playback errors come only as status events. */
+function playToEnd(player: AudioPlayer, volume: number): Promise<void> {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  return new Promise<void>((resolve, reject) => {
+    cutOff = resolve;
+    timeout = setTimeout(() => reject(new Error("The player has stalled")), STALLED_AFTER);
+    player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
+      if (error) reject(new Error(error));
+      else if (didJustFinish) resolve();
+    });
+    player.volume = volume;
+    player.play();
+  }).finally(() => clearTimeout(timeout));
+}
+
+/** Until it is released, a player holds a media session and polls twice a second. */
+function release(player: AudioPlayer): void {
+  player.removeAllListeners("playbackStatusUpdate");
+  player.pause();
+  player.remove();
+  player.release();
+}
 
 export const bell: Bell = {
   async play(tone, volume) {
-    // Left as it comes, expo-audio would pause the user's music.
-    await setAudioModeAsync({
-      interruptionMode: "mixWithOthers",
-      playsInSilentMode: true,
-      shouldPlayInBackground: false,
-    });
-    const player = (players[tone] ??= createAudioPlayer(BELL_SOUNDS[tone]));
-    player.volume = volume;
-    await player.seekTo(0);
-    player.play();
+    cutOff?.();
+    let isCutOff = false;
+    cutOff = () => (isCutOff = true);
+    await setAudioMode();
+    if (isCutOff) return;
+    const player = createAudioPlayer(BELL_SOUNDS[tone]);
+    await playToEnd(player, volume).finally(() => release(player));
   },
 
-  silence: () => Object.values(players).forEach((player) => (player.volume = 0)),
+  async isMuted() {
+    const volume = await mediaVolume();
+    return volume === null ? null : volume === 0;
+  },
 
-  vibrate: () => Vibration.vibrate(VIBRATION_PATTERN),
+  silence() {
+    cutOff?.();
+    stopVibrating();
+  },
+
+  vibrate,
 };

@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { alerts, tray } from "./alerts";
 import { bell } from "./bell";
 import { uses24HourClock } from "./clockStyle";
+import { lockScreen } from "./lockScreen";
 import { confirmBeforeClosing, storage } from "./storage";
 import type { Device } from "./types";
 
@@ -14,6 +15,7 @@ export const device: Device = {
   tray,
   storage,
   bell,
+  lockScreen,
   uses24HourClock,
   confirmBeforeClosing,
   presence: {

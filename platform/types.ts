@@ -7,6 +7,10 @@ export interface AlertMessage {
   id: string;
   title: string;
   body: string;
+  /** The chime's volume. A browser plays it; a phone rings at its own, or at 0 only vibrates. */
+  volume: number;
+  /** Gives the alert a "Start next block" button, for the block after the one with this id. */
+  startsAfter?: string;
 }
 
 export interface AlertScheduler {
@@ -19,11 +23,20 @@ export interface AlertScheduler {
 
 export type Unsubscribe = () => void;
 
+/** What a user can turn off while notifications stay allowed. */
+export type MutedSetting = "channel" | "sounds";
+
+export type Presentation = "ring" | "silent" | "hidden";
+
 /** What becomes of alerts once they are due. */
 export interface AlertTray {
-  /** Asks `shouldShow` about each alert that falls due while the app's code is running. */
-  onDue: (shouldShow: (id: string) => boolean) => void;
+  /** Asks `present` about each alert that falls due while the app's code is running. */
+  onDue: (present: (id: string) => Presentation) => void;
   onOpened: (listener: () => void) => Unsubscribe;
+  /** The `startsAfter` of an alert whose button was pressed. It is given only once. */
+  takeStartRequest: () => string | null;
+  /** What would keep an alert with this chime from being noticed. */
+  mutedSetting: (tone: Tone, volume: number) => Promise<MutedSetting | null>;
   clear: () => Promise<void>;
 }
 
@@ -35,10 +48,31 @@ export interface KeyValueStorage {
 }
 
 export interface Bell {
+  /** Rejects if the sound fails, which a phone may report only after it has begun. */
   play: (tone: Tone, volume: number) => Promise<void>;
+  /** Whether the chime is turned down where an alert is not. Null if that cannot be known. */
+  isMuted: () => Promise<boolean | null>;
   /** For leaving the app: expo-audio would play the rest of a cut-off bell on return. */
   silence: () => void;
   vibrate: () => void;
+}
+
+/** One phase, as the lock screen shows it. */
+export interface LockScreenCard {
+  /** A phase keeps its id from when it is planned until it ends. */
+  id: string;
+  phase: "focus" | "break" | "paused";
+  /** True also once the phase is over, as "Focus until 10:30" is. */
+  title: string;
+  work: string;
+  detail: string;
+  /** Null while paused. */
+  countdown: { from: number; to: number } | null;
+}
+
+export interface LockScreen {
+  /** Shows the first card now, and each of the others when its turn comes. None clears it. */
+  show: (cards: readonly LockScreenCard[]) => Promise<void>;
 }
 
 export interface Presence {
@@ -52,6 +86,7 @@ export interface Device {
   tray: AlertTray;
   storage: KeyValueStorage;
   bell: Bell;
+  lockScreen: LockScreen;
   presence: Presence;
   uses24HourClock: () => boolean;
   confirmBeforeClosing: (on: boolean) => void;

@@ -2,7 +2,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import { type AlertPermission, createAlertPermission } from "./alerts/permission";
 import { createRinger, type Ringer } from "./alerts/ringer";
-import { createAlertSync } from "./alerts/sync";
+import { createSystemSync } from "./alerts/systemSync";
 import { type Commands, createCommands } from "./commands";
 import { createEngine, type Engine } from "./engine/engine";
 import { createForeground } from "./lifecycle/foreground";
@@ -25,14 +25,15 @@ export interface App {
 export function createApp(device: Device): App {
   const store = createAppStore();
   const ringer = createRinger(device, store);
-  const engine = createEngine(device, store, ringer, createAlertSync(device.alerts, store));
-  const permission = createAlertPermission(device.alerts, store, engine);
-  const foreground = createForeground(device, store, engine, permission);
+  const engine = createEngine(device, store, ringer, createSystemSync(device, store));
+  const permission = createAlertPermission(device, store, engine);
+  const commands = createCommands(store, engine, permission);
+  const foreground = createForeground(device, store, engine, permission, commands);
   return {
     store,
     clock: engine.clock,
     engine,
-    commands: createCommands(store, engine, permission),
+    commands,
     permission,
     ringer,
     lifecycle: createLifecycle(device, store, engine, foreground),

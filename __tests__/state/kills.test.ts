@@ -1,11 +1,13 @@
 import * as fc from "fast-check";
+import { Platform } from "react-native";
 
+import { lockScreen } from "../support/lockScreen";
 import { phone } from "../support/phone";
 import {
   blocksOnDisk,
   kill,
   launch,
-  pendingTimes,
+  pendingAlerts,
   seed,
   setAppState,
   settle,
@@ -15,7 +17,10 @@ import { blockOnly, command, tickingTimer, tickUntil } from "../support/tickingT
 import { at } from "../support/time";
 
 import { SPRINT } from "@/lib/cadences";
+import { timeOf } from "@/lib/calendar";
 import { isActive, isInFocus, remainingMs } from "@/lib/timer/state";
+import { countdownText } from "@/lib/wording";
+import { REPLACEMENT_ID } from "@/state/alerts/ringer";
 
 const NO_BREAK = {
   ...SPRINT,
@@ -77,8 +82,8 @@ const action = fc.oneof(
   },
 );
 
-/** The process dies after so many writes and alert calls, and stays dead for a while. */
-const death = fc.option(fc.record({ afterEffects: fc.nat(4), staysDead: duration }), { freq: 2 });
+/** The process dies after so many writes, alert and lock screen calls, and stays dead for a while. */
+const death = fc.option(fc.record({ afterEffects: fc.nat(6), staysDead: duration }), { freq: 2 });
 
 const WITH_ARGUMENTS = {
   autoStart: ({ commands }, autoStart) => commands.changeSettings({ autoStart }),
@@ -115,9 +120,10 @@ async function perform(app, name, value) {
     await setAppState("background");
     if (name === "pocket") await wait(value);
     else jest.setSystemTime(Date.now() - value);
+    const whileLocked = cardsShown();
     await setAppState("active");
     return name === "pocket"
-      ? { passTime, applied: "touch" }
+      ? { passTime, applied: "touch", whileLocked }
       : { applied: name, argument: { by: value, lastShownAt } };
   }
   if (name in WITH_ARGUMENTS) WITH_ARGUMENTS[name](app, value);
@@ -139,6 +145,28 @@ const sorted = (blocks) =>
 const notImminent = (times) =>
   times.map((time) => Math.ceil(time / 1000)).filter((second) => second > Date.now() / 1000 + 3);
 
+const cardsShown = () =>
+  lockScreen().map(({ text, countsDownTo }) => ({
+    // Without the end of the break, which is among the alerts' times.
+    text: text.replace(/ · Break until .*/, ""),
+    countsDownTo,
+  }));
+
+function cardsOf({ phase, isPaused, left, now, discipline }) {
+  if (phase !== "focus" && phase !== "break") return [];
+  const title = isPaused
+    ? `${phase === "focus" ? "Paused" : "Break paused"} · ${countdownText(Math.ceil(left / 1000))} left`
+    : `${phase === "focus" ? "Focus" : "Break"} until ${timeOf(now + left)}`;
+  return [{ text: `${title} · ${discipline}`, countsDownTo: isPaused ? null : now + left }];
+}
+
+/** Left alone, iOS gets one phase further and then stands still. It never counts a wrong one. */
+function matchesWhileLocked(cards, timer) {
+  const counting = cards.filter(({ countsDownTo }) => countsDownTo > Date.now());
+  if (Platform.OS === "ios" && !timer.isPaused && counting.length === 0) return true;
+  return JSON.stringify(cards) === JSON.stringify(cardsOf(timer));
+}
+
 const viewOfApp = (app) => ({
   phase: app.timer().phase,
   left: isActive(app.timer()) ? remainingMs(app.timer(), Date.now()) : null,
@@ -146,7 +174,10 @@ const viewOfApp = (app) => ({
   cadence: app.timer().cadenceId,
   discipline: isInFocus(app.timer()) ? app.timer().block.discipline : null,
   blocks: sorted(app.blocks().map(summaryOf)),
-  alerts: notImminent(pendingTimes()),
+  alerts: notImminent(
+    pendingAlerts().flatMap(({ id, at: time }) => (id === REPLACEMENT_ID ? [] : time)),
+  ),
+  lockScreen: cardsShown(),
 });
 
 const viewOfReference = (timer) => ({
@@ -157,6 +188,7 @@ const viewOfReference = (timer) => ({
   discipline: timer.phase === "focus" ? timer.discipline : null,
   blocks: sorted(timer.blocks),
   alerts: notImminent(tickUntil({ ...timer, bells: [] }, Infinity).bells),
+  lockScreen: cardsOf(timer),
 });
 
 async function play(steps) {
@@ -182,7 +214,12 @@ async function play(steps) {
       passTime = (timer) => timer,
       applied,
       argument = value,
+      whileLocked,
     } = await perform(app, name, value);
+    if (whileLocked)
+      expect(references.map((timer) => matchesWhileLocked(whileLocked, passTime(timer)))).toContain(
+        true,
+      );
     let outcomes = references.map(passTime).flatMap((before) => {
       if (!applied) return before;
       const whole = command(before, applied, argument);

@@ -13,18 +13,45 @@ const fresh = () => ({
   unreadable: new Map(),
   lostOnIos: new Set(),
 
+  isExpoGo: false,
+  errorToasts: [],
+
+  /** "ring", "vibrate" or "silent". The last two are an iPhone's switch, with and without haptics. */
+  ringer: "ring",
+  doNotDisturb: false,
+  mediaVolume: 0.5,
+  /** Every sound and every vibration that got past those, from the app or from the system. */
+  heard: [],
+  felt: [],
+
   permission: "granted",
+  /** Android's switch for the whole app, and iOS's for its sounds. */
+  areNotificationsDisabled: false,
+  allowsSound: true,
   /** What the user will answer; a promise keeps the dialog open. */
   permissionAnswer: "granted",
   timesAsked: 0,
   channels: new Map(),
+  /** What the user has changed in Android's settings, by channel. */
+  channelChanges: new Map(),
+  categories: new Map(),
   pending: new Map(),
   /** Every notification that was shown, and those still in the tray. */
   rung: [],
   tray: [],
   handler: null,
+  /** How long the app's thread takes to answer the handler. */
+  handlerDelay: 0,
+  lastResponse: null,
 
-  audioMode: null,
+  /** The lock screen: Android's ongoing notifications, and iOS's Live Activities. */
+  pendingOngoing: new Map(),
+  ongoing: new Map(),
+  activities: [],
+
+  /** How the next player goes wrong after `play` has returned: "load", "playback" or "stall". */
+  audioFault: null,
+  players: [],
   chimes: [],
   vibrations: 0,
   awakeTags: new Set(),
@@ -33,6 +60,10 @@ const fresh = () => ({
 
   /** The modules whose every call throws. */
   broken: new Set(),
+  /** The modules whose calls never return. */
+  hung: new Set(),
+  /** Counts the native calls, other than to the storage. */
+  calls: 0,
   isDead: false,
   /** The process dies instead of making the write or alert call after this many. */
   effectsUntilKill: Infinity,
@@ -56,7 +87,8 @@ export const nativeCall =
   async (...args) => {
     await null;
     if (isEffect && phone.effectsUntilKill-- <= 0) phone.isDead = true;
-    if (phone.isDead) return new Promise(() => {});
+    if (module !== "storage") phone.calls += 1;
+    if (phone.isDead || phone.hung.has(module)) return new Promise(() => {});
     if (phone.broken.has(module)) throw new Error(`${module} is broken`);
     return call(...args);
   };

@@ -12,7 +12,9 @@ import { createApp } from "@/state/app";
 /** Lets every promise that can settle do so, without moving the clock. */
 export const settle = () => setImmediate();
 
-export const pendingAlerts = () => [...phone.pending.values()].sort((a, b) => a.at - b.at);
+const byTime = (a, b) => a.at - b.at;
+
+export const pendingAlerts = () => [...phone.pending.values()].sort(byTime);
 
 export const pendingTimes = () => pendingAlerts().map((alert) => alert.at);
 
@@ -20,7 +22,7 @@ export const pendingTimes = () => pendingAlerts().map((alert) => alert.at);
 export async function waitUntil(instant) {
   for (;;) {
     await settle();
-    const [next] = pendingAlerts();
+    const [next] = [...pendingAlerts(), ...phone.pendingOngoing.values()].sort(byTime);
     // In strides, so that what a tick has started can finish before the next alert is due.
     const stride = jest.getTimerCount() > 0 ? Date.now() + 30_000 : Infinity;
     jest.advanceTimersByTime(
@@ -49,7 +51,7 @@ export async function kill() {
   Object.values(phone.listeners).forEach((listeners) => listeners.clear());
   phone.awakeTags.clear();
   phone.lostOnIos.clear();
-  phone.handler = null;
+  Object.assign(phone, { handler: null, lastResponse: null });
 }
 
 export function revive() {
@@ -58,8 +60,10 @@ export function revive() {
 
 export const seed = (data) => stored(data).forEach(([key, value]) => phone.disk.set(key, value));
 
-export async function launch({ withHistory = true } = {}) {
+/** `openedBy` is what the user does to the dead app, such as pressing an alert's button. */
+export async function launch({ withHistory = true, openedBy = () => {} } = {}) {
   await kill();
+  openedBy();
   revive();
   const app = createApp(device);
   await app.lifecycle.launch();

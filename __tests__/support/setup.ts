@@ -1,11 +1,26 @@
 // Replaces the native modules, and nothing else.
 import { AccessibilityInfo, AppState, Vibration } from "react-native";
 
+import { vibrate } from "./notificationCenter";
 import { listen, phone, resetPhone } from "./phone";
 import { at } from "./time";
 
 jest.mock("expo-notifications", () => jest.requireActual("./notifications"));
 jest.mock("expo-audio", () => jest.requireActual("./audio"));
+jest.mock("expo-widgets", () => {
+  if (jest.requireActual("./phone").phone.isExpoGo) throw new Error("ExpoWidgets is not linked");
+  return jest.requireActual("./widgets");
+});
+jest.mock("react-native-volume-manager", () => {
+  const { nativeCall, phone: system } = jest.requireActual("./phone");
+  if (system.isExpoGo || jest.requireActual("react-native").Platform.OS === "ios")
+    throw new Error("react-native-volume-manager is not linked");
+  return { getVolume: nativeCall("volume", () => ({ volume: system.mediaVolume })) };
+});
+jest.mock("expo/src/environment/ExpoGo", () => ({
+  isRunningInExpoGo: () => jest.requireActual("./phone").phone.isExpoGo,
+  getExpoGoProjectConfig: () => null,
+}));
 jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./asyncStorage"));
 jest.mock("expo-localization", () => ({
   getCalendars: () => [{ uses24hourClock: jest.requireActual("./phone").phone.uses24HourClock }],
@@ -41,7 +56,8 @@ AppState.addEventListener = (_event, listener) => listen("appState", listener);
 AccessibilityInfo.isReduceMotionEnabled = async () => phone.reducedMotion;
 AccessibilityInfo.addEventListener = (event, listener) =>
   event === "reduceMotionChanged" ? listen("reducedMotion", listener) : { remove() {} };
-Vibration.vibrate = () => void (phone.vibrations += 1);
+Vibration.vibrate = vibrate;
+Vibration.cancel = () => {};
 
 beforeEach(() => {
   resetPhone();

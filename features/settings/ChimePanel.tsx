@@ -41,7 +41,7 @@ export function ChimePanel(): ReactNode {
       </View>
       <Labelled
         label={t("chime.volumeAt", { percent: Math.round(chimeVolume * 100) })}
-        hint={t("chime.volumeHint")}
+        hint={t(chimeVolume === 0 ? "chime.quietHint" : "chime.volumeHint")}
       >
         <LevelSlider
           label={t("chime.volume")}

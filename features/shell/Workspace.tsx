@@ -1,8 +1,10 @@
 import { DarkTheme, router, Stack, ThemeProvider } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
 
 import { Notices } from "./Notices";
 
+import { layout } from "@/components/ui/layout";
 import { useReducedMotion } from "@/components/ui/Motion";
 import { palette } from "@/constants/theme";
 import { NotePrompt } from "@/features/timer/NotePrompt";
@@ -19,7 +21,7 @@ function showTimer(): void {
 
 /** The app once it is open: the screens, and what can appear over any of them. */
 export function Workspace(): ReactNode {
-  const { lifecycle } = useApp();
+  const { lifecycle, ringer } = useApp();
   const isReduced = useReducedMotion();
 
   useEffect(() => void lifecycle.loadHistory(), [lifecycle]);
@@ -27,13 +29,19 @@ export function Workspace(): ReactNode {
 
   return (
     <ThemeProvider value={THEME}>
-      <Notices />
-      {/* Not native modals: iOS would drop a sheet that is presented from beneath one. */}
-      <Stack
-        screenOptions={{ headerShown: false, animation: isReduced ? "fade" : "slide_from_bottom" }}
-      />
-      <NotePrompt />
-      <PhaseAnnouncer />
+      {/* Touches bubble up to here from every screen and sheet. */}
+      <View style={layout.fill} onTouchStart={ringer.noteTouch} testID="workspace">
+        <Notices />
+        {/* Not native modals: iOS would drop a sheet that is presented from beneath one. */}
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation: isReduced ? "fade" : "slide_from_bottom",
+          }}
+        />
+        <NotePrompt />
+        <PhaseAnnouncer />
+      </View>
     </ThemeProvider>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useAlertObstacle } from "./useAlertObstacle";
 import { useAllowAlerts } from "./useAllowAlerts";
 
 import { Notice } from "@/components/ui/Notice";
@@ -10,6 +11,7 @@ import { useStoreState, useCommands, useData } from "@/state/AppProvider";
 export function AlertsBanner(): ReactNode {
   const commands = useCommands();
   const areOff = useStoreState(areAlertsOff);
+  const obstacle = useAlertObstacle();
   const hasFailed = useStoreState((state) => state.alertsFailed);
   const isDismissed = useData((data) => data.settings.alertsBannerDismissed);
   const allow = useAllowAlerts();
@@ -19,12 +21,12 @@ export function AlertsBanner(): ReactNode {
       <Notice kind="problem" icon="bell-off" text={t("alerts.failed")} testID="alerts-failed" />
     );
   }
-  if (!areOff || isDismissed) return null;
+  if (!obstacle || isDismissed) return null;
   return (
     <Notice
       kind="info"
       icon="bell-off"
-      text={t("alerts.off")}
+      text={obstacle}
       action={allow ? { label: t("alerts.turnOn"), onPress: allow } : undefined}
       onDismiss={() => commands.changeSettings({ alertsBannerDismissed: true })}
       testID="alerts-off"

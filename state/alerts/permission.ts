@@ -1,16 +1,17 @@
 // The permission to post alerts, and the test alert that proves it.
 import type { Engine } from "../engine/engine";
 import type { Store } from "../store";
-import { areAlertsOff } from "./state";
+import { alertObstacle, areAlertsOff } from "./state";
 
 import { SECOND } from "@/lib/calendar";
 import { changeSettings } from "@/lib/edits/settings";
 import type { Settings } from "@/lib/records";
 import { t } from "@/locales/i18n";
-import type { AlertScheduler, Permission } from "@/platform/types";
+import { logged } from "@/platform/log";
+import type { Device, Permission } from "@/platform/types";
 
 export const TEST_ALERT_ID = "test";
-const TEST_ALERT_DELAY = 10 * SECOND;
+export const TEST_ALERT_DELAY = 10 * SECOND;
 
 export type TestResult = "sent" | "notAllowed" | "failed";
 
@@ -23,7 +24,7 @@ export interface AlertPermission {
 }
 
 export function createAlertPermission(
-  alerts: AlertScheduler,
+  { alerts, tray }: Device,
   store: Store,
   engine: Engine,
 ): AlertPermission {
@@ -33,28 +34,46 @@ export function createAlertPermission(
     engine.dispatch({ change: (data) => changeSettings(data, changes) });
   }
 
-  function accept(permission: Permission): void {
-    if (permission === store.getState().permission) return;
-    store.setState({ permission });
-    if (permission !== "granted") return;
-    void engine.syncAlerts(false);
-    // If alerts are ever turned off again, that is news.
-    if (store.getState().data.settings.alertsBannerDismissed)
+  async function accept(answer: Promise<Permission>): Promise<void> {
+    const permission = await answer.catch(logged<Permission>("learn the permission", "denied"));
+    const { chimeTone, chimeVolume } = store.getState().data.settings;
+    const mutedSetting =
+      permission === "granted"
+        ? await tray.mutedSetting(chimeTone, chimeVolume).catch(logged("check the alerts", null))
+        : null;
+
+    const before = store.getState();
+    if (permission === before.permission && mutedSetting === before.mutedSetting) return;
+    store.setState({ permission, mutedSetting });
+    if (permission === "granted") void engine.syncAlerts(false);
+
+    // A dismissal holds for one obstacle. If another comes, or this one returns, that is news.
+    const obstacle = alertObstacle(store.getState());
+    const isSame = obstacle && (before.permission === null || obstacle === alertObstacle(before));
+    if (before.data.settings.alertsBannerDismissed && !isSame)
       remember({ alertsBannerDismissed: false });
   }
+
+  const refresh = (): Promise<void> => accept(alerts.permissionStatus());
 
   async function request(): Promise<void> {
     if (isAsking) return;
     isAsking = true;
-    accept(await alerts.requestPermission().catch((): Permission => "denied"));
+    await accept(alerts.requestPermission());
     isAsking = false;
     remember({ alertsAsked: true });
   }
 
+  // On Android each tone, and quiet, has a channel of its own that the user may have muted.
+  store.subscribe(({ status, data: { settings } }, { data: { settings: old } }) => {
+    const isSameChime =
+      settings.chimeTone === old.chimeTone && settings.chimeVolume === old.chimeVolume;
+    if (status === "ready" && !isSameChime) void refresh();
+  });
+
   return {
     request,
-
-    refresh: async () => accept(await alerts.permissionStatus().catch((): Permission => "denied")),
+    refresh,
 
     requestOnce() {
       const state = store.getState();
@@ -69,11 +88,14 @@ export function createAlertPermission(
         id: TEST_ALERT_ID,
         title: t("alerts.testTitle"),
         body: t("alerts.testBody"),
+        volume: data.settings.chimeVolume,
       };
-      return alerts.schedule(Date.now() + TEST_ALERT_DELAY, data.settings.chimeTone, message).then(
-        (id) => (id === null ? "notAllowed" : "sent"),
-        () => "failed",
-      );
+      return alerts
+        .schedule(Date.now() + TEST_ALERT_DELAY, data.settings.chimeTone, message)
+        .then(
+          (id) => (id === null ? "notAllowed" : "sent"),
+          logged<TestResult>("send the test alert", "failed"),
+        );
     },
   };
 }

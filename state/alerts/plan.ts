@@ -1,13 +1,11 @@
 // The alerts that should be pending, in their words.
-import { MILESTONE } from "@/lib/cadences";
-import { dayOf, timeOf } from "@/lib/calendar";
-import type { Data } from "@/lib/data";
-import { activeProject, deadlineOf } from "@/lib/milestone";
+import { deadlineLine, timeText, type WordingState } from "./wording";
+
 import type { Tone } from "@/lib/records";
 import type { Boundary } from "@/lib/timer/advance";
 import { plannedBoundaries } from "@/lib/timer/session";
 import { isRunning } from "@/lib/timer/state";
-import { deadlineText, joinWithDot, workLabel } from "@/lib/wording";
+import { joinWithDot, workLabel } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import type { AlertMessage } from "@/platform/types";
 
@@ -17,32 +15,32 @@ export interface PlannedAlert {
   message: AlertMessage;
 }
 
-function whatComesNext(data: Data, { after }: Boundary): string {
+function whatComesNext(state: WordingState, { after }: Boundary): string {
   if (!isRunning(after)) return t("alerts.waiting");
-  const time = timeOf(after.phaseEndsAt);
+  const time = timeText(state, after.phaseEndsAt);
   return after.phase === "break"
-    ? t("timer.breakUntil", { time })
-    : joinWithDot(t("alerts.nextBlock", { time }), workLabel(data.tasks, after.block));
+    ? t("lockScreen.until.break", { time })
+    : joinWithDot(t("alerts.nextBlock", { time }), workLabel(state.data.tasks, after.block));
 }
 
-export function messageFor(data: Data, boundary: Boundary): AlertMessage {
+export function messageFor(state: WordingState, boundary: Boundary): AlertMessage {
+  const { data } = state;
   const { phase, block, scheduledNotificationId: id } = boundary.before;
-  const deadline =
-    block.cadenceId === MILESTONE.id &&
-    deadlineOf(activeProject(data.projects), dayOf(boundary.at));
   return {
     id,
     title:
       phase === "focus"
         ? joinWithDot(t("alerts.focusOver"), workLabel(data.tasks, block))
         : t("alerts.breakOver"),
-    body: joinWithDot(whatComesNext(data, boundary), deadline && deadlineText(deadline)),
+    body: joinWithDot(whatComesNext(state, boundary), deadlineLine(data, block, boundary.at)),
+    volume: data.settings.chimeVolume,
+    startsAfter: isRunning(boundary.after) ? undefined : block.id,
   };
 }
 
-export const planAlerts = (data: Data): PlannedAlert[] =>
-  plannedBoundaries(data).map((boundary) => ({
+export const planAlerts = (state: WordingState): PlannedAlert[] =>
+  plannedBoundaries(state.data).map((boundary) => ({
     at: boundary.at,
-    tone: data.settings.chimeTone,
-    message: messageFor(data, boundary),
+    tone: state.data.settings.chimeTone,
+    message: messageFor(state, boundary),
   }));

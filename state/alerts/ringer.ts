@@ -1,12 +1,20 @@
-// The bell while the app is in front.
+// The bell while the app is in front, and the system's alert when that bell cannot be heard.
+import { createQueue } from "../queue";
 import type { Store } from "../store";
 import { setToast } from "../toasts";
 import { messageFor } from "./plan";
 import { LEAD } from "./sync";
 
+import { SECOND } from "@/lib/calendar";
 import type { Boundary } from "@/lib/timer/advance";
 import { logged } from "@/platform/log";
 import type { Device } from "@/platform/types";
+
+/** The boundary's own alert is not shown in front, so its replacement needs another id. */
+export const REPLACEMENT_ID = "unheard-chime";
+
+/** Where the media volume cannot be read, only a touch shows that the chime was heard. */
+const TOUCH_WINDOW = 20 * SECOND;
 
 export interface Ringer {
   /** For a boundary that has just passed, with the app in front. */
@@ -19,26 +27,49 @@ export interface Ringer {
   chime: () => Promise<boolean>;
 }
 
-export function createRinger(device: Device, store: Store): Ringer {
+export function createRinger({ alerts, bell }: Device, store: Store): Ringer {
+  const enqueue = createQueue();
+  let touches = 0;
+  // An earlier process may have left one.
+  let mayHaveReplacement = true;
+
   async function chime(): Promise<boolean> {
     const { chimeTone, chimeVolume } = store.getState().data.settings;
-    const hasPlayed = await device.bell
+    const hasPlayed = await bell
       .play(chimeTone, chimeVolume)
       .then(() => true, logged("play the chime", false));
     setToast(store, "bellFailed", !hasPlayed);
     return hasPlayed;
   }
 
-  /** The boundary's own alert is not shown in front, so a chime that fails needs another. */
-  async function ring(boundary: Boundary): Promise<void> {
-    const { data } = store.getState();
-    device.bell.vibrate();
-    if (await chime()) return;
-    const message = { ...messageFor(data, boundary), id: "failed-chime" };
-    await device.alerts
-      .schedule(Date.now() + LEAD, data.settings.chimeTone, message)
-      .catch(logged("schedule an alert"));
+  /** The system holds it, so it rings even if the screen sleeps or the app dies meanwhile. */
+  function replace(boundary: Boundary, delay: number): void {
+    const state = store.getState();
+    const message = { ...messageFor(state, boundary), id: REPLACEMENT_ID };
+    mayHaveReplacement = true;
+    enqueue(() =>
+      alerts.schedule(Date.now() + delay, state.data.settings.chimeTone, message),
+    ).catch(logged("replace the chime with an alert"));
   }
 
-  return { ring, chime, silence: device.bell.silence, noteTouch: () => undefined };
+  async function ring(boundary: Boundary): Promise<void> {
+    bell.vibrate();
+    if (store.getState().data.settings.chimeVolume === 0) return replace(boundary, LEAD);
+
+    const touchesBefore = touches;
+    const isMuted = await bell.isMuted().catch(logged("read the media volume", null));
+    if (isMuted) return replace(boundary, LEAD);
+    if (isMuted === null && touches === touchesBefore) replace(boundary, TOUCH_WINDOW);
+    // Under the same id, so that the system rings once at most.
+    if (!(await chime())) replace(boundary, LEAD);
+  }
+
+  function noteTouch(): void {
+    touches += 1;
+    if (!mayHaveReplacement) return;
+    mayHaveReplacement = false;
+    enqueue(() => alerts.cancel(REPLACEMENT_ID)).catch(logged("cancel the chime's replacement"));
+  }
+
+  return { ring, chime, noteTouch, silence: bell.silence };
 }

@@ -1,10 +1,11 @@
 // Keeps the system's pending alerts equal to the plan.
 import { planAlerts, type PlannedAlert } from "./plan";
 import { createQueue } from "../queue";
-import type { Store } from "../store";
+import type { Store, StoreState } from "../store";
 
 import { SECOND } from "@/lib/calendar";
 import { ALERT_IDS } from "@/lib/timer/state";
+import { logError } from "@/platform/log";
 import type { AlertScheduler } from "@/platform/types";
 
 /** The systems reject or drop an alert whose time has passed by the time that it reaches them. */
@@ -15,9 +16,13 @@ export type SyncAlerts = (force: boolean) => Promise<void>;
 
 interface Held {
   at: number;
-  /** Null if the system did not take the alert, so that the next sync offers it again. */
+  /** Null if scheduling failed, so that the next sync offers it again. */
   fingerprint: string | null;
 }
+
+/** Until the timer has been read or used, whatever the system holds may be right. */
+export const isTimerUnknown = ({ status, data, faults }: StoreState, wasUsed: boolean): boolean =>
+  status === "opening" || status === "blocked" || (!!faults.timer && !data.timer.block && !wasUsed);
 
 export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlerts {
   const enqueue = createQueue();
@@ -29,14 +34,16 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
     const { at, tone, message } = alert;
     const fingerprint = JSON.stringify(alert);
     const old = held.get(message.id);
-    if (!force && old?.fingerprint === fingerprint) return;
+    // An alert that was not allowed is offered again once the permission has changed.
+    const refused = fingerprint + store.getState().permission;
+    if (!force && (old?.fingerprint === fingerprint || old?.fingerprint === refused)) return;
 
     held.set(message.id, { at, fingerprint: null });
     const now = Date.now();
     const isAboutToRing = at - now < LEAD && (old ? old.at === at : force);
     if (isAboutToRing || at < now - LEAD) return;
     const id = await alerts.schedule(Math.max(at, now + LEAD), tone, message);
-    if (id !== null) held.set(message.id, { at, fingerprint });
+    held.set(message.id, { at, fingerprint: id === null ? refused : fingerprint });
   }
 
   async function cancel(id: string): Promise<void> {
@@ -48,13 +55,11 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
 
   return (asked) =>
     enqueue(async () => {
-      const { status, data, faults } = store.getState();
-      // Until the timer has been read, whatever is pending may be right.
-      const isTimerUnknown = faults.timer && !data.timer.block && held.size === 0;
-      if (status === "opening" || status === "blocked" || isTimerUnknown) return;
+      const state = store.getState();
+      if (isTimerUnknown(state, held.size > 0)) return;
       const force = asked || isFirstSync;
       isFirstSync = false;
-      const plan = status === "otherTab" ? [] : planAlerts(data);
+      const plan = state.status === "otherTab" ? [] : planAlerts(state);
       const unused = (force ? ALERT_IDS : [...held.keys()]).filter(
         (id) => !plan.some(({ message }) => message.id === id),
       );
@@ -62,8 +67,9 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
         ...plan.map((alert) => schedule(alert, force)),
         ...unused.map(cancel),
       ]);
-      const alertsFailed =
-        plan.length > 0 && results.some((result) => result.status === "rejected");
+      const failures = results.filter((result) => result.status === "rejected");
+      failures.forEach(({ reason }) => logError("sync an alert", reason));
+      const alertsFailed = plan.length > 0 && failures.length > 0;
       if (alertsFailed !== store.getState().alertsFailed) store.setState({ alertsFailed });
     });
 }

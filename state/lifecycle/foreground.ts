@@ -1,11 +1,13 @@
 // Leaving the app and returning to it.
 import { type AlertPermission } from "../alerts/permission";
+import { REPLACEMENT_ID } from "../alerts/ringer";
+import type { Commands } from "../commands";
 import type { Engine } from "../engine/engine";
 import type { Store } from "../store";
 
 import { ALERT_IDS } from "@/lib/timer/state";
 import { logged } from "@/platform/log";
-import type { Device, Unsubscribe } from "@/platform/types";
+import type { Device, Presentation, Unsubscribe } from "@/platform/types";
 
 export interface Foreground {
   /** Before the storage is read: an alert that falls due meanwhile needs a handler. */
@@ -20,8 +22,9 @@ export function createForeground(
   store: Store,
   engine: Engine,
   permission: AlertPermission,
+  commands: Pick<Commands, "start">,
 ): Foreground {
-  let stopWatching: Unsubscribe | undefined;
+  let subscriptions: Unsubscribe[] = [];
   let wasInFront = false;
 
   function onForeground(): void {
@@ -40,24 +43,44 @@ export function createForeground(
     void engine.storage.save();
   }
 
-  function shouldShowAlert(id: string): boolean {
-    if (!ALERT_IDS.includes(id) || !wasInFront || store.getState().status !== "ready") return true;
+  function presentAlert(id: string): Presentation {
+    const { status, data } = store.getState();
+    if (!wasInFront || status !== "ready") return "ring";
+    // The app has vibrated already, and a quiet alert has nothing to add but its words.
+    if (id === REPLACEMENT_ID && data.settings.chimeVolume === 0) return "silent";
+    if (!ALERT_IDS.includes(id)) return "ring";
     engine.dispatch();
-    return false;
+    return "hidden";
   }
 
+  /** An alert's button starts the block after its own, so an old alert can start no other. */
+  async function answerStartButton(): Promise<void> {
+    const blockId = device.tray.takeStartRequest();
+    if (blockId === null) return;
+    engine.dispatch({ isForegrounding: true });
+    const { timer } = store.getState().data;
+    if (timer.phase === "breakDone" && timer.lastBlock?.id === blockId) commands.start();
+  }
+
+  const onAlertOpened = (): void =>
+    void answerStartButton().catch(logged("answer the alert's button"));
+
   return {
-    prepare: () => device.tray.onDue(shouldShowAlert),
+    prepare: () => device.tray.onDue(presentAlert),
 
     start() {
       wasInFront = device.presence.isInFront();
-      stopWatching = device.presence.onChange(followPresence);
+      subscriptions = [
+        device.presence.onChange(followPresence),
+        device.tray.onOpened(onAlertOpened),
+      ];
       onForeground();
+      onAlertOpened();
     },
 
     stop() {
-      stopWatching?.();
-      stopWatching = undefined;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      subscriptions = [];
       engine.suspend();
     },
   };
