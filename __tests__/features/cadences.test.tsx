@@ -4,6 +4,8 @@ import { onDisk } from "../support/process";
 import {
   awayUntil,
   dial,
+  get,
+  has,
   openApp,
   press,
   pressAll,
@@ -49,4 +51,35 @@ test("a cadence in use cannot be deleted; afterwards its blocks keep its name", 
   expect([dial(), onDisk("cadences")]).toEqual(["Ready 25:00", []]);
   await press("open-today");
   expect(textOf("log-row")).toContain("Jam · 40 min");
+});
+
+test("a Delete that was refused does not become the question once the timer stops", async () => {
+  await openApp();
+  await addCadence("Jam");
+  await pressAll("discipline-Art", "start", "skip", "open-cadences", "edit-cadence-Jam", "delete");
+  await awayUntil(at("09:09"));
+  expect([has("save"), has("confirm"), screen.queryByText(/is using/)]).toEqual([
+    true,
+    false,
+    null,
+  ]);
+});
+
+test("for a cadence that is only chosen next, choosing another is enough", async () => {
+  await openApp();
+  await pressAll("discipline-Art", "start");
+  await addCadence("Jam");
+  await pressAll("open-cadences", "edit-cadence-Jam", "delete");
+  expect(screen.getByText(/Choose another, then delete it/)).toBeOnTheScreen();
+});
+
+test("a form that is half typed outlives a kill, until it is discarded", async () => {
+  await openApp();
+  await pressAll("open-cadences", "new-cadence");
+  await type("cadence-name-input", "Ja");
+  await openApp();
+  await pressAll("open-cadences", "new-cadence");
+  expect([get("cadence-name-input").props.value, has("draft-restored")]).toEqual(["Ja", true]);
+  await pressAll("close", "confirm", "new-cadence");
+  expect([get("cadence-name-input").props.value, onDisk("drafts")]).toEqual(["", []]);
 });

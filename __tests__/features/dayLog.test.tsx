@@ -1,9 +1,26 @@
-import { Share } from "react-native";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { fireEvent } from "@testing-library/react-native";
+import { Platform, Share } from "react-native";
 
-import { byMonth, finishedBlock } from "../support/factories";
+import { byMonth, finishedBlock, openTask } from "../support/factories";
 import { blocksOnDisk, onDisk, seed } from "../support/process";
-import { get, has, openApp, pickDate, press, pressAll, textOf, type } from "../support/screens";
+import {
+  awayUntil,
+  dial,
+  get,
+  has,
+  openApp,
+  pickDate,
+  press,
+  pressAll,
+  screen,
+  textOf,
+  type,
+  wait,
+} from "../support/screens";
 import { at, TODAY } from "../support/time";
+
+import * as logRow from "@/features/dayLog/LogRow";
 
 describe("the Day log", () => {
   beforeEach(() => {
@@ -43,6 +60,32 @@ describe("the Day log", () => {
     expect([blocksOnDisk()[1].note, onDisk("drafts")]).toEqual(["Half a", []]);
   });
 
+  test("Cancel keeps the old note, though the app was left with it cleared", async () => {
+    await openApp("/day/2025-03-01");
+    await press("log-note");
+    await type("log-note-input", "");
+    await awayUntil(at("09:01"));
+    await press("cancel");
+    expect([textOf("log-note"), blocksOnDisk()[0].note]).toEqual(["Long ago", "Long ago"]);
+  });
+
+  test("a key in a note renders no row", async () => {
+    const rows = jest.spyOn(logRow, "LogRow");
+    await openApp(`/day/${TODAY}`);
+    await press("log-note");
+    await wait(1000);
+    rows.mockClear();
+    await type("log-note-input", "a");
+    expect(rows).not.toHaveBeenCalled();
+    rows.mockRestore();
+  });
+
+  test("its arrow stops at today", async () => {
+    await openApp("/day/2027-01-05");
+    await press("next-day");
+    expect(get("next-day")).toBeDisabled();
+  });
+
   test("reaches any day", async () => {
     await openApp(`/day/${TODAY}`);
     await pickDate("log-date", "2025-03-02");
@@ -55,5 +98,77 @@ describe("the Day log", () => {
     await openApp(`/day/${TODAY}`);
     await press("export");
     expect(textOf("toast")).toContain("could not be shared");
+  });
+});
+
+describe("the block editor", () => {
+  const task = openTask(1, { title: "Crypt", discipline: "Level" });
+  beforeEach(() =>
+    seed({
+      tasks: byMonth([task]),
+      blocks: byMonth([finishedBlock(at("08:00"), { note: "Kept" })]),
+    }),
+  );
+
+  async function pickTime(time) {
+    if (Platform.OS === "android") {
+      jest
+        .spyOn(DateTimePickerAndroid, "open")
+        .mockImplementationOnce(({ mode, onValueChange }) => {
+          expect(mode).toBe("time");
+          onValueChange({}, new Date(at(time)));
+        });
+    }
+    await press("block-time");
+    if (Platform.OS === "android") return;
+    fireEvent(get("date-picker"), "change", { nativeEvent: { timestamp: at(time) } });
+    await press("confirm");
+  }
+
+  test("adds a block that ends now, marks it, and counts it", async () => {
+    await openApp();
+    await pressAll("open-today", "add-block", "save");
+    expect(screen.getByText("Pick a discipline.")).toBeOnTheScreen();
+    await pressAll("block-discipline-Art", "save");
+    expect(textOf("log-row")).toBe("08:35No taskArt · Added · 25 minAdd a note");
+    await press("close");
+    expect([textOf("goal-count"), has("note-input")]).toEqual(["2/8", false]);
+  });
+
+  test("a block added as one starts leaves the running one alone", async () => {
+    await openApp();
+    await pressAll("discipline-Art", "start", "open-today", "add-block", "save", "close");
+    await wait(1000);
+    expect([dial(), blocksOnDisk().length]).toEqual(["Focus 24:59", 2]);
+  });
+
+  test("moves a block to another month, where the log and every figure find it", async () => {
+    await openApp();
+    await pressAll("open-today", "edit-block", "block-task");
+    await press(screen.getByText("Crypt"));
+    await pickDate("block-date", "2026-12-31");
+    await pickTime("22:15");
+    await type("block-minutes", " 040 ");
+    await press("save");
+    expect([textOf("log-summary"), textOf("log-row")]).toEqual([
+      "Thursday · 1 block finished · 40 min focused",
+      "22:15CryptLevel · Sprint · 40 minKept",
+    ]);
+    expect([onDisk("blocks:2027-01"), onDisk("blocks:2026-12").length]).toEqual([[], 1]);
+    await press("close");
+    expect(textOf("goal-count")).toBe("0/8");
+    await pressAll("tab-stats", "previous-week");
+    expect(textOf("week-Level")).toBe("Level40 min");
+  });
+
+  test("an end in the future is refused at its field, and nothing is lost", async () => {
+    await openApp(`/day/${TODAY}`);
+    await pressAll("edit-block", "block-stopped");
+    await type("block-minutes", "61");
+    await press("save");
+    expect(screen.getByText(/would end in the future/)).toBeOnTheScreen();
+    await type("block-minutes", "60");
+    await press("save");
+    expect(blocksOnDisk()).toMatchObject([{ focusSecs: 3600, completed: false, note: "Kept" }]);
   });
 });

@@ -107,3 +107,13 @@ test("after a crash in a screen, Retry returns to the running block", async () =
   await press("retry");
   expect(dial()).toBe("Focus 25:00");
 });
+
+test("a backup of a damaged month is claimed only once it is written", async () => {
+  phone.disk.set("focus-timer:blocks:2026-11", "damaged");
+  phone.isDiskFull = true;
+  await openApp();
+  expect(textOf("storage-repaired")).not.toContain("backup");
+  phone.isDiskFull = false;
+  await press("discipline-Code");
+  expect(textOf("storage-repaired")).toContain("and so is a backup of the original");
+});

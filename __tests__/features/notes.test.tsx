@@ -1,6 +1,8 @@
-import { Platform } from "react-native";
+import { fireEvent, within } from "@testing-library/react-native";
+import { Platform, TextInput } from "react-native";
 
 import { byMonth, finishedBlock } from "../support/factories";
+import { phone } from "../support/phone";
 import { blocksOnDisk, onDisk, seed } from "../support/process";
 import {
   awayUntil,
@@ -12,6 +14,7 @@ import {
   pressAll,
   screen,
   setAppState,
+  settle,
   textOf,
   type,
   wait,
@@ -101,6 +104,78 @@ describe("the note sheet", () => {
       false,
       ["09:00", "10:00", "10:30"],
     ]);
+  });
+
+  test("keeps a draft that is too long through a kill, with no chance to leave first", async () => {
+    await startBlock();
+    await awayUntil(at("09:26"));
+    await type("note-input", "x".repeat(146));
+    await openApp();
+    expect(get("note-input").props.value).toHaveLength(146);
+  });
+
+  test("No note asks about a typed note, as the X does", async () => {
+    await startBlock();
+    await awayUntil(at("09:26"));
+    await type("note-input", "Worth keeping");
+    await pressAll("note-dismiss", "cancel", "note-save");
+    expect(blocksOnDisk()).toMatchObject([{ note: "Worth keeping" }]);
+  });
+
+  test.each([
+    ["Enter", () => fireEvent(get("note-input"), "submitEditing")],
+    [
+      "a tap outside",
+      () =>
+        fireEvent.press(screen.getByTestId("scrim", { includeHiddenElements: true }), {
+          nativeEvent: {},
+        }),
+    ],
+    ["Android's Back", () => get("sheet").props.onRequestClose()],
+  ])("%s, twice in a row, answers one prompt", async (_, gesture) => {
+    const blocks = ["05:00", "06:00", "07:00"].map((time) =>
+      finishedBlock(at(time), { prompt: "note" }),
+    );
+    seed({ blocks: byMonth(blocks) });
+    await openApp();
+    for (const pause of [150, 1000]) {
+      await settle(gesture);
+      await wait(pause);
+    }
+    expect(textOf("note-block")).toMatch(/^06:00/);
+    await settle(gesture);
+    expect(textOf("note-block")).toMatch(/^07:00/);
+  });
+
+  test("waits for a field that has the focus", async () => {
+    await startBlock();
+    await press("tab-settings");
+    await settle(() => fireEvent(get("daily-goal"), "focus"));
+    await type("daily-goal", "1");
+    await awayUntil(at("09:26"));
+    expect(has("note-input")).toBe(false);
+    await type("daily-goal", "12");
+    await settle(() => fireEvent(get("daily-goal"), "blur"));
+    await wait(1000);
+    expect([has("note-input"), onDisk("settings").dailyGoal]).toEqual([true, 12]);
+  });
+
+  test("on Android it takes the focus only once its window has it", async () => {
+    await startBlock();
+    await awayUntil(at("09:26"));
+    const focusCalls = () => TextInput.prototype.focus.mock.calls.length;
+    const isIos = Platform.OS === "ios";
+    expect([get("note-input").props.autoFocus, focusCalls()]).toEqual([isIos, isIos ? 1 : 0]);
+    await settle(() => get("sheet").props.onShow());
+    expect(focusCalls()).toBe(1);
+  });
+
+  test("a save that fails is shown over it", async () => {
+    await startBlock();
+    phone.isDiskFull = true;
+    await awayUntil(at("09:26"));
+    expect(within(get("sheet")).getByText(/Storage is full/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId("toast")).toHaveLength(1);
   });
 
   test("one from an old month comes up once the history has loaded", async () => {

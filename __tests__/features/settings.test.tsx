@@ -1,8 +1,21 @@
 import { Linking } from "react-native";
 
+import { byMonth, finishedBlock } from "../support/factories";
 import { phone } from "../support/phone";
-import { onDisk } from "../support/process";
-import { dial, get, openApp, pressAll, screen, settle, textOf, type } from "../support/screens";
+import { onDisk, seed } from "../support/process";
+import {
+  dial,
+  get,
+  has,
+  openApp,
+  press,
+  pressAll,
+  screen,
+  settle,
+  textOf,
+  type,
+} from "../support/screens";
+import { at } from "../support/time";
 
 async function startBlock() {
   await openApp();
@@ -19,6 +32,44 @@ describe("Settings", () => {
     await type("daily-goal", " 012 ");
     await pressAll("daily-goal-up", "tab-timer");
     expect(textOf("goal-count")).toBe("0/13");
+  });
+
+  test("a wrong number is gone after leaving the tab", async () => {
+    await openApp("/settings");
+    await type("daily-goal", "30");
+    await pressAll("tab-timer", "tab-settings");
+    expect(get("daily-goal").props.value).toBe("8");
+  });
+
+  test("the day's start moves the small hours to the day before, on every screen", async () => {
+    seed({
+      blocks: byMonth(
+        [at("23:30", "2027-01-05"), at("01:30")].map((start) => finishedBlock(start)),
+      ),
+    });
+    await openApp("/settings");
+    await type("day-start", "04:00");
+    await press("tab-timer");
+    expect(textOf("goal-count")).toBe("0/8");
+    await pressAll("open-today", "previous-day");
+    expect([textOf("log-summary"), textOf("log-row")]).toEqual([
+      expect.stringContaining("2 blocks finished"),
+      expect.stringMatching(/^01:30/),
+    ]);
+  });
+
+  test("a goal for Milestone days holds on the dial, and can be taken away", async () => {
+    await openApp("/settings");
+    await pressAll("milestone-goal-up", "tab-timer");
+    expect(textOf("goal-count")).toBe("0/8");
+    await pressAll("open-cadences", "cadence-Milestone");
+    expect(textOf("goal-count")).toBe("0/4");
+    await pressAll("discipline-Ship", "start", "open-cadences", "cadence-Sprint");
+    expect(textOf("goal-count")).toBe("0/4");
+    await press("tab-settings");
+    await type("milestone-goal", " ");
+    await press("tab-timer");
+    expect(textOf("goal-count")).toBe("0/8");
   });
 
   test("a tone is previewed at the chosen volume, again and again", async () => {
@@ -54,5 +105,8 @@ describe("Settings", () => {
     await type("erase-input", " Delete ");
     await pressAll("confirm", "tab-timer");
     expect([dial(), phone.disk.size, phone.pending.size]).toEqual(["Ready 25:00", 0, 0]);
+    expect(textOf("toast")).toBe("All data was deleted.");
+    await press("discipline-Art");
+    expect(has("toast")).toBe(false);
   });
 });

@@ -1,7 +1,17 @@
-import { history } from "../support/factories";
+import { byMonth, finishedBlock, history, openTask } from "../support/factories";
 import { seed } from "../support/process";
-import { get, openApp, press, pressAll, screen, settle, textOf } from "../support/screens";
-import { TODAY } from "../support/time";
+import {
+  get,
+  openApp,
+  press,
+  pressAll,
+  screen,
+  settle,
+  textOf,
+  type,
+  workBlock,
+} from "../support/screens";
+import { at, TODAY } from "../support/time";
 
 test("Stats moves by week, and future cells are inert", async () => {
   seed(history(300, TODAY));
@@ -25,4 +35,33 @@ test("a double tap on a heatmap cell opens one Day log", async () => {
   );
   await press("close");
   expect(screen).toHavePathname("/stats");
+});
+
+test("today's first block never lowers the streak, and the cards give their totals", async () => {
+  const days = ["2027-01-03", "2027-01-04", "2027-01-05"];
+  const starts = days.flatMap((day) => [at("09:00", day), at("14:00", day)]);
+  seed({ blocks: byMonth(starts.map((start) => finishedBlock(start))) });
+  await openApp("/settings");
+  await type("daily-goal", "2");
+  await pressAll("tab-timer", "discipline-Code");
+  await workBlock();
+  await press("tab-stats");
+  expect(screen.getByText("Streak through yesterday")).toBeOnTheScreen();
+  expect(["streak", "week-total", "wheel-busiest"].map(textOf)).toEqual([
+    "3 days",
+    "Total 2 h 5 min",
+    "Busiest at 09:00, 4 blocks",
+  ]);
+});
+
+test("finished tasks that were never timed give no multiplier, and the card says why", async () => {
+  const done = { status: "done", completedAt: new Date(at("08:00")).toISOString() };
+  seed({
+    tasks: byMonth([1, 2, 3].map((n) => openTask(n, done))),
+    blocks: byMonth([finishedBlock(at("07:00"))]),
+  });
+  await openApp("/stats");
+  expect(textOf("estimate-card")).toContain(
+    "Not enough dataYour finished tasks have no finished blocks.",
+  );
 });

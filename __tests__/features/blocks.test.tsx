@@ -1,0 +1,199 @@
+import { byMonth, finishedBlock, openTask } from "../support/factories";
+import { phone } from "../support/phone";
+import { blocksOnDisk, onDisk, seed } from "../support/process";
+import {
+  awayUntil,
+  chooseTask,
+  closeApp,
+  dial,
+  has,
+  openApp,
+  press,
+  pressAll,
+  screen,
+  setAppState,
+  textOf,
+  type,
+  wait,
+  waitUntil,
+} from "../support/screens";
+import { at, setTimeZone } from "../support/time";
+
+import { HOUR } from "@/lib/calendar";
+
+const TASKS = [
+  openTask(1, { title: "Crypt", discipline: "Level" }),
+  openTask(2, { title: "Boss music", discipline: "Audio" }),
+];
+const statuses = () => onDisk("tasks:1970-01").map((task) => task.status);
+
+async function startOnCrypt() {
+  seed({ tasks: byMonth(TASKS) });
+  await openApp();
+  await chooseTask("Crypt");
+  await pressAll("open-cadences", "cadence-Milestone", "start");
+}
+
+test("one tap extends, and today's minutes include the running block", async () => {
+  await startOnCrypt();
+  await awayUntil(at("09:40"));
+  await press("extend");
+  expect([dial(), textOf("schedule"), textOf("today-minutes")]).toEqual([
+    "Focus 55:00",
+    "Ends 10:35 · break until 10:55",
+    "40 min focused",
+  ]);
+  await press("pause");
+  await awayUntil(at("09:50"));
+  expect(textOf("schedule")).toBe("Paused since 09:40");
+  await awayUntil(at("09:00", "2027-01-07"));
+  expect([textOf("schedule"), textOf("today-minutes")]).toEqual([
+    "Paused since Wed 6 Jan, 09:40",
+    "0 min focused",
+  ]);
+});
+
+test("three taps switch from now on; the log shows the part, and the goal rises by one", async () => {
+  await startOnCrypt();
+  await awayUntil(at("09:40"));
+  await press("dial-work");
+  await press(screen.getByText("Boss music"));
+  expect(screen.getByText("40 min of this block went to Crypt.")).toBeOnTheScreen();
+  await pressAll("switch-task-done", "switch-now");
+  expect([dial(), textOf("dial-work"), statuses()]).toEqual([
+    "Focus 50:00",
+    "AudioBoss music0/4",
+    ["done", "open"],
+  ]);
+  await awayUntil(at("10:31"));
+  await pressAll("note-dismiss");
+  expect([textOf("goal-count"), textOf("dial-work")]).toEqual(["1/8", "AudioBoss music1/4"]);
+  await press("open-today");
+  expect(screen.getByText("Level · Milestone · part, 40 min")).toBeOnTheScreen();
+  expect(screen.getByText("Audio · Milestone · 50 min")).toBeOnTheScreen();
+});
+
+test("in the first minute a pick simply changes the block", async () => {
+  await startOnCrypt();
+  await pressAll("dial-work", "discipline-Debug");
+  expect([has("switch-now"), textOf("dial-work"), textOf("open-tasks")]).toEqual([
+    false,
+    "Debug",
+    "Debug",
+  ]);
+});
+
+test("a task that is made during a switch leads to the question", async () => {
+  await startOnCrypt();
+  await awayUntil(at("09:10"));
+  await pressAll("dial-work", "new-task");
+  await type("task-title", "Crash on load");
+  await type("task-estimate", "1");
+  await pressAll("task-discipline-Debug", "save", "switch-whole");
+  expect([textOf("dial-work"), blocksOnDisk()]).toEqual(["DebugCrash on load0/1", []]);
+});
+
+test("a switch that is still open at the bell lapses, and the note comes", async () => {
+  await startOnCrypt();
+  await awayUntil(at("10:29:58"));
+  await pressAll("dial-work", "discipline-Art");
+  await wait(2000);
+  await wait(1000);
+  expect([has("switch-now"), textOf("note-block")]).toEqual([false, "09:00–10:30 · Crypt"]);
+});
+
+test("Stop offers Finish now from half time", async () => {
+  await startOnCrypt();
+  await awayUntil(at("09:44:58"));
+  await press("stop");
+  expect([has("finish-now"), has("discard-block")]).toEqual([false, false]);
+  await wait(2000);
+  await press("finish-now");
+  await wait(1000);
+  expect([dial(), textOf("note-block"), textOf("goal-count")]).toEqual([
+    "Break 19:59",
+    "09:00–09:45 · Crypt",
+    "1/8",
+  ]);
+});
+
+test("the note sheet claims the time after the bell and completes the task, and stays open", async () => {
+  await startOnCrypt();
+  await awayUntil(at("10:55"));
+  await type("note-input", "Greyboxed");
+  expect(textOf("note-kept-working")).toBe("I kept working · 25 min");
+  await pressAll("note-kept-working", "note-task-done");
+  expect([textOf("note-block"), has("note-kept-working"), statuses()[0]]).toEqual([
+    "09:00–10:55 · Crypt",
+    false,
+    "done",
+  ]);
+  await press("note-task-done");
+  expect(statuses()[0]).toBe("open");
+  await press("note-save");
+  expect([dial(), blocksOnDisk()[0].note]).toEqual(["Break 20:00", "Greyboxed"]);
+});
+
+test("the note sheet gives the block's own time after a change of zone", async () => {
+  seed({
+    blocks: byMonth([
+      finishedBlock(at("08:00:40"), { prompt: "note", endedAt: "2027-01-06T08:25:10.000Z" }),
+    ]),
+  });
+  setTimeZone("Asia/Kolkata");
+  await openApp();
+  expect(textOf("note-block")).toBe("08:00–08:25 · Code");
+});
+
+test("times follow the phone's 12-hour style", async () => {
+  phone.uses24HourClock = false;
+  await startOnCrypt();
+  expect(textOf("schedule")).toBe("Ends 10:30 AM · break until 10:50 AM");
+  await awayUntil(at("13:00"));
+  expect(textOf("note-block")).toBe("9:00 AM–10:30 AM · Crypt");
+  await pressAll("note-dismiss", "open-today");
+  expect(textOf("log-row")).toMatch(/^9:00 AMCrypt/);
+});
+
+test("a block of 12 seconds shows its seconds, and draws no bar", async () => {
+  await startOnCrypt();
+  await wait(12_000);
+  await pressAll("stop", "tab-stats");
+  expect(has("week-Level")).toBe(false);
+  await press("stats-today");
+  expect(textOf("log-row")).toContain("Stopped after 12 seconds");
+});
+
+describe("with auto-start", () => {
+  beforeEach(async () => {
+    await openApp("/settings");
+    await pressAll("auto-start", "tab-timer", "discipline-Code", "start");
+  });
+
+  test("disowning asks once about the running block, after the notes", async () => {
+    await closeApp();
+    await waitUntil(at("10:50"));
+    await openApp();
+    await pressAll("note-dismiss", "note-not-working", "note-not-working");
+    expect(screen.getByText("Keep the running block?")).toBeOnTheScreen();
+    await press("cancel");
+    await openApp();
+    expect([has("discard-block"), dial()]).toEqual([false, "Focus 5:00"]);
+    await pressAll("stop", "discard-block");
+    expect([dial(), blocksOnDisk().length]).toEqual(["Ready 25:00", 1]);
+  });
+
+  test("leaving the app with the note sheet open is not a touch", async () => {
+    await waitUntil(at("10:40"));
+    await setAppState("background");
+    await closeApp();
+    await wait(9 * HOUR);
+    await openApp();
+    expect(blocksOnDisk()).toHaveLength(4);
+  });
+
+  test("Settings says how long the chosen cadence runs alone", async () => {
+    await pressAll("open-cadences", "cadence-Milestone", "tab-settings");
+    expect(textOf("auto-start")).toContain("it stops after 3 h 40 min: 2 blocks of Milestone.");
+  });
+});

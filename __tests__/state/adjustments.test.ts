@@ -1,0 +1,325 @@
+import { byMonth, finishedBlock, openTask } from "../support/factories";
+import {
+  blocksOnDisk,
+  kill,
+  launch,
+  pendingTimes,
+  seed,
+  setAppState,
+  settle,
+  startBlock,
+  wait,
+  waitUntil,
+} from "../support/process";
+import { at, TODAY } from "../support/time";
+
+import { HOUR, MINUTE, toIso } from "@/lib/calendar";
+import { blocksOn } from "@/lib/history";
+import { isQuestioned } from "@/lib/timer/disown";
+import { overtimeSecs } from "@/lib/timer/overtime";
+import { remainingMs } from "@/lib/timer/state";
+
+async function awayUntil(instant) {
+  await setAppState("background");
+  await waitUntil(instant);
+  await setAppState("active");
+}
+
+const ART = { taskId: null, discipline: "Art" };
+
+describe("+5 min", () => {
+  test("twice, it makes one block of 35 minutes and moves every alert", async () => {
+    const app = await startBlock();
+    app.commands.extend();
+    app.commands.extend();
+    await settle();
+    expect(pendingTimes()).toEqual([at("09:35"), at("09:40")]);
+    await kill();
+    await waitUntil(at("09:36"));
+    expect((await launch()).blocks()).toMatchObject([{ focusSecs: 35 * 60, completed: true }]);
+  });
+
+  test.each([
+    ["09:31", { focusSecs: 31 * 60, completed: true, prompt: "note" }],
+    ["09:24", { focusSecs: 24 * 60, completed: false, prompt: null }],
+  ])("a Stop at %s goes by the planned time", async (time, block) => {
+    const app = await startBlock();
+    app.commands.extend();
+    app.commands.extend();
+    await awayUntil(at(time));
+    app.commands.stop();
+    expect([app.timer().phase, app.blocks()]).toMatchObject(["idle", [block]]);
+  });
+
+  test("it works while paused, ends at 300 minutes, and leaves a break alone", async () => {
+    const app = await startBlock({ cadence: "milestone" });
+    app.commands.pause();
+    for (let press = 0; press < 50; press++) app.commands.extend();
+    app.commands.resume();
+    await awayUntil(at("14:00"));
+    app.commands.extend();
+    expect(remainingMs(app.timer(), Date.now())).toBe(20 * MINUTE);
+    await settle();
+    expect((await launch()).blocks()).toMatchObject([{ focusSecs: 300 * 60 }]);
+  });
+});
+
+describe("I kept working", () => {
+  const offeredMinutes = (app) =>
+    Math.floor(overtimeSecs(app.data(), app.blocks()[0], Date.now()) / 60);
+
+  test("25 minutes after the bell, it makes 115 minutes and a full break", async () => {
+    const app = await startBlock({ cadence: "milestone" });
+    await awayUntil(at("10:55"));
+    app.commands.claimOvertime(app.blocks()[0].id);
+    await settle();
+    expect(blocksOnDisk()).toMatchObject([
+      { focusSecs: 115 * 60, endedAt: toIso(at("10:55")), prompt: "note" },
+    ]);
+    expect(pendingTimes()).toEqual([at("11:15")]);
+  });
+
+  test.each([
+    ["09:25:59", 0],
+    ["09:26", 1],
+    ["11:25:59", 120],
+    ["11:26", 0],
+  ])("at %s it offers %i minutes", async (time, minutes) => {
+    const app = await startBlock();
+    await awayUntil(at(time));
+    expect(offeredMinutes(app)).toBe(minutes);
+  });
+
+  test("it is not offered once a later block has begun, or was added", async () => {
+    const app = await startBlock({ autoStart: true });
+    await awayUntil(at("09:31"));
+    expect(offeredMinutes(app)).toBe(0);
+    app.commands.discardBlock();
+    expect(offeredMinutes(app)).toBe(0);
+
+    app.commands.deleteBlock(app.blocks()[0].id);
+    app.commands.changeSettings({ autoStart: false });
+    app.commands.start();
+    await awayUntil(at("10:30"));
+    expect(offeredMinutes(app)).toBe(34);
+    app.commands.saveBlock(null, {
+      ...ART,
+      day: TODAY,
+      time: "10:00",
+      minutes: 20,
+      completed: true,
+      note: "",
+    });
+    expect(offeredMinutes(app)).toBe(0);
+  });
+
+  test("the block stays within 300 minutes", async () => {
+    const app = await startBlock({ cadence: "milestone" });
+    for (let press = 0; press < 40; press++) app.commands.extend();
+    await awayUntil(at("15:00"));
+    expect(offeredMinutes(app)).toBe(10);
+  });
+});
+
+test.each([
+  ["10:25", [{ focusSecs: 85 * 60, completed: true, prompt: "note" }], "break"],
+  ["09:45", [{ focusSecs: 45 * 60, completed: true }], "break"],
+  ["09:44:59", [], "focus"],
+])("Finish now at %s needs half of the planned time", async (time, blocks, phase) => {
+  const app = await startBlock({ cadence: "milestone" });
+  await awayUntil(at(time));
+  app.commands.finishNow();
+  expect([app.blocks(), app.timer().phase]).toMatchObject([blocks, phase]);
+});
+
+describe("switching", () => {
+  const [A, B] = [openTask(1), openTask(2, { discipline: "Audio" })];
+  const toB = { taskId: B.id, discipline: B.discipline };
+
+  async function startOnA() {
+    seed({ tasks: byMonth([A, B]) });
+    const app = await launch();
+    app.commands.chooseCadence("milestone");
+    app.commands.chooseTask(A.id);
+    app.commands.start();
+    return app;
+  }
+
+  test("from now on leaves a part, keeps the bell, and holds for the next block", async () => {
+    const app = await startOnA();
+    await awayUntil(at("09:40"));
+    app.commands.switchWork(toB, "fromNow", A.id);
+    await settle();
+    expect(pendingTimes()).toEqual([at("10:30"), at("10:50")]);
+    await awayUntil(at("10:51"));
+    expect(blocksOnDisk()).toMatchObject([
+      {
+        taskId: A.id,
+        time: "09:00",
+        focusSecs: 2400,
+        completed: false,
+        continuedAt: toIso(at("09:40")),
+      },
+      { ...toB, time: "09:40", focusSecs: 3000, completed: true },
+    ]);
+    expect([app.timer().taskId, app.data().tasks["1970-01"][0].status]).toEqual([B.id, "done"]);
+  });
+
+  test.each([
+    ["09:40", "wholeBlock"],
+    ["09:00:59", "fromNow"],
+  ])("at %s, %s leaves one block", async (time, scope) => {
+    const app = await startOnA();
+    await awayUntil(at(time));
+    app.commands.switchWork(toB, scope);
+    await awayUntil(at("10:31"));
+    expect(app.blocks()).toMatchObject([{ ...toB, time: "09:00", focusSecs: 5400 }]);
+  });
+});
+
+describe("a pause", () => {
+  async function pauseAndResume(start, resume, settings = {}) {
+    jest.setSystemTime(start);
+    const app = await startBlock({ cadence: "milestone", ...settings });
+    await awayUntil(start + 2 * MINUTE);
+    app.commands.pause();
+    await awayUntil(resume);
+    app.commands.resume();
+    await awayUntil(resume + 2 * HOUR);
+    return app
+      .blocks()
+      .map(({ day, time, focusSecs, completed }) => [day, time, focusSecs / 60, completed]);
+  }
+
+  test("from Friday to Monday leaves a part on Friday", async () => {
+    expect(await pauseAndResume(at("17:00", "2027-01-08"), at("09:00", "2027-01-11"))).toEqual([
+      ["2027-01-08", "17:00", 2, false],
+      ["2027-01-11", "09:00", 88, true],
+    ]);
+  });
+
+  test.each([
+    ["of an hour, over midnight", at("23:30"), at("00:32", "2027-01-07"), {}],
+    ["of hours, within the day", at("09:00"), at("15:00"), {}],
+    [
+      "that ends before the day starts",
+      at("23:00"),
+      at("03:00", "2027-01-07"),
+      { dayStartHour: 4 },
+    ],
+  ])("%s splits nothing", async (_, start, resume, settings) => {
+    expect(await pauseAndResume(start, resume, settings)).toMatchObject([
+      [TODAY, expect.anything(), 90, true],
+    ]);
+  });
+});
+
+describe("disowning", () => {
+  async function openAfterFourStarts() {
+    jest.setSystemTime(at("22:00"));
+    await startBlock({ autoStart: true });
+    await kill();
+    await waitUntil(at("23:50"));
+    const app = await launch();
+    app
+      .blocks()
+      .slice(1)
+      .forEach(({ id }) => app.commands.disownBlock(id));
+    return app;
+  }
+
+  test.each([
+    ["keepBlock", ["22:00", "23:30"]],
+    ["discardBlock", ["22:00"]],
+    [null, ["22:00", "23:30"]],
+  ])("ends the chain, whatever the answer about the running block (%s)", async (answer, times) => {
+    const app = await openAfterFourStarts();
+    expect(isQuestioned(app.timer())).toBe(true);
+    if (answer) app.commands[answer]();
+    expect(isQuestioned(app.timer())).toBe(!answer);
+    await settle();
+    await kill();
+    await wait(9 * HOUR);
+    expect((await launch()).blocks().map((block) => block.time)).toEqual(times);
+  });
+
+  test("the next Start begins a chain of its own", async () => {
+    const app = await openAfterFourStarts();
+    app.commands.discardBlock();
+    app.commands.start();
+    await settle();
+    expect(pendingTimes()).toHaveLength(8);
+  });
+
+  test("a block that was still running when the app was opened can be disowned", async () => {
+    await startBlock({ cadence: "milestone", autoStart: true });
+    await kill();
+    await waitUntil(at("12:15"));
+    const app = await launch();
+    await waitUntil(at("12:21"));
+    expect(app.blocks()[1].prompt).toBe("unattended");
+    app.commands.disownBlock(app.blocks()[1].id);
+    await settle();
+    expect([app.timer().phase, pendingTimes()]).toEqual(["idle", []]);
+  });
+
+  test("a block that the user started cannot be discarded", async () => {
+    const app = await startBlock();
+    app.commands.discardBlock();
+    expect(app.timer().phase).toBe("focus");
+  });
+});
+
+describe("a clock that is set back", () => {
+  test("at minute 24, it leaves a minute, and no focus is lost", async () => {
+    const app = await startBlock();
+    await waitUntil(at("09:24"));
+    jest.setSystemTime(at("08:24"));
+    await wait(1000);
+    expect(remainingMs(app.timer(), Date.now())).toBe(MINUTE);
+    expect(pendingTimes()[0]).toBe(at("08:25:01"));
+    await wait(30_000);
+    app.commands.stop();
+    expect(app.blocks()).toMatchObject([{ focusSecs: 24.5 * 60 }]);
+  });
+
+  test("by a day, it does not extend auto-start", async () => {
+    const app = await startBlock({ cadence: "milestone", autoStart: true });
+    await wait(MINUTE);
+    jest.setSystemTime(Date.now() - 24 * HOUR);
+    await wait(1000);
+    await awayUntil(Date.now() + 12 * HOUR);
+    expect(app.blocks()).toHaveLength(2);
+  });
+});
+
+test("a task's latest discipline outlives it", async () => {
+  const app = await launch();
+  const task = { ...openTask(0), discipline: "Code" };
+  const { id: _id, createdAt: _createdAt, ...fields } = task;
+  app.commands.addChosenTask(fields);
+  const { taskId } = app.timer();
+  app.commands.saveTask(taskId, { ...fields, discipline: "Art" });
+  app.commands.setTaskStatus(taskId, "done");
+  app.commands.start();
+  expect(app.timer().block).toMatchObject(ART);
+});
+
+test("with the day from 04:00, the small hours count for the day before, at launch too", async () => {
+  const blocks = [at("23:30", "2027-01-31"), at("01:30", "2027-02-01")].map((start) =>
+    finishedBlock(start),
+  );
+  seed({ blocks: byMonth(blocks) });
+  jest.setSystemTime(at("03:58", "2027-02-01"));
+  (await launch()).commands.changeSettings({ dayStartHour: 4 });
+  await settle();
+  const app = await launch({ withHistory: false });
+  expect(app.state()).toMatchObject({ today: "2027-01-31", calendarDay: "2027-02-01" });
+  expect(blocksOn(app.data(), "2027-01-31")).toEqual(blocks);
+  await wait(2 * MINUTE);
+  expect([app.state().today, blocksOn(app.data(), "2027-02-01"), blocksOnDisk()]).toEqual([
+    "2027-02-01",
+    [],
+    blocks,
+  ]);
+});
