@@ -50,7 +50,7 @@ test("today's first block never lowers the streak, and the cards give their tota
   expect(["streak", "week-total", "wheel-busiest"].map(textOf)).toEqual([
     "3 days",
     "Total 2 h 5 min",
-    "Busiest at 09:00, 4 blocks",
+    "Busiest at 09:00\n4 blocks",
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { ErrorLine, RestoredLine } from "./Labelled";
@@ -22,11 +22,14 @@ interface Props {
   /** A second way to save, beside Save. It too returns whether the page should close. */
   shortcut?: { label: string; testID: string; onSave: () => boolean };
   deletion?: Question & { onDelete: () => void; testID?: string };
+  /** Gets Save itself, for a field's Enter key. */
+  saveRef?: Ref<() => void>;
   children: ReactNode;
 }
 
 /** A screen that edits one record, and asks before it drops typed text or deletes. */
-export function FormPage({ title, form, onSave, shortcut, deletion, children }: Props): ReactNode {
+export function FormPage(props: Props): ReactNode {
+  const { title, form, onSave, shortcut, deletion, saveRef, children } = props;
   const navigation = useNavigation();
   const [asking, setAsking] = useState<"discard" | "delete" | null>(null);
   const isFinished = useRef(false);
@@ -47,6 +50,8 @@ export function FormPage({ title, form, onSave, shortcut, deletion, children }: 
   function saveBy(save: () => boolean): void {
     if (!isFinished.current && save()) finish();
   }
+
+  useImperativeHandle(saveRef, () => () => saveBy(onSave));
 
   const buttons = (
     <>
@@ -79,7 +84,7 @@ export function FormPage({ title, form, onSave, shortcut, deletion, children }: 
       {deletion && (
         <ActionButton
           bare
-          kind="danger"
+          kind="quiet"
           icon="trash-2"
           label={t("common.delete")}
           onPress={() => setAsking("delete")}

@@ -10,11 +10,12 @@ import {
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { Labelled } from "./Labelled";
-import { useModalLock } from "../ui/ModalLock";
+import { useTypingLock } from "./useTypingLock";
 import { IsWindowReady } from "../ui/SheetHost";
 import { useScreenEvent } from "../ui/useScreenEvent";
 
 import { palette, corners, fonts, gaps } from "@/constants/theme";
+import { useApp } from "@/state/AppProvider";
 
 export interface TextBoxProps extends TextInputProps {
   label: string;
@@ -36,8 +37,8 @@ export function TextBox({
   const [isFocused, setFocused] = useState(false);
   const box = useRef<TextInput>(null);
   useImperativeHandle(ref, () => box.current as TextInput, []);
-  // A sheet that came up now would take the rest of the typing.
-  useModalLock(isFocused);
+  const reportFocus = useTypingLock();
+  const { ringer } = useApp();
   useScreenEvent("blur", () => box.current?.blur());
 
   const takesFocus = use(IsWindowReady) && autoFocus;
@@ -57,12 +58,16 @@ export function TextBox({
       autoFocus={takesFocus}
       {...input}
       ref={box}
+      // A soft keyboard makes no touch events.
+      onChange={ringer.noteTouch}
       onFocus={(event) => {
         setFocused(true);
+        reportFocus(true);
         onFocus?.(event);
       }}
       onBlur={(event) => {
         setFocused(false);
+        reportFocus(false);
         onBlur?.(event);
       }}
       style={[

@@ -12,7 +12,7 @@ import { palette, corners, gaps, glow, sizes } from "@/constants/theme";
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: "main" | "plain" | "danger";
+  kind?: "main" | "plain" | "quiet" | "danger";
   icon?: IconName;
   disabled?: boolean;
   /** Shares a row equally with its neighbours. */
@@ -27,7 +27,7 @@ interface Props {
   testID?: string;
 }
 
-const TEXT_COLORS = { main: "ground", plain: "text", danger: "danger" } as const;
+const TEXT_COLORS = { main: "ground", plain: "text", quiet: "quiet", danger: "danger" } as const;
 
 export function ActionButton({
   label,

@@ -16,9 +16,17 @@ interface Props extends Question, ConfirmButtonsProps {
 
 export function ConfirmSheet({ title, message, children, ...buttons }: Props): ReactNode {
   return (
-    <Sheet title={title} onClose={buttons.onCancel} footer={<ConfirmButtons {...buttons} />}>
+    <Sheet
+      title={title}
+      onClose={buttons.onCancel}
+      footer={
+        <>
+          {children}
+          <ConfirmButtons {...buttons} />
+        </>
+      }
+    >
       <AppText color="soft">{message}</AppText>
-      {children}
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { NumberSetting } from "./NumberSetting";
 
 import { Panel } from "@/components/ui/Panel";
+import { gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
 import { dayStartForm, goalForm, milestoneGoalForm } from "@/lib/forms/settings";
 import { type Limit, LIMITS } from "@/lib/records";
@@ -29,7 +30,7 @@ export function DayPanel(): ReactNode {
       : { ...stepsFrom(milestoneGoal, LIMITS.dailyGoal), lower: milestoneGoal - 1 || null };
 
   return (
-    <Panel title={t("settings.day")}>
+    <Panel title={t("settings.day")} style={{ gap: gaps.smd }}>
       <NumberSetting
         label={t("settings.goal")}
         hint={t("settings.goalHint")}

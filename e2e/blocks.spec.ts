@@ -1,0 +1,83 @@
+import { at, expect, test } from "./app";
+
+import { byMonth, openTask } from "@/__tests__/support/factories";
+
+const TASKS = byMonth([
+  openTask(1, { title: "Crypt, second half", discipline: "Level", estimateBlocks: 10 }),
+  openTask(2, { title: "Boss music", discipline: "Audio", estimateBlocks: 5 }),
+]);
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+]) {
+  test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
+    test.use({ viewport, reducedMotion: "reduce" });
+
+    test("a messy day is recorded as it went", async ({ app }, { outputDir }) => {
+      let step = 10;
+      async function see(...presses) {
+        await app.press(...presses);
+        await app.page.screenshot({ path: `${outputDir}/${step++}.png`, animations: "disabled" });
+      }
+      await app.seed({ tasks: TASKS });
+      await app.open();
+      await app.press("open-cadences", "cadence-Milestone", "open-tasks");
+      await app.text("Crypt, second half").click();
+      await see();
+      const start = await app.id("start").boundingBox();
+      await app.press("start");
+      await app.page.mouse.move(0, 0);
+      expect(await app.id("pause").boundingBox()).toEqual(start);
+      await expect(app.id("pause")).toBeInViewport({ ratio: 1 });
+
+      await app.awayFor("40:00");
+      await see();
+      await see("dial-work");
+      await app.text("Boss music").click();
+      await see("switch-task-done");
+      await app.press("switch-now", "extend");
+      await app.expectDial("Focus", "55:00");
+      await app.awayFor("01:20:00");
+      await see();
+      await app.press("note-kept-working");
+      await app.fill({ "note-input": "Two layers of drums" });
+      await see("note-save");
+
+      await app.awayFor("20:00");
+      await app.press("start");
+      await app.awayFor("01:25:00");
+      await see("pause");
+      await see("stop");
+      await app.press("finish-now", "note-task-done", "note-dismiss", "open-today", "add-block");
+      await app.fill({ "block-time": "12:30", "block-minutes": "45" });
+      await see("block-discipline-Admin", "save");
+      await expect(
+        app.text("With these minutes the block would end in the future."),
+      ).toBeInViewport();
+      await app.fill({ "block-time": "08:00" });
+      await see("save");
+      await expect(app.page.getByTestId("log-row")).toHaveText([
+        /08:00No task.*Admin · Added · 45 min/,
+        /09:00Crypt, second half.*Level · Milestone · part, 40 min/,
+        /09:40Boss music.*Audio · Milestone · 80 minTwo layers of drums/,
+        /11:20Boss music.*Audio · Milestone · 85 min/,
+      ]);
+      await app.press("close");
+      await app.reopenAt(at("14:00"));
+      await expect(app.id("goal-count")).toHaveText("3/8");
+      await expect(app.id("today-minutes")).toHaveText("4 h 10 min focused");
+      await see("tab-stats");
+      await see("tab-settings");
+    });
+  });
+}
+
+test.describe(() => {
+  test.use({ locale: "en-US" });
+
+  test("an American browser gets 12-hour times", async ({ app }) => {
+    await app.open();
+    await expect(app.id("schedule")).toHaveText("Ends 9:25 AM · break until 9:30 AM");
+  });
+});
