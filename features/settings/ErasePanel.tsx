@@ -6,6 +6,9 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { Sheet } from "@/components/ui/Sheet";
+import { LastBackup } from "@/features/backup/LastBackup";
+import { RestoreButton } from "@/features/backup/RestoreButton";
+import { SaveBackupButton } from "@/features/backup/SaveBackupButton";
 import { eraseForm } from "@/lib/forms/settings";
 import { t } from "@/locales/i18n";
 import { useApp } from "@/state/AppProvider";
@@ -29,6 +32,7 @@ function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
       }
     >
       <AppText color="soft">{t("erase.message")}</AppText>
+      <SaveBackupButton testID="save-backup-first" />
       <TextField
         {...form.text("word")}
         label={t("erase.label")}
@@ -46,8 +50,11 @@ export function ErasePanel(): ReactNode {
   return (
     <Panel title={t("settings.data")}>
       <AppText variant="small" color="quiet">
-        {t("settings.dataHint")}
+        {t("settings.dataHint")} {t("backup.hint")}
       </AppText>
+      <SaveBackupButton />
+      <LastBackup />
+      <RestoreButton />
       <ActionButton
         kind="danger"
         icon="trash-2"

@@ -7,6 +7,9 @@ import { Toasts } from "@/components/states/Toasts";
 import { layout } from "@/components/ui/layout";
 import { useIsSheetOpen } from "@/components/ui/ModalLock";
 import { Notice } from "@/components/ui/Notice";
+import { RestoreSheet } from "@/features/backup/RestoreSheet";
+import { SaveNotice } from "@/features/backup/SaveNotice";
+import { useSaveBackup } from "@/features/backup/useSaveBackup";
 import { t } from "@/locales/i18n";
 import { useApp, useStoreState } from "@/state/AppProvider";
 
@@ -43,13 +46,31 @@ function StorageNotices(): ReactNode {
   );
 }
 
+/** A full storage cannot keep the latest changes, but a backup can. */
+function ToastsWithBackup(): ReactNode {
+  const isSheetOpen = useIsSheetOpen();
+  const saving = useSaveBackup();
+  if (isSheetOpen) return null;
+  const label = t(saving.isSaving ? "backup.saving" : "backup.save");
+  return (
+    <>
+      <Toasts actions={{ storageFull: { label, onPress: saving.save } }} />
+      {saving.result && (
+        <View style={layout.content}>
+          <SaveNotice saving={saving} />
+        </View>
+      )}
+    </>
+  );
+}
+
 /** What needs the user's attention, above every screen. An open sheet shows the toasts itself. */
 export function Notices(): ReactNode {
-  const isSheetOpen = useIsSheetOpen();
   return (
     <>
       <StorageNotices />
-      {!isSheetOpen && <Toasts />}
+      <ToastsWithBackup />
+      <RestoreSheet />
     </>
   );
 }

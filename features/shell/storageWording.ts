@@ -6,7 +6,7 @@ import type { StoreState } from "@/state/store";
 
 const MOST_NAMED = 3;
 
-function keyText(key: Key): string {
+export function keyText(key: Key): string {
   const { collection, month } = locate(key);
   return month === null
     ? t(`storage.keys.${collection}`)

@@ -1,0 +1,43 @@
+// What a backup holds, whatever the file that carries it.
+import type { Data } from "../data";
+import type { Settings } from "../records";
+import type { Choice } from "../timer/state";
+
+/** These describe one phone, so they are neither saved nor replaced. */
+const DEVICE_SETTINGS = ["alertsAsked", "alertsBannerDismissed", "lastBackupAt"] as const;
+type DeviceSetting = (typeof DEVICE_SETTINGS)[number];
+
+export type PortableSettings = Omit<Settings, DeviceSetting>;
+
+export interface BackupContents extends Omit<Data, "settings" | "timer"> {
+  /** Null if the file's could not be read. */
+  settings: PortableSettings | null;
+  /** Of the timer, only what is picked for the next block. */
+  choice: Choice | null;
+}
+
+export const RECORD_KINDS = ["blocks", "tasks", "projects", "cadences"] as const;
+export type RecordKind = (typeof RECORD_KINDS)[number];
+export type Counts = Record<RecordKind, number>;
+
+export const noCounts = (): Counts => ({ blocks: 0, tasks: 0, projects: 0, cadences: 0 });
+
+export const totalOf = (counts: Counts): number =>
+  RECORD_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
+
+export const portableSettings = (settings: Settings): PortableSettings =>
+  Object.fromEntries(
+    Object.entries(settings).filter(([name]) => !DEVICE_SETTINGS.includes(name as DeviceSetting)),
+  ) as PortableSettings;
+
+export const portableChoice = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
+  cadenceId,
+  taskId,
+  discipline,
+});
+
+export const contentsOf = ({ settings, timer, ...records }: Data): BackupContents => ({
+  ...records,
+  settings: portableSettings(settings),
+  choice: portableChoice(timer),
+});
