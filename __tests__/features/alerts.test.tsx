@@ -129,14 +129,17 @@ describe("Settings", () => {
   });
 });
 
-test("any touch on the note sheet shows that the chime was heard", async () => {
-  phone.broken.add("volume");
-  await startBlock();
-  await waitUntil(at("09:25:10"));
-  await settle(() => fireEvent(get("note-input"), "touchStart"));
-  await waitUntil(at("09:26"));
-  expect([phone.chimes.length, phone.rung]).toEqual([1, []]);
-});
+test.each(["touchStart", "change"])(
+  "a %s in the note shows that the chime was heard",
+  async (event) => {
+    phone.broken.add("volume");
+    await startBlock();
+    await waitUntil(at("09:25:10"));
+    await settle(() => fireEvent(get("note-input"), event));
+    await waitUntil(at("09:26"));
+    expect([phone.chimes.length, phone.rung]).toEqual([1, []]);
+  },
+);
 
 test("Start next block on the alert opens the Timer on a running block", async () => {
   await startBlock();
