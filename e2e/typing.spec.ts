@@ -42,6 +42,7 @@ test("Back closes a sheet with its screen", async ({ app }) => {
 test("a goal that is being typed keeps the keys when a block ends", async ({ app }) => {
   await app.open();
   await app.press("discipline-Code", "start", "tab-settings");
+  await app.press("daily-goal");
   await app.awayFor("24:59");
   await app.fill({ "daily-goal": "1" });
   await app.context.clock.runFor(2000);

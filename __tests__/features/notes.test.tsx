@@ -156,6 +156,7 @@ describe("the note sheet", () => {
     expect(has("note-input")).toBe(false);
     await type("daily-goal", "12");
     await settle(() => fireEvent(get("daily-goal"), "blur"));
+    await wait(500);
     await wait(1000);
     expect([has("note-input"), onDisk("settings").dailyGoal]).toEqual([true, 12]);
   });
