@@ -1,44 +1,15 @@
-import { type ReactNode, useEffect, useLayoutEffect, useRef, useState } from "react";
-import { Animated, Easing, StyleSheet, View } from "react-native";
+import { type ReactNode, useCallback, useEffect, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { useSecondsLeft } from "./useSecondsLeft";
+import { createArcMotion } from "./arcMotion";
+import { useLiveProp } from "./useLiveProp";
+import { useEachSecond } from "./useSecondsLeft";
 
 import { useReducedMotion } from "@/components/ui/Motion";
 import { palette } from "@/constants/theme";
 
 export const ARC_WIDTH = 8;
-
-/** More of the ring than one second of the shortest phase. */
-const JUMP = 0.03;
-const EASE_MS = 450;
-
-/** Follows `share` exactly, except that it eases over a jump and winds up for a new block. */
-function useEasedJumps(share: number, blockId: string | undefined): number {
-  const isReduced = useReducedMotion();
-  const [lag] = useState(() => new Animated.Value(0));
-  const [shownLag, setShownLag] = useState(0);
-  const last = useRef({ share, blockId });
-
-  useEffect(() => {
-    const listener = lag.addListener(({ value }) => setShownLag(value));
-    return () => {
-      lag.stopAnimation();
-      lag.removeListener(listener);
-    };
-  }, [lag]);
-
-  useLayoutEffect(() => {
-    const from = blockId && blockId !== last.current.blockId ? 0 : last.current.share;
-    last.current = { share, blockId };
-    if (isReduced || Math.abs(from - share) < JUMP) return;
-    lag.setValue(from - share);
-    const easing = Easing.out(Easing.cubic);
-    Animated.timing(lag, { toValue: 0, duration: EASE_MS, easing, useNativeDriver: false }).start();
-  }, [share, blockId, isReduced, lag]);
-
-  return isReduced ? share : Math.min(Math.max(share + shownLag, 0), 1);
-}
 
 interface Props {
   size: number;
@@ -48,16 +19,29 @@ interface Props {
 }
 
 function Remaining({ size, color, fullSeconds, blockId }: Props): ReactNode {
-  const share = useEasedJumps(useSecondsLeft() / fullSeconds, blockId);
+  const isReduced = useReducedMotion();
   const ring = ringOf(size);
   const length = 2 * Math.PI * ring.r;
+  const [offset, setOffset] = useLiveProp("strokeDashoffset");
+  // In whole points: a smaller step cannot be seen, and would still cost a redraw.
+  const motion = useMemo(
+    () => createArcMotion((share) => setOffset(Math.round(length * (1 - share)))),
+    [length, setOffset],
+  );
+  useEffect(() => motion.stop, [motion]);
+  useEachSecond(
+    useCallback(
+      (seconds) => motion.moveTo(seconds / fullSeconds, blockId, !isReduced),
+      [motion, fullSeconds, blockId, isReduced],
+    ),
+  );
   return (
     <Circle
       {...ring}
       stroke={color}
       strokeLinecap="round"
       strokeDasharray={length}
-      strokeDashoffset={length * (1 - share)}
+      {...offset}
       testID="dial-arc"
     />
   );

@@ -1,10 +1,11 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Arc, ARC_WIDTH } from "./Arc";
 import { DIAL_TEXT_CAP, DialCaption } from "./DialCaption";
-import { useFullSeconds, useSecondsLeft } from "./useSecondsLeft";
+import { useLiveProp } from "./useLiveProp";
+import { useEachSecond, useFullSeconds } from "./useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
 import { palette, corners, gaps } from "@/constants/theme";
@@ -18,7 +19,8 @@ const LARGEST = 288;
 const REST_OF_SCREEN = 550;
 
 function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
-  const seconds = useSecondsLeft();
+  const [text, setText] = useLiveProp("children");
+  useEachSecond(useCallback((seconds) => setText(countdownText(seconds)), [setText]));
   const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
   return (
     <AppText
@@ -28,9 +30,8 @@ function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): R
       centered
       testID="dial-time"
       style={{ fontSize, lineHeight: Math.round(fontSize * 1.2), width: size, flexShrink: 0 }}
-    >
-      {countdownText(seconds)}
-    </AppText>
+      {...text}
+    />
   );
 }
 

@@ -64,7 +64,7 @@ export function createEngine(
   syncAlerts: SyncAlerts,
 ): Engine {
   const clock = createStore(() => Date.now());
-  const ticker = createTicker((clockJumped) => dispatch({ force: clockJumped }));
+  const ticker = createTicker(clock, (clockJumped) => dispatch({ force: clockJumped }));
   const enqueue = createQueue();
   let isKeptAwake = false;
 

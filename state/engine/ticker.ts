@@ -1,3 +1,5 @@
+import type { StoreApi } from "zustand/vanilla";
+
 import { MINUTE, SECOND } from "@/lib/calendar";
 import { isRunning, type Timer } from "@/lib/timer/state";
 
@@ -10,17 +12,36 @@ export interface Ticker {
   stop: () => void;
 }
 
-export function createTicker(onTick: (clockJumped: boolean) => void): Ticker {
+/**
+ * Most ticks only move `clock`. The rules have work to do, and `catchUp` is called instead, when
+ * the phase ends, when a minute turns (and with it perhaps the day), and when the time is off.
+ */
+export function createTicker(
+  clock: StoreApi<number>,
+  catchUp: (clockJumped: boolean) => void,
+): Ticker {
   let timeout: ReturnType<typeof setTimeout> | undefined;
   const stop = (): void => clearTimeout(timeout);
-  return {
-    stop,
-    follow(timer, now) {
-      stop();
-      const delay = isRunning(timer)
-        ? (Date.parse(timer.phaseEndsAt) - now) % SECOND || SECOND
-        : MINUTE - (now % MINUTE);
-      timeout = setTimeout(() => onTick(Math.abs(Date.now() - now - delay) > JUMP), delay);
-    },
-  };
+
+  function follow(timer: Timer, since: number): void {
+    const nextMinute = since - (since % MINUTE) + MINUTE;
+    const endsAt = isRunning(timer) ? Date.parse(timer.phaseEndsAt) : null;
+    const dueAt = Math.min(nextMinute, endsAt ?? Infinity);
+
+    function waitFrom(last: number): void {
+      const delay = endsAt === null ? nextMinute - last : (endsAt - last) % SECOND || SECOND;
+      timeout = setTimeout(() => {
+        const now = Date.now();
+        const clockJumped = Math.abs(now - last - delay) > JUMP;
+        if (clockJumped || now < last || now >= dueAt) return catchUp(clockJumped);
+        waitFrom(now);
+        clock.setState(now);
+      }, delay);
+    }
+
+    stop();
+    waitFrom(since);
+  }
+
+  return { follow, stop };
 }
