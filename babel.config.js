@@ -1,1 +1,2 @@
-module.exports = { presets: ["babel-preset-expo"] };
+// Why the web's imports are lazy: see metro.config.js.
+module.exports = { presets: [["babel-preset-expo", { web: { lazyImports: () => true } }]] };

@@ -9,4 +9,10 @@ config.resolver.blockList = [
   /node_modules[\\/]react-native-worklets[\\/]/,
 ].flat();
 
+// A module runs when it is first used, so a launch pays for the Timer alone. On the web Babel
+// rewrites the imports, because Metro would still run all of react-native-web's index.
+config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
+  transform: { inlineRequires: true, experimentalImportSupport: platform !== "web" },
+});
+
 module.exports = config;

@@ -1,1 +1,1 @@
-export { TabLayout as default } from "@/features/shell/TabLayout";
+export { TabNavigator as default } from "@/features/shell/navigators";

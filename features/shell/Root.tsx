@@ -1,23 +1,22 @@
-import { useFonts } from "expo-font";
 import { SplashScreen } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 
 import { Frame } from "./Frame";
 import { Blocked, InAnotherTab } from "./Unavailable";
+import { useFontsSettled } from "./useFontsSettled";
 import { Workspace } from "./Workspace";
 
 import { ModalLockProvider } from "@/components/ui/ModalLock";
 import { MotionProvider } from "@/components/ui/Motion";
-import { FONT_FILES } from "@/constants/fontFiles";
 import { AppProvider, useStoreState } from "@/state/AppProvider";
 
 void SplashScreen.preventAutoHideAsync();
 
 function Content(): ReactNode {
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsSettled = useFontsSettled();
   const status = useStoreState((state) => state.status);
-  const isWaiting = status === "opening" || !(fontsLoaded || fontError);
+  const isWaiting = status === "opening" || !areFontsSettled;
 
   useEffect(() => {
     if (!isWaiting) SplashScreen.hide();

@@ -1,6 +1,6 @@
-import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -15,18 +15,25 @@ const TABS = [
   { route: "settings", name: "settings", icon: "sliders" },
 ] as const;
 
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface Props {
+  /** The name of the route that is shown. */
+  current: string | undefined;
+  onSelect: (route: string) => void;
+}
+
+export function TabBar({ current, onSelect }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ route, name, icon }) => {
-        const isCurrent = state.routes[state.index]?.name === route;
+        const isCurrent = route === current;
         const color = isCurrent ? "accent" : "quiet";
         return (
           <Touchable
             key={route}
             role="tab"
             aria-selected={isCurrent}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => onSelect(route)}
             testID={`tab-${name}`}
             style={styles.tab}
           >
@@ -42,28 +49,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-export function TabLayout(): ReactNode {
-  return (
-    <Tabs
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={({ navigation, route }) => {
-        const { routes, index } = navigation.getState();
-        // A browser keeps the other tabs behind this one, where the Tab key would still reach them.
-        const isHidden = Platform.OS === "web" && routes[index]?.key !== route.key;
-        return { headerShown: false, sceneStyle: isHidden && styles.hidden };
-      }}
-    >
-      {TABS.map(({ route }) => (
-        <Tabs.Screen key={route} name={route} />
-      ))}
-    </Tabs>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1, borderTopColor: palette.border },
   tab: { flex: 1, alignItems: "center", gap: 3, paddingTop: gaps.xs, paddingBottom: gaps.sm },
   dot: { width: 5, height: 5, borderRadius: corners.pill },
   currentDot: { backgroundColor: palette.accent },
-  hidden: { display: "none" },
 });

@@ -1,0 +1,62 @@
+// expo-router's navigators without their views. In a browser those draw no transition, yet they
+// load Animated and the headers before the first frame, and leave hidden tabs in the Tab key's reach.
+import { Navigator, TabRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TabBar } from "./TabBar";
+
+import { layout } from "@/components/ui/layout";
+
+/** Mounts when first shown, and keeps its state while it is hidden. */
+function Scene({ isFocused, children }: { isFocused: boolean; children: ReactNode }): ReactNode {
+  const [wasShown, setShown] = useState(isFocused);
+  if (isFocused && !wasShown) setShown(true);
+  return wasShown && <View style={isFocused ? layout.fill : styles.hidden}>{children}</View>;
+}
+
+function Scenes(): ReactNode {
+  const { state, descriptors } = Navigator.useContext();
+  return state.routes.map(({ key }, index) => (
+    <Scene key={key} isFocused={index === state.index}>
+      {descriptors[key]?.render()}
+    </Scene>
+  ));
+}
+
+function Stack(): ReactNode {
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <Scenes />
+    </NavigationContent>
+  );
+}
+
+function Tabs(): ReactNode {
+  const { state, navigation } = Navigator.useContext();
+  return (
+    <>
+      <Stack />
+      <TabBar current={state.routes[state.index]?.name} onSelect={navigation.navigate} />
+    </>
+  );
+}
+
+export function StackNavigator(): ReactNode {
+  return (
+    <Navigator>
+      <Stack />
+    </Navigator>
+  );
+}
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Navigator router={TabRouter}>
+      <Tabs />
+    </Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: "none" } });
