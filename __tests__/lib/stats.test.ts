@@ -180,6 +180,19 @@ test("five good days and 3 of 8 today read 5 through yesterday, with 6 days at s
   });
 });
 
+test("a day that reaches into the next month is one day of the streak", () => {
+  const starts = [
+    ["23:00", "2027-01-31"],
+    ["01:00", "2027-02-01"],
+    ["09:00", "2027-02-01"],
+    ["10:00", "2027-02-01"],
+  ];
+  const blocks = byMonth(starts.map(([time, day]) => finishedBlock(at(time, day))));
+  const best = (dayStartHour) =>
+    streaks(dataOf({ blocks }, { dailyGoal: 2, dayStartHour }), "2027-02-02").best;
+  expect([best(0), best(4)]).toEqual([1, 2]);
+});
+
 test("the multiplier rounds half up, and a plan is at least 1", () => {
   const tasks = [8, 2, 6, 4].map((estimateBlocks, n) =>
     openTask(n, {

@@ -17,7 +17,7 @@ import { blockOnly, command, tickingTimer, tickUntil } from "../support/tickingT
 import { at } from "../support/time";
 
 import { SPRINT } from "@/lib/cadences";
-import { timeOf } from "@/lib/calendar";
+import { timeOf, MINUTE } from "@/lib/calendar";
 import { isActive, isInFocus, remainingMs } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
 import { REPLACEMENT_ID } from "@/state/alerts/ringer";
@@ -248,6 +248,37 @@ async function play(steps) {
     expect(app.blocks().filter((block) => block.endedAt < block.startedAt)).toEqual([]);
   }
 }
+
+/** Each command that writes both a block and the timer, after what gives it something to do. */
+const TWO_WRITES = [
+  [[["pocket", 20 * MINUTE]], ["switchNow", "Art"]],
+  [
+    [["pocket", 20 * MINUTE], ["pause"]],
+    ["switchNow", "Art"],
+  ],
+  [[["pocket", 20 * MINUTE], ["pause"], ["pocket", 600 * MINUTE]], ["resume"]],
+  [[["pocket", 20 * MINUTE]], ["finishNow"]],
+  [[["extend"], ["pocket", 27 * MINUTE]], ["stop"]],
+  [[["pocket", 40 * MINUTE]], ["keptWorking"]],
+  [
+    [
+      ["autoStart", true],
+      ["pocket", 65 * MINUTE],
+    ],
+    ["disown"],
+  ],
+];
+
+test.each(TWO_WRITES)("after %j, %j survives a kill at each write", async (before, cutShort) => {
+  const alive = (actions) => actions.map((each) => [each, null]);
+  for (const afterEffects of [0, 1, 2]) {
+    await play([
+      ...alive([["start"], ...before]),
+      [cutShort, { afterEffects, staysDead: MINUTE }],
+      ...alive([["resume"], ["pocket", 60 * MINUTE]]),
+    ]);
+  }
+});
 
 test("through any kills, the app matches a timer that ticked every second", async () => {
   const runs = fc.array(fc.tuple(action, death), { minLength: 12, maxLength: 30 });
