@@ -1,56 +1,23 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { DisciplineBar } from "@/components/ui/DisciplineBar";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
-import { disciplineColors, gaps, TEXT_SCALE_CAP } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
 import type { History } from "@/lib/history";
-import { type DisciplineMinutes, weekSplit } from "@/lib/stats/week";
+import { weekSplit } from "@/lib/stats/week";
 import { dayText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useToday } from "@/state/AppProvider";
-
-const BAR_HEIGHT = 10;
-const LABEL_WIDTH = 58;
 
 function weekText(monday: Day, today: Day): string {
   const sunday = shiftDay(monday, 6);
   const first = dayText(monday, monday.slice(0, 7) === sunday.slice(0, 7) ? "d" : "d MMM");
   return `${first} – ${dayText(sunday, sunday.slice(0, 4) === today.slice(0, 4) ? "d MMM" : "d MMM yyyy")}`;
-}
-
-function Bar({ discipline, minutes, most }: DisciplineMinutes & { most: number }): ReactNode {
-  // Columns of one width keep the bars on one scale.
-  const minWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, TEXT_SCALE_CAP);
-  return (
-    <View accessible style={layout.row} testID={`week-${discipline}`}>
-      <AppText variant="label" capped style={{ minWidth, flexShrink: 0 }}>
-        {discipline}
-      </AppText>
-      <View aria-hidden style={layout.fill}>
-        <Svg width="100%" height={BAR_HEIGHT}>
-          <Rect
-            width={`${(100 * minutes) / most}%`}
-            height={BAR_HEIGHT}
-            rx={BAR_HEIGHT / 2}
-            fill={disciplineColors[discipline]}
-          />
-        </Svg>
-      </View>
-      <AppText
-        variant="small"
-        color="quiet"
-        capped
-        style={{ minWidth, flexShrink: 0, textAlign: "right" }}
-      >
-        {t("duration.minutes", { minutes })}
-      </AppText>
-    </View>
-  );
 }
 
 export function WeekCard({ history }: { history: History }): ReactNode {
@@ -91,7 +58,13 @@ export function WeekCard({ history }: { history: History }): ReactNode {
         />
       </View>
       {split.map((share) => (
-        <Bar key={share.discipline} {...share} most={most} />
+        <DisciplineBar
+          key={share.discipline}
+          {...share}
+          most={most}
+          text={t("duration.minutes", { minutes: share.minutes })}
+          testID={`week-${share.discipline}`}
+        />
       ))}
       {split.length > 0 && (
         <AppText variant="small" color="soft" testID="week-total" style={styles.total}>

@@ -6,8 +6,10 @@ import { blocksOn, countCompleted, type History } from "../history";
 import type { Block, Settings } from "../records";
 import { isActive, isInFocus } from "../timer/state";
 
-/** As many Milestone blocks as fit in six hours. */
-const SUGGESTED_GOAL = Math.floor((6 * 60) / MILESTONE.focusMin);
+export const LONG_DAY_MIN = 6 * 60;
+
+/** As many Milestone blocks as fit in a long day. */
+const SUGGESTED_GOAL = Math.floor(LONG_DAY_MIN / MILESTONE.focusMin);
 
 export const suggestedMilestoneGoal = ({ dailyGoal }: Settings): number =>
   Math.min(dailyGoal, SUGGESTED_GOAL);
