@@ -14,6 +14,7 @@ import { layout } from "@/components/ui/layout";
 import { Page } from "@/components/ui/Page";
 import { PillButton } from "@/components/ui/Pill";
 import { gaps } from "@/constants/theme";
+import { RestoreButton } from "@/features/backup/RestoreButton";
 import { isEmpty } from "@/lib/months";
 import { t } from "@/locales/i18n";
 import { useStoreState, useToday } from "@/state/AppProvider";
@@ -50,7 +51,9 @@ export function StatisticsScreen(): ReactNode {
               icon="bar-chart-2"
               title={t("stats.empty")}
               detail={t("stats.emptyDetail")}
-            />
+            >
+              <RestoreButton onlyWhenFresh testID="stats-restore-backup" />
+            </Placeholder>
           )
         }
       </HistoryGate>
