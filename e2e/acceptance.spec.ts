@@ -94,9 +94,9 @@ test("check 6: the banner is plain at 12 days left and red at 2", async ({ app }
   });
   await app.press("save");
   await expect(app.text("Vertical Slice — 12 days left")).toHaveCSS("color", "rgb(255, 255, 255)");
-  await app.press("milestone-banner");
+  await app.press("milestone-banner", "edit-project");
   await app.fill({ "milestone-date": "2027-01-08" });
-  await app.press("save");
+  await app.press("save", "close");
   await expect(app.text("Vertical Slice — 2 days left")).toHaveCSS("color", RED);
 });
 

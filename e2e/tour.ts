@@ -72,8 +72,8 @@ export async function tour(app, visit) {
   await see("tasks", "tab-tasks");
   await see("task edit", "task-row");
   await see("projects", "close", "open-projects");
-  await see("project edit", "project-row");
-  await see("stats", "close", "back", "tab-stats");
+  await see("project edit", "project-row", "edit-project");
+  await see("stats", "close", "close", "back", "tab-stats");
   await see("day log", "heat-2027-01-06");
   await see("note edit", "log-note");
   await see("settings", "close", "tab-settings");

@@ -1,4 +1,5 @@
 import { memoizeWeak } from "./memoize";
+import { isPutOff } from "./milestone";
 import { inOrder, type ByMonth } from "./months";
 import type { Project, Task } from "./records";
 
@@ -20,12 +21,19 @@ export const openTasks = memoizeWeak((tasks: ByMonth<Task>) =>
   inOrder(tasks).flatMap((month) => byStatus(month).open),
 );
 
-export const activeFirst = (projects: readonly Project[]): Project[] =>
-  [...projects].sort((a, b) => Number(b.active) - Number(a.active));
+export const activeFirst = memoizeWeak((projects: readonly Project[]): readonly Project[] =>
+  [...projects].sort((a, b) => Number(b.active) - Number(a.active)),
+);
+
+function withPutOffLast({ project, tasks }: TaskGroup): TaskGroup {
+  const putOff = tasks.filter((task) => task.putOffFrom !== undefined && isPutOff(task, project));
+  if (putOff.length === 0) return { project, tasks };
+  return { project, tasks: [...tasks.filter((task) => !isPutOff(task, project)), ...putOff] };
+}
 
 /**
  * The active project's tasks come first and those with no project last. Open tasks are a queue,
- * oldest first; the other lists are history, newest first.
+ * oldest first; the other lists are history, newest first. Tasks put off end their group.
  */
 export function groupTasks(
   tasks: ByMonth<Task>,
@@ -45,5 +53,5 @@ export function groupTasks(
   for (const task of listed) {
     (groups.get(task.projectId) ?? loose).tasks.push(task);
   }
-  return [...groups.values(), loose].filter((group) => group.tasks.length > 0);
+  return [...groups.values(), loose].filter((group) => group.tasks.length > 0).map(withPutOffLast);
 }

@@ -32,7 +32,7 @@ export const cadenceText = (cadence: Cadence): string =>
 export const dayText = (day: Day, pattern = "EEE d MMM yyyy"): string =>
   format(startOf(day), pattern);
 
-function daysLeftText(daysLeft: number): string {
+export function daysLeftText(daysLeft: number): string {
   if (daysLeft === 0) return t("deadline.today");
   return t(daysLeft > 0 ? "deadline.left" : "deadline.overdue", { count: Math.abs(daysLeft) });
 }

@@ -41,7 +41,7 @@ test("check 1: a fresh install lists six cadences, and Tasks and Stats are empty
     "Asset Grind45/15",
     "Playtest30/10",
     "Sprint25/5",
-    "Milestonebefore a deadline90/208 blocks = 12 h",
+    "Milestonebefore a deadline90/20Your goal of 8 blocks would take 12 h",
   ]);
   await pressAll("close", "tab-tasks");
   expect(screen.getByText("No tasks yet")).toBeOnTheScreen();
@@ -127,9 +127,9 @@ test("check 6: the banner is plain at 12 days left and red at 2", async () => {
   await openApp();
   await setMilestone("2027-01-18");
   expect(screen.getByText("Vertical Slice — 12 days left")).toHaveStyle({ color: palette.text });
-  await press("milestone-banner");
+  await pressAll("milestone-banner", "edit-project");
   await pickDate("milestone-date", "2027-01-08");
-  await press("save");
+  await pressAll("save", "close");
   expect(screen.getByText("Vertical Slice — 2 days left")).toHaveStyle({ color: palette.danger });
 });
 
@@ -240,6 +240,8 @@ test("check 12: every screen works with no network", async () => {
     "tab-tasks",
     "open-projects",
     "project-row",
+    "edit-project",
+    "close",
     "close",
     "back",
   );

@@ -1,3 +1,6 @@
+import { projectDue } from "../support/factories";
+import { TODAY } from "../support/time";
+
 import { noteForm } from "@/lib/forms/block";
 import { cadenceForm } from "@/lib/forms/cadence";
 import { readForm } from "@/lib/forms/fields";
@@ -8,8 +11,14 @@ import { countdownText, durationText } from "@/lib/wording";
 
 const cadence = (changes) =>
   readForm(cadenceForm([]), { name: "Jam", focusMin: "40", breakMin: "8", ...changes });
-const project = (milestoneDate) =>
-  readForm(projectForm, { name: "Moth", milestoneName: " ", milestoneDate, active: true });
+const project = (milestoneDate, changes = {}, { projects = [], old = undefined } = {}) =>
+  readForm(projectForm(projects, TODAY, old), {
+    name: "Moth",
+    milestoneName: " ",
+    milestoneDate,
+    active: true,
+    ...changes,
+  });
 
 test.each([" 40 ", "040", "+40", "４０", "٤٠", "۴۰", "\u00a040\n"])("%j is 40", (focusMin) => {
   expect(cadence({ focusMin }).fields.focusMin).toBe(40);
@@ -59,13 +68,35 @@ test("a milestone is optional, and its date must exist", () => {
   }
 });
 
+test("a milestone's name needs a date", () => {
+  expect(project("", { milestoneName: "Demo" }).errors).toEqual({
+    milestoneDate: "A milestone needs a date. Pick one, or clear the milestone's name.",
+  });
+});
+
+test("a mistyped year is named, unless it is the one already stored", () => {
+  for (const year of ["1027", "2025", "2207"])
+    expect(project(`${year}-02-26`).errors.milestoneDate).toBe(`Check the year: it reads ${year}.`);
+  for (const date of ["2026-12-20", "2035-01-01"]) expect(project(date).errors).toEqual({});
+  expect(project("1027-02-26", {}, { old: projectDue("1027-02-26") }).errors).toEqual({});
+});
+
+test("a project's name must be its own, though twins that exist may keep theirs", () => {
+  const projects = ["Moth", "Moth", "Jam"].map((name, id) => projectDue(null, { id, name }));
+  const nameError = (name, old) => project("", { name }, { projects, old }).errors.name;
+  const taken = "Another project already has this name.";
+  expect(nameError(" mo\u200bth")).toBe(taken);
+  expect(nameError("Moth", projects[2])).toBe(taken);
+  expect(nameError("Moth", projects[1])).toBeUndefined();
+  expect(nameError("JAM", projects[2])).toBeUndefined();
+});
+
 test("a task reports every wrong field at once", () => {
   const typed = {
     title: "",
     projectId: null,
     discipline: null,
     estimateBlocks: "41",
-    status: "open",
   };
   expect(readForm(taskForm, typed).errors).toEqual({
     title: "This cannot be empty.",

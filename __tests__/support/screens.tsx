@@ -110,7 +110,9 @@ export async function workBlock(note = "") {
 export const textOf = (testID) => {
   const collect = (node) => (typeof node === "string" ? node : node.children.map(collect).join(""));
   // Icons are private-use characters.
-  return collect(get(testID)).replace(/[\ue000-\uf8ff]/g, "");
+  return collect(get(testID))
+    .replace(/[\ue000-\uf8ff]/g, "")
+    .replaceAll("\u00a0", " ");
 };
 
 export const dial = () => `${textOf("dial-phase")} ${textOf("dial-time")}`;

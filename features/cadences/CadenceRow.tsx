@@ -11,21 +11,23 @@ import { palette, corners, gaps } from "@/constants/theme";
 import { MILESTONE } from "@/lib/cadences";
 import { activeProject, deadlineOf, milestoneDays, wasMilestoneUsed } from "@/lib/milestone";
 import type { Cadence } from "@/lib/records";
-import { deadlineText, joinWithDot, durationText, lengthsText } from "@/lib/wording";
+import { goalFor } from "@/lib/stats/goal";
+import { deadlineText, durationText, lengthsText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useStoreState, useData, useCalendarDay } from "@/state/AppProvider";
+import { useStoreState, useData, useCalendarDay, useToday } from "@/state/AppProvider";
 import { isLoaded, selectHistory } from "@/state/selectors";
 
 const USAGE_DAYS = 14;
 
 /** What choosing Milestone means today. */
 function MilestoneFacts(): ReactNode {
-  const today = useCalendarDay();
+  const calendarDay = useCalendarDay();
   const deadline = deadlineOf(
     useData((data) => activeProject(data.projects)),
-    today,
+    calendarDay,
   );
-  const goal = useData((data) => data.settings.dailyGoal);
+  const goal = useData((data) => goalFor(data.settings, true));
+  const today = useToday();
   const history = useStoreState(selectHistory);
   return (
     <>
@@ -34,19 +36,19 @@ function MilestoneFacts(): ReactNode {
           {deadlineText(deadline)}
         </AppText>
       )}
+      {isLoaded(history) && wasMilestoneUsed(history.blocks) && (
+        <AppText variant="small" color="quiet">
+          {t("milestoneCadence.used", {
+            days: milestoneDays(history, today, USAGE_DAYS),
+            span: USAGE_DAYS,
+          })}
+        </AppText>
+      )}
       <AppText variant="small" color="quiet">
-        {joinWithDot(
-          isLoaded(history) &&
-            wasMilestoneUsed(history.blocks) &&
-            t("cadences.used", {
-              days: milestoneDays(history, today, USAGE_DAYS),
-              span: USAGE_DAYS,
-            }),
-          t("cadences.goalLength", {
-            count: goal,
-            duration: durationText(goal * MILESTONE.focusMin),
-          }),
-        )}
+        {t("milestoneCadence.goal", {
+          count: goal,
+          duration: durationText(goal * MILESTONE.focusMin),
+        })}
       </AppText>
     </>
   );

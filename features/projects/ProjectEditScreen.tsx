@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
+
+import { ShippedList } from "./ShippedList";
 
 import { DateBox } from "@/components/forms/DateBox";
 import { FormPage } from "@/components/forms/FormPage";
@@ -16,14 +18,17 @@ import { projectForm } from "@/lib/forms/project";
 import { byId } from "@/lib/lists";
 import { activeProject } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
+import { isolate } from "@/lib/text";
 import { t } from "@/locales/i18n";
-import { useCommands, useData } from "@/state/AppProvider";
+import { useCalendarDay, useCommands, useData } from "@/state/AppProvider";
 
 function ProjectForm({ project }: { project?: Project }): ReactNode {
   const commands = useCommands();
-  const active = useData((data) => activeProject(data.projects));
+  const projects = useData((data) => data.projects);
+  const today = useCalendarDay();
+  const active = activeProject(projects);
   const form = useForm(
-    projectForm,
+    useMemo(() => projectForm(projects, today, project), [projects, today, project]),
     {
       name: project?.name ?? "",
       milestoneName: project?.milestoneName ?? "",
@@ -78,12 +83,15 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       <ToggleRow
         label={t("projects.active")}
         hint={
-          replaced ? t("projects.activeInstead", { name: replaced.name }) : t("projects.activeHint")
+          replaced
+            ? t("projects.activeInstead", { name: isolate(replaced.name) })
+            : t("projects.activeHint")
         }
         value={form.typed.active}
         onChange={form.set("active")}
         testID="project-active"
       />
+      {project && <ShippedList project={project} />}
     </FormPage>
   );
 }
@@ -91,5 +99,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
 export function ProjectEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const project = useLastDefined(useData((data) => byId(data.projects, id)));
-  return project || id === "new" ? <ProjectForm project={project} /> : <NotFound what="project" />;
+  if (!project && id !== "new") return <NotFound what="project" />;
+  // A recap, on top of this screen, can undo a shipping and so bring its milestone back.
+  return <ProjectForm key={project?.shipped.length} project={project} />;
 }

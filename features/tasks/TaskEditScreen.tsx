@@ -1,124 +1,82 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo, useRef } from "react";
 
-import { useMultiplier } from "./useMultiplier";
+import { NewTaskForm } from "./NewTaskForm";
+import { TaskFormFields } from "./TaskFormFields";
+import { useTaskTotals } from "./useTaskTotals";
 
 import { FormPage } from "@/components/forms/FormPage";
-import { Labelled } from "@/components/forms/Labelled";
-import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
-import { DisciplineChoice } from "@/components/ui/Disciplines";
-import { PillChoice } from "@/components/ui/PillChoice";
-import { readForm } from "@/lib/forms/fields";
-import { estimateForm, type TaskFields, taskForm } from "@/lib/forms/task";
+import { AppText } from "@/components/ui/AppText";
+import { type TaskInput, taskForm, type TypedTask } from "@/lib/forms/task";
+import { historyOf } from "@/lib/history";
 import { byId } from "@/lib/lists";
-import { activeProject } from "@/lib/milestone";
+import { isPutOff } from "@/lib/milestone";
 import { findById } from "@/lib/months";
-import { LIMITS, type Task } from "@/lib/records";
-import { planFor } from "@/lib/stats/multiplier";
-import { activeFirst } from "@/lib/taskGroups";
+import type { Task } from "@/lib/records";
+import { recentlyDone } from "@/lib/stats/multiplier";
+import { durationText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCommands, useData, useStoreState } from "@/state/AppProvider";
+import { useCommands, useData, useStoreState, useToday } from "@/state/AppProvider";
 import { selectReadableHistory } from "@/state/selectors";
 
-const STATUSES = (["open", "done"] as const).map((value) => ({
-  value,
-  label: t(`tasks.filter.${value}`),
-}));
-
-function useEstimateHint(typed: string): string {
-  const multiplier = useMultiplier();
-  const estimate = readForm(estimateForm, typed).fields;
-  return typeof multiplier === "object" && estimate
-    ? t("stats.planFor", { estimate, plan: planFor(estimate, multiplier) })
-    : t("common.range", LIMITS.estimateBlocks);
+function StatusLine({ task }: { task: Task }): ReactNode {
+  const totals = useTaskTotals(task.id);
+  const isLater = useData((data) => isPutOff(task, byId(data.projects, task.projectId)));
+  return (
+    <AppText variant="small" color="soft" testID="task-status">
+      {joinWithDot(
+        t(`tasks.filter.${task.status}`),
+        isLater && t("tasks.putOff"),
+        totals && t("tasks.progress", { done: totals.completed, count: task.estimateBlocks }),
+        totals && totals.minutes > 0 && durationText(totals.minutes),
+      )}
+    </AppText>
+  );
 }
 
-function TaskForm({ task }: { task?: Task }): ReactNode {
+function TaskForm({ task }: { task: Task }): ReactNode {
   const commands = useCommands();
-  const isForTimer = useLocalSearchParams().from === "timer" && !task;
-  const projects = activeFirst(useData((data) => data.projects));
-  const form = useForm(
+  const { title, projectId, discipline, estimateBlocks } = task;
+  const form = useForm<TypedTask, TaskInput>(
     taskForm,
-    {
-      title: task?.title ?? "",
-      projectId: (task ? byId(projects, task.projectId) : activeProject(projects))?.id ?? null,
-      discipline: task?.discipline ?? null,
-      estimateBlocks: String(task?.estimateBlocks ?? ""),
-      status: task?.status ?? "open",
-    },
-    `task:${task?.id ?? "new"}`,
+    { title, projectId, discipline, estimateBlocks: String(estimateBlocks) },
+    `task:${task.id}`,
   );
-  const estimateHint = useEstimateHint(form.typed.estimateBlocks);
-  const projectOptions = [
-    ...projects.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: t("projects.none") },
-  ];
+  const saveAndClose = useRef<() => void>(null);
+  const history = useData(historyOf);
+  const today = useToday();
+  const isInMultiplier = useMemo(
+    () => task.status === "done" && recentlyDone(history, today).includes(task),
+    [task, history, today],
+  );
 
-  const save = (changes?: Partial<TaskFields>): boolean =>
-    form.submit((fields) =>
-      isForTimer
-        ? commands.addChosenTask(fields)
-        : commands.saveTask(task?.id ?? null, { ...fields, ...changes }),
-    );
-  const flip = task?.status === "done" ? "reopen" : "complete";
+  const saveAs = (status: Task["status"]): boolean =>
+    form.submit((input) => commands.saveTask(task.id, { ...input, status }));
+  const flip = task.status === "done" ? "reopen" : "complete";
 
   return (
     <FormPage
-      title={t(task ? "tasks.edit" : "tasks.new")}
+      title={t("tasks.edit")}
       form={form}
-      onSave={save}
-      shortcut={
-        task && {
-          label: t(`tasks.${flip}`),
-          testID: flip,
-          onSave: () => save({ status: flip === "reopen" ? "open" : "done" }),
-        }
-      }
-      deletion={
-        task && {
-          title: t("tasks.delete"),
-          message: t("tasks.deleteMessage"),
-          onDelete: () => commands.deleteTask(task.id),
-        }
-      }
+      onSave={() => saveAs(task.status)}
+      saveRef={saveAndClose}
+      shortcut={{
+        label: t(`tasks.${flip}`),
+        testID: flip,
+        onSave: () => saveAs(flip === "reopen" ? "open" : "done"),
+      }}
+      deletion={{
+        title: t("tasks.delete"),
+        message: t(isInMultiplier ? "tasks.deleteFinishedMessage" : "tasks.deleteMessage"),
+        onDelete: () => commands.deleteTask(task.id),
+      }}
     >
-      <TextField {...form.text("title")} label={t("tasks.title")} testID="task-title" />
-      <TextField
-        {...form.text("estimateBlocks")}
-        label={t("tasks.estimate")}
-        hint={estimateHint}
-        inputMode="numeric"
-        testID="task-estimate"
-      />
-      <Labelled label={t("common.discipline")} error={form.errors.discipline}>
-        <DisciplineChoice
-          value={form.typed.discipline}
-          onChange={form.set("discipline")}
-          testID="task-discipline"
-        />
-      </Labelled>
-      <Labelled label={t("tasks.project")}>
-        <PillChoice
-          label={t("tasks.project")}
-          options={projectOptions}
-          value={form.typed.projectId}
-          onChange={form.set("projectId")}
-          testID="task-project"
-        />
-      </Labelled>
-      <Labelled label={t("tasks.status")}>
-        <PillChoice
-          label={t("tasks.status")}
-          options={STATUSES}
-          value={form.typed.status}
-          onChange={form.set("status")}
-          testID="task-status"
-        />
-      </Labelled>
+      <StatusLine task={task} />
+      <TaskFormFields form={form} onEnter={() => saveAndClose.current?.()} />
     </FormPage>
   );
 }
@@ -127,6 +85,7 @@ export function TaskEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const history = useStoreState(selectReadableHistory);
   const task = useLastDefined(useData((data) => findById(data.tasks, id)));
-  if (task || id === "new") return <TaskForm task={task} />;
+  if (id === "new") return <NewTaskForm />;
+  if (task) return <TaskForm task={task} />;
   return <HistoryGate value={history}>{() => <NotFound what="task" />}</HistoryGate>;
 }

@@ -11,8 +11,8 @@ import { WorkTag } from "./WorkTag";
 
 import { layout } from "@/components/ui/layout";
 import { gaps, sizes } from "@/constants/theme";
-import { AdviceLine } from "@/features/cadences/AdviceLine";
-import { MilestoneBanner } from "@/features/projects/MilestoneBanner";
+import { AdviceLine } from "@/features/milestone/AdviceLine";
+import { MilestoneBanner } from "@/features/milestone/MilestoneBanner";
 
 export function TimerScreen(): ReactNode {
   const isShort = useWindowDimensions().height < sizes.shortWindow;

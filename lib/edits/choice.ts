@@ -1,6 +1,8 @@
 // What the user picks for the next block.
+import { MILESTONE } from "../cadences";
 import type { Data } from "../data";
 import { findById } from "../months";
+import { changeSettings } from "./settings";
 import type { Choice } from "../timer/state";
 
 export const choose = (data: Data, choice: Partial<Choice>): Data => ({
@@ -15,4 +17,11 @@ export const chooseTask = (data: Data, taskId: string | null): Data =>
     discipline: findById(data.tasks, taskId)?.discipline ?? data.timer.discipline,
   });
 
-export const chooseCadence = (data: Data, cadenceId: string): Data => choose(data, { cadenceId });
+/** Milestone remembers the cadence that it replaces, so that this can be offered back. */
+export function chooseCadence(data: Data, cadenceId: string): Data {
+  const replaced = data.timer.cadenceId;
+  const chosen = choose(data, { cadenceId });
+  return cadenceId === MILESTONE.id && replaced !== MILESTONE.id
+    ? changeSettings(chosen, { cadenceBeforeMilestone: replaced, easeOffAfterShipping: false })
+    : chosen;
+}

@@ -1,6 +1,7 @@
 import type { Data } from "../data";
 import type { ProjectFields } from "../forms/project";
 import { byId, identityAt, withoutRecord, withRecord } from "../lists";
+import type { Project } from "../records";
 
 export function saveProject(
   data: Data,
@@ -18,7 +19,23 @@ export function saveProject(
   const others = data.projects.map((project) =>
     fields.active && project.active ? { ...project, active: false } : project,
   );
-  return { ...data, projects: withRecord(others, { ...old, ...fields }) };
+  const canUndoShipping = old.canUndoShipping && fields.milestoneDate === null;
+  return { ...data, projects: withRecord(others, { ...old, ...fields, canUndoShipping }) };
+}
+
+export function activateProject(data: Data, id: string, now: number): Data {
+  const project = byId(data.projects, id);
+  return project ? saveProject(data, id, { ...project, active: true }, now) : data;
+}
+
+export function updateProject(
+  data: Data,
+  id: string,
+  changesTo: (project: Project) => Partial<Project>,
+): Data {
+  const project = byId(data.projects, id);
+  if (!project) return data;
+  return { ...data, projects: withRecord(data.projects, { ...project, ...changesTo(project) }) };
 }
 
 /** `restoreInvariants` frees its tasks, also those of a month that loads later. */

@@ -1,19 +1,23 @@
 import { toIso } from "../calendar";
 import type { Data } from "../data";
 import type { TaskFields } from "../forms/task";
-import { identityAt } from "../lists";
-import { findById, remove, upsert } from "../months";
+import { byId, identityAt } from "../lists";
+import { findById, mapRecords, remove, upsert } from "../months";
 import type { Task } from "../records";
 import { choose, chooseTask } from "./choice";
 
 const newTask = (data: Data, now: number): Pick<Task, "id" | "createdAt"> =>
   identityAt(now, (free) => findById(data.tasks, free));
 
+const broughtBack = ({ putOffFrom: _putOffFrom, ...task }: Task): Task => task;
+
 export function saveTask(data: Data, id: string | null, fields: TaskFields, now: number): Data {
   const old = findById(data.tasks, id);
   const identity = old ?? newTask(data, now);
   const completedAt = fields.status === "done" ? (old?.completedAt ?? toIso(now)) : null;
-  const saved = { ...data, tasks: upsert(data.tasks, { ...identity, ...fields, completedAt }) };
+  const task = { ...identity, ...fields, completedAt };
+  const hasMoved = old?.projectId !== task.projectId;
+  const saved = { ...data, tasks: upsert(data.tasks, hasMoved ? broughtBack(task) : task) };
   // The chosen task's latest discipline outlives the task.
   const { taskId, discipline } = data.timer;
   return taskId === identity.id && discipline !== fields.discipline
@@ -25,6 +29,29 @@ export function setTaskStatus(data: Data, id: string, status: Task["status"], no
   const task = findById(data.tasks, id);
   return task ? saveTask(data, id, { ...task, status }, now) : data;
 }
+
+/** Undoes a tick. A task that is done again keeps the day on which it first was. */
+export function restoreTaskStatus(data: Data, { id, status, completedAt }: Task): Data {
+  const task = findById(data.tasks, id);
+  return task ? { ...data, tasks: upsert(data.tasks, { ...task, status, completedAt }) } : data;
+}
+
+/** Puts a task off until after its project's milestone, or brings it back. */
+export function setPutOff(data: Data, id: string, isPutOff: boolean): Data {
+  const task = findById(data.tasks, id);
+  const project = task && byId(data.projects, task.projectId);
+  if (!task || !project) return data;
+  const changed = isPutOff ? { ...task, putOffFrom: project.shipped.length } : broughtBack(task);
+  return { ...data, tasks: upsert(data.tasks, changed) };
+}
+
+/** Gives a project the open tasks that have none. */
+export const adoptLooseTasks = (data: Data, projectId: string): Data => ({
+  ...data,
+  tasks: mapRecords(data.tasks, (task) =>
+    task.status === "open" && task.projectId === null ? { ...broughtBack(task), projectId } : task,
+  ),
+});
 
 export function addChosenTask(data: Data, fields: TaskFields, now: number): Data {
   const { id } = newTask(data, now);

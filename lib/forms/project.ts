@@ -1,25 +1,59 @@
 import * as v from "valibot";
 
-import { isDay } from "../calendar";
+import { type Day, isDay } from "../calendar";
 import { LIMITS, type Project } from "../records";
-import { line } from "./fields";
+import { visibleText } from "../text";
+import { type Form, line, uniqueName } from "./fields";
 
 import { t } from "@/locales/i18n";
 
+/** A year outside these is a slip of the finger. */
+const YEARS_BACK = 1;
+const YEARS_AHEAD = 20;
+
 const orNull = v.transform((text: string) => text || null);
 
-export type ProjectFields = Pick<Project, "name" | "milestoneName" | "milestoneDate" | "active">;
+const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
-export const projectForm = v.object({
-  name: line(LIMITS.projectName),
-  milestoneName: v.pipe(line(LIMITS.milestoneName), orNull),
-  milestoneDate: v.pipe(
-    v.string(),
-    v.check(
-      (text) => text === "" || isDay(text),
-      () => t("invalid.date"),
+export type ProjectFields = Pick<Project, "name" | "milestoneName" | "milestoneDate" | "active">;
+export type TypedProject = Record<"name" | "milestoneName" | "milestoneDate", string> &
+  Pick<Project, "active">;
+
+/** `old` is the project that is being edited, which may keep the name and the date that it has. */
+export function projectForm(
+  projects: readonly Project[],
+  today: Day,
+  old?: Project,
+): Form<TypedProject, ProjectFields> {
+  const ownName = old && visibleText(old.name);
+  const others = projects.filter(({ name }) => !old || visibleText(name) !== ownName);
+  const isLikely = (day: Day): boolean =>
+    yearOf(day) >= yearOf(today) - YEARS_BACK && yearOf(day) <= yearOf(today) + YEARS_AHEAD;
+
+  return v.pipe(
+    v.object({
+      name: uniqueName(LIMITS.projectName, others, () => t("projects.nameTaken")),
+      milestoneName: v.pipe(line(LIMITS.milestoneName), orNull),
+      milestoneDate: v.pipe(
+        v.string(),
+        v.check(
+          (text) => text === "" || isDay(text),
+          () => t("invalid.date"),
+        ),
+        v.check(
+          (day) => day === "" || isLikely(day) || day === old?.milestoneDate,
+          ({ input }) => t("invalid.year", { year: input.slice(0, 4) }),
+        ),
+        orNull,
+      ),
+      active: v.boolean(),
+    }),
+    v.forward(
+      v.check(
+        ({ milestoneName, milestoneDate }) => milestoneName === null || milestoneDate !== null,
+        () => t("projects.needsDate"),
+      ),
+      ["milestoneDate"],
     ),
-    orNull,
-  ),
-  active: v.boolean(),
-});
+  );
+}

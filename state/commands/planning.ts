@@ -2,30 +2,52 @@ import type { Runner } from "./runner";
 import type { CommandResult } from "../engine/engine";
 
 import { dayOf } from "@/lib/calendar";
-import { deleteProject, saveProject } from "@/lib/edits/projects";
-import { addChosenTask, deleteTask, saveTask, setTaskStatus } from "@/lib/edits/tasks";
+import { activateProject, deleteProject, saveProject } from "@/lib/edits/projects";
+import { ship, undoShipping } from "@/lib/edits/shipping";
+import {
+  addChosenTask,
+  adoptLooseTasks,
+  deleteTask,
+  restoreTaskStatus,
+  saveTask,
+  setPutOff,
+  setTaskStatus,
+} from "@/lib/edits/tasks";
 import type { ProjectFields } from "@/lib/forms/project";
 import type { TaskFields } from "@/lib/forms/task";
-import { dismissAdvice } from "@/lib/milestone";
+import { type Advice, dismissAdvice } from "@/lib/plan/advice";
 import type { Task } from "@/lib/records";
 
 /** A null id makes a new record. */
 export interface PlanningCommands {
   saveProject: (id: string | null, fields: ProjectFields) => CommandResult;
+  activateProject: (id: string) => CommandResult;
   deleteProject: (id: string) => CommandResult;
   saveTask: (id: string | null, fields: TaskFields) => CommandResult;
   addChosenTask: (fields: TaskFields) => CommandResult;
   setTaskStatus: (id: string, status: Task["status"]) => CommandResult;
+  restoreTaskStatus: (before: Task) => CommandResult;
   deleteTask: (id: string) => CommandResult;
-  dismissAdvice: () => CommandResult;
+  setPutOff: (taskId: string, isPutOff: boolean) => CommandResult;
+  adoptLooseTasks: (projectId: string) => CommandResult;
+  /** The recap is kept for good, so offer this only once the whole history has been read. */
+  ship: (projectId: string) => CommandResult;
+  undoShipping: (projectId: string) => CommandResult;
+  dismissAdvice: (advice: Advice) => CommandResult;
 }
 
 export const createPlanningCommands = ({ run, add }: Runner): PlanningCommands => ({
   saveProject: (id, fields) => add((data, now) => saveProject(data, id, fields, now)),
+  activateProject: (id) => run((data, { now }) => activateProject(data, id, now)),
   deleteProject: (id) => run((data) => deleteProject(data, id)),
   saveTask: (id, fields) => add((data, now) => saveTask(data, id, fields, now)),
   addChosenTask: (fields) => add((data, now) => addChosenTask(data, fields, now)),
   setTaskStatus: (id, status) => add((data, now) => setTaskStatus(data, id, status, now)),
+  restoreTaskStatus: (before) => run((data) => restoreTaskStatus(data, before)),
   deleteTask: (id) => run((data) => deleteTask(data, id)),
-  dismissAdvice: () => run((data, { now }) => dismissAdvice(data, dayOf(now))),
+  setPutOff: (id, isPutOff) => run((data) => setPutOff(data, id, isPutOff)),
+  adoptLooseTasks: (projectId) => add((data) => adoptLooseTasks(data, projectId)),
+  ship: (projectId) => add((data, now) => ship(data, projectId, now)),
+  undoShipping: (projectId) => run((data) => undoShipping(data, projectId)),
+  dismissAdvice: (advice) => run((data, { now }) => dismissAdvice(data, advice, dayOf(now))),
 });

@@ -1,0 +1,124 @@
+import { C, crunch, inDays, PROJECT, worked } from "../support/crunch";
+import { byMonth, dataOf } from "../support/factories";
+import { at } from "../support/time";
+
+import { chooseCadence } from "@/lib/edits/choice";
+import { updateProject } from "@/lib/edits/projects";
+import { changeSettings } from "@/lib/edits/settings";
+import { ship } from "@/lib/edits/shipping";
+import { setPutOff } from "@/lib/edits/tasks";
+import { adviceFor, dismissAdvice } from "@/lib/plan/advice";
+import { planOf } from "@/lib/plan/plan";
+import { chosenCadence } from "@/lib/timer/session";
+
+function advice(data, days = 0) {
+  const [project] = data.projects;
+  return adviceFor({
+    history: data,
+    cadences: { custom: data.cadences, chosen: chosenCadence(data) },
+    project,
+    outlook: (project && planOf(data, project, at("09:00", inDays(days)))?.outlook) ?? null,
+    today: inDays(days),
+    calendarDay: inDays(days),
+  });
+}
+const kind = (data, days = 0) => advice(data, days)?.kind ?? null;
+const dismissed = (data) => dismissAdvice(data, advice(data), inDays(0));
+const due = (dueIn, blocks = []) =>
+  dataOf({
+    projects: dueIn === null ? [] : [{ ...PROJECT, milestoneDate: inDays(dueIn) }],
+    blocks: byMonth(blocks),
+  });
+const onMilestone = (data) =>
+  changeSettings(chooseCadence(data, "milestone"), { milestoneGoal: 4 });
+
+describe("the offer of Milestone", () => {
+  test("stands from 3 days left to the due day, unless Milestone is chosen", () => {
+    expect(
+      [due(4), due(3), dismissed(due(0)), dismissed(due(-1))].map((data) => kind(data)),
+    ).toEqual([null, "takeMilestone", "takeMilestone", null]);
+    expect(kind(onMilestone(due(2)))).toBeNull();
+  });
+
+  test("comes in the last week if the plan is tight, in blocks a day", () => {
+    const heavy = (dueIn) =>
+      crunch({ dueIn, tasks: [{ ...C, id: `${C.id}2`, estimateBlocks: 30 }] });
+    expect(advice(heavy(7))).toMatchObject({ kind: "takeMilestone", blocksADay: 3 });
+    expect([kind(heavy(8)), kind(crunch({ dueIn: 7 }))]).toEqual([null, null]);
+  });
+
+  test("gives way to putting work off when there is too much", () => {
+    const data = crunch({ dueIn: 1 });
+    expect([kind(data), kind(onMilestone(data))]).toEqual(["putOff", "putOff"]);
+    expect(kind(setPutOff(data, C.id, true))).toBe("takeMilestone");
+  });
+
+  test("once dismissed, returns only for another date", () => {
+    const data = dismissed(due(3));
+    expect(kind(data, 2)).toBeNull();
+    const moved = updateProject(data, PROJECT.id, () => ({ milestoneDate: inDays(2) }));
+    expect(kind(moved)).toBe("takeMilestone");
+  });
+});
+
+test("Shipped is asked from the due day on, and a dismissal holds for the day", () => {
+  expect([1, 0, -30].map((dueIn) => kind(due(dueIn)) === "askShipped")).toEqual([
+    false,
+    true,
+    true,
+  ]);
+  expect([0, 1].map((days) => kind(dismissed(due(-1)), days))).toEqual([null, "askShipped"]);
+});
+
+describe("the offer to ease off", () => {
+  const long = (daysAgo) => worked(null, daysAgo, 90, { cadenceId: "milestone", time: "23:30" });
+  const habit = [0, 3, 6].map(long);
+
+  test("needs 3 of the last 7 days, and no deadline that presses", () => {
+    const kinds = [null, 1, 3, 4].map((dueIn) => kind(onMilestone(due(dueIn, habit))));
+    expect(kinds).toEqual(["easeOff", null, null, "easeOff"]);
+    expect(kind(dismissed(onMilestone(due(-1, habit))))).toBe("easeOff");
+    expect([kind(onMilestone(due(null, habit)), 1), kind(due(null, habit))]).toEqual([null, null]);
+  });
+
+  test("waits while the plan is tight", () => {
+    const withExtra = (estimateBlocks) =>
+      onMilestone(
+        crunch({ dueIn: 9, blocks: habit, tasks: [{ ...C, id: `${C.id}2`, estimateBlocks }] }),
+      );
+    expect([kind(withExtra(1)), kind(withExtra(40))]).toEqual(["easeOff", null]);
+  });
+
+  test("names the cadence that Milestone replaced, or the latest that still exists", () => {
+    const others = ["deleted", "deep-code", "bug-hunt"].map((cadenceId, n) =>
+      worked(null, 20 + 20 * n, 25, { cadenceId }),
+    );
+    const after = (id) => advice(onMilestone(chooseCadence(due(null, [...habit, ...others]), id)));
+    expect([after("playtest").cadence.name, after("deleted").cadence.name]).toEqual([
+      "Playtest",
+      "Deep Code",
+    ]);
+  });
+
+  test("once dismissed, holds for 7 days", () => {
+    const daily = Array.from({ length: 14 }, (_, n) => long(6 - n));
+    const data = dismissed(onMilestone(due(null, daily)));
+    expect([0, 6, 7].map((days) => kind(data, days))).toEqual([null, null, "easeOff"]);
+  });
+
+  test("follows shipping, until it is answered", () => {
+    const shipped = ship(onMilestone(chooseCadence(due(2), "deep-code")), PROJECT.id, at("09:00"));
+    expect(advice(shipped)).toMatchObject({
+      kind: "afterShipping",
+      cadence: { name: "Deep Code" },
+    });
+    expect(kind(dismissed(shipped))).toBeNull();
+    expect(kind(onMilestone(chooseCadence(shipped, "deep-code")))).toBeNull();
+  });
+});
+
+test("a lower goal is offered once, if the goal in Milestone blocks is over six hours", () => {
+  const withGoal = (dailyGoal) => chooseCadence(dataOf({}, { dailyGoal }), "milestone");
+  expect(advice(withGoal(5))).toEqual({ kind: "lowerGoal", goal: 5, suggested: 4 });
+  expect([kind(withGoal(4)), kind(dismissed(withGoal(8)), 30)]).toEqual([null, null]);
+});

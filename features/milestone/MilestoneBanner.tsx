@@ -1,0 +1,114 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { OUTLOOK_COLORS } from "./outlookColors";
+import { usePlan } from "./usePlan";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
+import { corners, gaps, palette } from "@/constants/theme";
+import { openProject } from "@/features/projects/openProject";
+import { ProjectPicker } from "@/features/projects/ProjectPicker";
+import { activeProject, deadlineOf } from "@/lib/milestone";
+import { verdictOf } from "@/lib/plan/plan";
+import type { Project } from "@/lib/records";
+import { deadlineText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useCalendarDay, useCommands, useData, useStoreState } from "@/state/AppProvider";
+
+function VerdictTag({ project }: { project: Project }): ReactNode {
+  const plan = usePlan(project);
+  const verdict = plan && verdictOf(plan);
+  if (!verdict) return null;
+  const color = OUTLOOK_COLORS[verdict];
+  return (
+    <AppText
+      variant="tiny"
+      color={color}
+      capped
+      testID="banner-verdict"
+      style={[styles.tag, { borderColor: palette[color] }]}
+    >
+      {t(`plan.title.${verdict}`)}
+    </AppText>
+  );
+}
+
+/** For a milestone prompt while no project is active. */
+function WhichProject({ onClose }: { onClose: () => void }): ReactNode {
+  const commands = useCommands();
+  return (
+    <ProjectPicker
+      title={t("projects.choose")}
+      onPick={({ id, milestoneDate }) => {
+        commands.activateProject(id);
+        onClose();
+        if (!milestoneDate) router.push(`/project/${id}`);
+      }}
+      other={{
+        label: t("projects.new"),
+        testID: "add-project",
+        onPress: () => {
+          onClose();
+          router.push("/project/new");
+        },
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function MilestoneBanner(): ReactNode {
+  const project = useData((data) => activeProject(data.projects));
+  const hasProjects = useData((data) => data.projects.length > 0);
+  const isHistoryLoaded = useStoreState((state) => state.historyLoaded);
+  const [isChoosing, setChoosing] = useState(false);
+  const deadline = deadlineOf(project, useCalendarDay());
+  const isClose = deadline?.isClose ?? false;
+  const calmColor = deadline ? "text" : "quiet";
+
+  function open(): void {
+    if (project) openProject(project);
+    else if (hasProjects) setChoosing(true);
+    else router.push("/project/new");
+  }
+
+  return (
+    <>
+      <Touchable
+        onPress={open}
+        testID="milestone-banner"
+        style={[layout.card, layout.row, styles.banner, isClose && layout.alarming]}
+      >
+        <Icon
+          name={isClose ? "alert-triangle" : "flag"}
+          color={isClose ? "danger" : "quiet"}
+          size={16}
+        />
+        <AppText variant="strong" color={isClose ? "danger" : calmColor} fills capped>
+          {deadline ? deadlineText(deadline) : t("deadline.prompt")}
+        </AppText>
+        {project && deadline && isHistoryLoaded && <VerdictTag project={project} />}
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={16} />
+        </View>
+      </Touchable>
+      {isChoosing && <WhichProject onClose={() => setChoosing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingVertical: gaps.xs, paddingHorizontal: gaps.smd, gap: 6 },
+  chevron: { marginHorizontal: -gaps.xs },
+  tag: {
+    flexShrink: 0,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderRadius: corners.field,
+  },
+});

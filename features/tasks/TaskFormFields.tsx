@@ -1,0 +1,73 @@
+import { type ReactNode, type RefObject, useRef } from "react";
+import type { TextInput } from "react-native";
+
+import { ProjectField } from "./ProjectField";
+import { useMultiplier } from "./useMultiplier";
+
+import { Labelled } from "@/components/forms/Labelled";
+import { TextField } from "@/components/forms/TextField";
+import type { FormState } from "@/components/forms/useForm";
+import { DisciplineChoice } from "@/components/ui/Disciplines";
+import { readForm } from "@/lib/forms/fields";
+import { estimateForm, type TaskInput, type TypedTask } from "@/lib/forms/task";
+import { LIMITS } from "@/lib/records";
+import { planFor } from "@/lib/stats/multiplier";
+import { t } from "@/locales/i18n";
+
+function useEstimateHint(typed: string): string {
+  const multiplier = useMultiplier();
+  const estimate = readForm(estimateForm, typed).fields;
+  return typeof multiplier === "object" && estimate
+    ? t("stats.planFor", { estimate, plan: planFor(estimate, multiplier) })
+    : t("common.range", LIMITS.estimateBlocks);
+}
+
+interface Props {
+  form: FormState<TypedTask, TaskInput>;
+  /** Given for a new task, whose title takes the focus. */
+  titleRef?: RefObject<TextInput | null>;
+  titleHint?: string;
+  onEnter: () => void;
+}
+
+/** Enter keeps the keyboard up, for the next field or the next task. */
+const KEEPS_FOCUS = { submitBehavior: "submit", blurOnSubmit: false } as const;
+
+export function TaskFormFields({ form, titleRef, titleHint, onEnter }: Props): ReactNode {
+  const estimate = useRef<TextInput>(null);
+  const estimateHint = useEstimateHint(form.typed.estimateBlocks);
+  const lacksEstimate = form.typed.estimateBlocks === "";
+  return (
+    <>
+      <TextField
+        {...form.text("title")}
+        {...KEEPS_FOCUS}
+        ref={titleRef}
+        autoFocus={!!titleRef}
+        label={t("tasks.title")}
+        hint={titleHint}
+        returnKeyType={titleRef ? "next" : "done"}
+        onSubmitEditing={() => (lacksEstimate ? estimate.current?.focus() : onEnter())}
+        testID="task-title"
+      />
+      <TextField
+        {...form.text("estimateBlocks")}
+        {...KEEPS_FOCUS}
+        ref={estimate}
+        label={t("tasks.estimate")}
+        hint={estimateHint}
+        inputMode="numeric"
+        onSubmitEditing={onEnter}
+        testID="task-estimate"
+      />
+      <Labelled label={t("common.discipline")} error={form.errors.discipline}>
+        <DisciplineChoice
+          value={form.typed.discipline}
+          onChange={form.set("discipline")}
+          testID="task-discipline"
+        />
+      </Labelled>
+      <ProjectField projectId={form.typed.projectId} onChange={form.set("projectId")} />
+    </>
+  );
+}

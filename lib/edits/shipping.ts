@@ -1,0 +1,42 @@
+import { MILESTONE } from "../cadences";
+import { dayOf, toIso } from "../calendar";
+import type { Data } from "../data";
+import { byId } from "../lists";
+import { updateProject } from "./projects";
+import { changeSettings } from "./settings";
+import { recapOf } from "../plan/recap";
+
+/** Ends the project's milestone. That brings back the tasks that were put off until after it. */
+export function ship(data: Data, projectId: string, now: number): Data {
+  const project = byId(data.projects, projectId);
+  if (!project?.milestoneDate) return data;
+  const milestone = {
+    name: project.milestoneName,
+    dueOn: project.milestoneDate,
+    shippedOn: dayOf(now),
+    shippedAt: toIso(now),
+    recap: recapOf(data, project, now),
+  };
+  const shipped = updateProject(data, projectId, () => ({
+    milestoneName: null,
+    milestoneDate: null,
+    shipped: [...project.shipped, milestone],
+    canUndoShipping: true,
+  }));
+  return data.timer.cadenceId === MILESTONE.id
+    ? changeSettings(shipped, { easeOffAfterShipping: true })
+    : shipped;
+}
+
+export function undoShipping(data: Data, projectId: string): Data {
+  const project = byId(data.projects, projectId);
+  const last = project?.shipped.at(-1);
+  if (!project?.canUndoShipping || !last) return data;
+  const restored = updateProject(data, projectId, () => ({
+    milestoneName: last.name,
+    milestoneDate: last.dueOn,
+    shipped: project.shipped.slice(0, -1),
+    canUndoShipping: false,
+  }));
+  return changeSettings(restored, { easeOffAfterShipping: false });
+}
