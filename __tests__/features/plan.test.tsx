@@ -60,7 +60,7 @@ test("a tight plan offers Milestone, and switches only when asked", async () => 
 test("too much leads to the plan, and Milestone is offered nowhere", async () => {
   seed(crunch({ dueIn: 1 }));
   await openApp();
-  expect(textOf("advice")).toBe("3 h 54 min of work will not fit. Put some off");
+  expect(textOf("advice")).toBe("3 h 54 min of work will not fit before the due day. Put some off");
   await press("advice-action");
   expect([textOf("plan-verdict"), has("use-milestone")]).toEqual(["Too much", false]);
 });

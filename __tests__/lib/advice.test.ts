@@ -113,6 +113,8 @@ describe("the offer to ease off", () => {
       cadence: { name: "Deep Code" },
     });
     expect(kind(dismissed(shipped))).toBeNull();
+    const nextOverdue = updateProject(shipped, PROJECT.id, () => ({ milestoneDate: inDays(-1) }));
+    expect(kind(dismissed(nextOverdue))).toBeNull();
     expect(kind(onMilestone(chooseCadence(shipped, "deep-code")))).toBeNull();
   });
 });

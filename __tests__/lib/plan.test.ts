@@ -77,7 +77,7 @@ test("today offers no more than is left of it", () => {
 
 test("too much asks to put work off, and suggests no longer days", () => {
   expect(outlookSentence(plan(crunch({ dueIn: 1 })))).toBe(
-    "The work will not fit. Leave at least 3 h 54 min for later, or move the date.",
+    "The work will not fit before the due day. Leave at least 3 h 54 min for later, or move the date.",
   );
 });
 

@@ -37,7 +37,9 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
     case "putOff":
       return {
         icon: "scissors",
-        text: t("advice.putOff", { duration: minutesText(advice.excess) }),
+        text: t(advice.deadline.daysLeft > 0 ? "advice.putOff" : "advice.putOffToday", {
+          duration: minutesText(advice.excess),
+        }),
         label: t("advice.openPlan"),
         onPress: () => router.push(`/plan/${advice.project.id}`),
       };

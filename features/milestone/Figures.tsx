@@ -12,9 +12,13 @@ export interface Figure {
 }
 
 /** The words between the numbers are set small, so that three durations share a row. */
-function Value({ value, testID }: Omit<Figure, "caption">): ReactNode {
+function Value({
+  value,
+  testID,
+  isLarge,
+}: Omit<Figure, "caption"> & { isLarge: boolean }): ReactNode {
   return (
-    <AppText variant="figure" testID={testID}>
+    <AppText variant={isLarge ? "heading" : "figure"} testID={testID}>
       {value.split(/(\d+)/).map((part, index) =>
         index % 2 === 1 ? (
           part
@@ -34,7 +38,7 @@ export function Figures({ figures, perRow }: { figures: Figure[]; perRow: 2 | 3 
     <View style={[layout.wrap, styles.figures]}>
       {figures.map(({ caption, ...value }) => (
         <View key={value.testID} accessible style={perRow === 2 ? styles.half : styles.third}>
-          <Value {...value} />
+          <Value {...value} isLarge={perRow === 2} />
           <AppText variant="small" color="quiet">
             {caption}
           </AppText>

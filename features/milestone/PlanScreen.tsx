@@ -38,24 +38,27 @@ function DueLine({ project, deadline }: Props): ReactNode {
   const isThisYear = useCalendarDay().slice(0, 4) === date.slice(0, 4);
   const day = dayText(date, isThisYear ? "EEE d MMM" : undefined);
   return (
-    <View style={[layout.row, styles.due]}>
-      <AppText variant="small" color="quiet" numberOfLines={3} capped fills testID="plan-due">
-        {`${joinWithDot(name !== project.name && isolate(project.name), day)} · `}
-        <AppText variant="small" color={isClose ? "danger" : "soft"} capped>
-          {daysLeftText(daysLeft)}
-        </AppText>
+    <AppText variant="small" color="quiet" capped fills testID="plan-due">
+      {`${joinWithDot(name !== project.name && isolate(project.name), day)} · `}
+      <AppText variant="small" color={isClose ? "danger" : "soft"} capped>
+        {daysLeftText(daysLeft)}
       </AppText>
-      <Touchable
-        onPress={() => router.push(`/project/${project.id}`)}
-        aria-label={t("projects.edit")}
-        testID="edit-project"
-        style={styles.edit}
-      >
-        <AppText variant="label" color="accent">
-          {t("plan.edit")}
-        </AppText>
-      </Touchable>
-    </View>
+    </AppText>
+  );
+}
+
+function EditLink({ projectId }: { projectId: string }): ReactNode {
+  return (
+    <Touchable
+      onPress={() => router.push(`/project/${projectId}`)}
+      aria-label={t("projects.edit")}
+      testID="edit-project"
+      style={styles.edit}
+    >
+      <AppText variant="label" color="accent">
+        {t("plan.edit")}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -118,16 +121,16 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
     <ModalPage
       title={deadline.name}
       holdsList
-      footer={
-        plan && (
-          <>
-            {isVerdictHidden && <VerdictLine plan={plan} />}
-            <Actions projectId={project.id} plan={plan} onShip={() => setAsking(true)} />
-          </>
-        )
-      }
+      footer={plan && <Actions projectId={project.id} plan={plan} onShip={() => setAsking(true)} />}
     >
-      <DueLine project={project} deadline={deadline} />
+      <View style={[layout.row, styles.due]}>
+        {plan && isVerdictHidden ? (
+          <VerdictLine plan={plan} />
+        ) : (
+          <DueLine project={project} deadline={deadline} />
+        )}
+        <EditLink projectId={project.id} />
+      </View>
       <HistoryGate value={history}>
         {() =>
           plan && <PlanList projectId={project.id} plan={plan} onVerdictHidden={setVerdictHidden} />

@@ -95,7 +95,13 @@ export function VerdictCard({ plan, children }: { plan: Plan; children?: ReactNo
 export function VerdictLine({ plan }: { plan: Plan }): ReactNode {
   const { outlook } = plan;
   return (
-    <AppText variant="strong" color={OUTLOOK_COLORS[outlook.kind]} centered testID="verdict-line">
+    <AppText
+      variant="strong"
+      color={OUTLOOK_COLORS[outlook.kind]}
+      capped
+      fills
+      testID="verdict-line"
+    >
       {joinWithDot(
         outlookTitle(plan),
         "excess" in outlook && t("plan.excess", { duration: minutesText(outlook.excess) }),

@@ -71,7 +71,9 @@ function easeOffAdvice(situation: Situation): Advice | null {
   const deadline = deadlineOf(project, calendarDay);
   const isPressed = outlook?.kind === "tight" || (deadline?.isClose && deadline.daysLeft >= 0);
   if (isPressed) return null;
-  if (easeOffAfterShipping) return { kind: "afterShipping", cadence: cadenceToReturnTo(situation) };
+  // An offer that was ignored until the next milestone came due is no longer about shipping.
+  if (easeOffAfterShipping && !deadline?.isClose)
+    return { kind: "afterShipping", cadence: cadenceToReturnTo(situation) };
 
   if (daysUpTo(calendarDay, WEEK_DAYS).includes(easeOffDismissedOn ?? "")) return null;
   const daysUsed = milestoneDays(history, today, WEEK_DAYS);

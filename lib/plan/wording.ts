@@ -25,7 +25,7 @@ export function outlookTitle({ outlook: { kind }, putOff }: Plan): string {
   return t(kind === "noTasks" && putOff.length > 0 ? "plan.title.allPutOff" : `plan.title.${kind}`);
 }
 
-export function outlookSentence({ outlook, putOff, pace, isLastDay }: Plan): string {
+export function outlookSentence({ outlook, putOff, pace, isLastDay, deadline }: Plan): string {
   switch (outlook.kind) {
     case "onTrack":
       return outlook.spare < 1
@@ -41,7 +41,9 @@ export function outlookSentence({ outlook, putOff, pace, isLastDay }: Plan): str
           : t("plan.says.noRecentWork"),
       ].join(" ");
     case "tooMuch":
-      return t("plan.says.tooMuch", { duration: minutesText(outlook.excess) });
+      return t(deadline.daysLeft > 0 ? "plan.says.tooMuch" : "plan.says.tooMuchToday", {
+        duration: minutesText(outlook.excess),
+      });
     case "noPace":
       return t("plan.says.noPace", { days: FEWEST_PACE_DAYS });
     case "noTasks":
