@@ -10,7 +10,7 @@ const backlog = (count, changes = {}) =>
       openTask(at("08:00") + n, { title: `Room ${n}`, projectId: project.id, ...changes }),
     ),
   );
-const lastRow = (app, testID, title) => app.page.getByTestId(testID).filter({ hasText: title });
+const rowOf = (app, testID, title) => app.page.getByTestId(testID).filter({ hasText: title });
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -21,7 +21,7 @@ test("tasks are entered with Enter, and the last lands in view", async ({ app })
   await app.page.keyboard.type("Capsule\n2\nTrailer\nCredits\n");
   await expect(app.text("3 added. The last was Credits")).toBeVisible();
   await app.press("save");
-  await expect(lastRow(app, "task-row", "Credits")).toBeInViewport({ ratio: 1 });
+  await expect(rowOf(app, "task-row", "Credits")).toBeInViewport({ ratio: 1 });
 });
 
 test("far down the plan, a new task is in view and so is what Later does", async ({ app }) => {
@@ -33,7 +33,7 @@ test("far down the plan, a new task is in view and so is what Later does", async
   await expect(app.id("task-title")).toBeFocused();
   await app.page.keyboard.type("Credits\n1");
   await app.press("task-discipline-Art", "save");
-  await expect(lastRow(app, "plan-task", "Credits")).toBeInViewport({ ratio: 1 });
+  await expect(rowOf(app, "plan-task", "Credits")).toBeInViewport({ ratio: 1 });
   await expect(app.id("verdict-line")).toHaveText("Too much · 13 h 25 min over");
   await app.id("plan-later").press("Enter");
   await expect(app.id("verdict-line")).toHaveText("Too much · 13 h over");

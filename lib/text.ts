@@ -9,9 +9,12 @@ export const lengthOf = (text: string): number => Array.from(text).length;
 const REORDERING =
   /[\u0590-\u08ff\u200f\u202a-\u202e\u2066-\u2069\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
-/** Fences in users' text, if it could reorder the app's words around it. */
+/**
+ * Fences in users' text, if it could reorder the app's words around it. The left-to-right mark is
+ * for browsers, which take a line's direction from its first letter, even one inside the fence.
+ */
 export const isolate = (text: string): string =>
-  REORDERING.test(text) ? `\u2068${text.replace(/[\u2066-\u2069]/g, "")}\u2069` : text;
+  REORDERING.test(text) ? `\u200e\u2068${text.replace(/[\u2066-\u2069]/g, "")}\u2069` : text;
 
 /** What a reader would take the text for: no invisible characters, one case, single spaces. */
 export const visibleText = (text: string): string =>

@@ -100,9 +100,9 @@ test("an empty plan can take the tasks that have no project", async () => {
 
 test("right-to-left names are fenced off from the words around them", async () => {
   await openPlan({ projects: [{ ...PROJECT, name: "\u202eMoth", milestoneName: "הדגמה" }] });
-  expect(textOf("plan-due")).toBe("\u2068\u202eMoth\u2069 · Sat 9 Jan · 3 days left");
+  expect(textOf("plan-due")).toBe("\u200e\u2068\u202eMoth\u2069 · Sat 9 Jan · 3 days left");
   await press("ship");
-  expect(screen.getByText("Has \u2068הדגמה\u2069 shipped?")).toBeOnTheScreen();
+  expect(screen.getByText("Has \u200e\u2068הדגמה\u2069 shipped?")).toBeOnTheScreen();
 });
 
 describe("Shipped", () => {

@@ -101,8 +101,8 @@ test.each([
 test("only text that could reorder its neighbours is fenced in, and it cannot break out", () => {
   expect(["Demo", "הדגמה", "a\u2069\u202eb"].map(isolate)).toEqual([
     "Demo",
-    "\u2068הדגמה\u2069",
-    "\u2068a\u202eb\u2069",
+    "\u200e\u2068הדגמה\u2069",
+    "\u200e\u2068a\u202eb\u2069",
   ]);
 });
 

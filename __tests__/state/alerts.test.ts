@@ -142,7 +142,7 @@ test("alerts write times in the phone's style, and fence in a right-to-left task
   app.commands.start();
   await settle();
   expect(pendingAlerts()[0]).toMatchObject({
-    title: "Block finished · \u2068שלב 3\u2069",
+    title: "Block finished · \u200e\u2068שלב 3\u2069",
     body: "Break until 9:30 AM",
   });
 });

@@ -27,7 +27,7 @@ export function Page({ title, action, footer, holdsList, children }: Props): Rea
   return (
     <View style={layout.fill}>
       <View style={[layout.row, styles.header]}>
-        <AppText variant="title" role="heading" aria-level={1} fills>
+        <AppText variant="title" role="heading" aria-level={1} numberOfLines={2} fills>
           {title}
         </AppText>
         {action}

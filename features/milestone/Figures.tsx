@@ -50,6 +50,6 @@ export function Figures({ figures, perRow }: { figures: Figure[]; perRow: 2 | 3 
 
 const styles = StyleSheet.create({
   figures: { rowGap: gaps.smd, paddingVertical: gaps.xs },
-  half: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  half: { flexGrow: 1, flexBasis: "45%" },
   third: { flexGrow: 1, minWidth: "28%", maxWidth: "100%" },
 });

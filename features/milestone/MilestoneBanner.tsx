@@ -88,10 +88,17 @@ export function MilestoneBanner(): ReactNode {
           color={isClose ? "danger" : "quiet"}
           size={16}
         />
-        <AppText variant="strong" color={isClose ? "danger" : calmColor} fills capped>
-          {deadline ? deadlineText(deadline) : t("deadline.prompt")}
-        </AppText>
-        {project && deadline && isHistoryLoaded && <VerdictTag project={project} />}
+        <View style={styles.words}>
+          <AppText
+            variant="strong"
+            color={isClose ? "danger" : calmColor}
+            capped
+            style={styles.deadline}
+          >
+            {deadline ? deadlineText(deadline) : t("deadline.prompt")}
+          </AppText>
+          {project && deadline && isHistoryLoaded && <VerdictTag project={project} />}
+        </View>
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={16} />
         </View>
@@ -103,6 +110,9 @@ export function MilestoneBanner(): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { paddingVertical: gaps.xs, paddingHorizontal: gaps.smd, gap: 6 },
+  // With large text the verdict goes below the deadline, and so does not squeeze it.
+  words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: gaps.xs },
+  deadline: { flexGrow: 1, flexBasis: 150 },
   chevron: { marginHorizontal: -gaps.xs },
   tag: {
     flexShrink: 0,

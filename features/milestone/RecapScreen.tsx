@@ -23,6 +23,10 @@ import { useCommands, useData } from "@/state/AppProvider";
 
 const COUNTS = ["blocks", "tasksDone", "milestoneDays"] as const;
 
+/** Whole hours from ten up: labels of about one width keep the bars on one scale. */
+const shortDuration = (minutes: number): string =>
+  durationText(minutes < 10 * 60 ? minutes : Math.round(minutes / 60) * 60);
+
 function RecapFigures({ recap }: { recap: Recap }): ReactNode {
   return (
     <Figures
@@ -52,7 +56,7 @@ function LargestDisciplines({ recap: { disciplines } }: { recap: Recap }): React
           key={share.discipline}
           {...share}
           most={most}
-          text={durationText(share.minutes)}
+          text={shortDuration(share.minutes)}
           testID={`recap-${share.discipline}`}
         />
       ))}
@@ -63,22 +67,21 @@ function LargestDisciplines({ recap: { disciplines } }: { recap: Recap }): React
 function NextSteps({ project }: { project: Project }): ReactNode {
   const commands = useCommands();
   return (
-    <View style={layout.row}>
+    <>
       <ActionButton
-        fills
+        bare
         icon="rotate-ccw"
         label={t("shipping.undo")}
         onPress={() => commands.undoShipping(project.id) ?? goBack()}
         testID="undo-ship"
       />
       <ActionButton
-        fills
         kind="main"
         label={t("shipping.next")}
         onPress={() => router.dismissTo(`/project/${project.id}`)}
         testID="next-milestone"
       />
-    </View>
+    </>
   );
 }
 
