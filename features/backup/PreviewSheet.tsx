@@ -26,6 +26,7 @@ export function PreviewSheet({ backup, preview }: Props): ReactNode {
   const { fresh, alreadyHere, settings, unreadHere } = preview;
   const hasNews = totalOf(fresh) > 0 || settings === "taken";
   const gaps = [
+    totalOf(backup.unreadable) > 0 && t("restore.unreadable"),
     backup.missing.length > 0 && t("restore.missing", { what: allKeysText(backup.missing) }),
     unreadHere.length > 0 && t("restore.unreadHere", { what: allKeysText(unreadHere) }),
   ].filter(Boolean);

@@ -2,6 +2,7 @@
 import * as v from "valibot";
 
 import { APP_ID, MOST_MEGABYTES, OPENING, type YieldToUi } from "./format";
+import { respelled } from "./instants";
 import { SCHEMA_VERSION } from "../storage/migrations";
 
 import { instant, integer } from "@/lib/records";
@@ -31,7 +32,8 @@ const ownSchema = v.looseObject({ app: v.literal(APP_ID) });
 
 const envelopeSchema = v.looseObject({
   schemaVersion: integer({ min: 1, max: SCHEMA_VERSION }),
-  savedAt: instant,
+  // The calendar cannot write a year of other than four digits.
+  savedAt: v.pipe(instant, v.regex(/^[1-8]/)),
 });
 export type Envelope = v.InferOutput<typeof envelopeSchema>;
 
@@ -89,5 +91,6 @@ export async function openEnvelope(
   if (!v.is(ownSchema, json)) return "otherJson";
   if (typeof json.schemaVersion === "number" && json.schemaVersion > SCHEMA_VERSION) return "newer";
   if (isDeeperThan(MOST_LEVELS, json)) return "tooDeep";
-  return v.is(envelopeSchema, json) ? json : "noHeader";
+  const envelope = { ...json, savedAt: respelled(json.savedAt) };
+  return v.is(envelopeSchema, envelope) ? envelope : "noHeader";
 }

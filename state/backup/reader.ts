@@ -3,6 +3,7 @@ import * as v from "valibot";
 
 import { type Envelope, type FileProblem, openEnvelope } from "./envelope";
 import type { Backup, YieldToUi } from "./format";
+import { respellInstants } from "./instants";
 import { readCollection } from "../storage/codec";
 import { type Collection, type Key, keyNamed, nameOf } from "../storage/keys";
 
@@ -48,6 +49,7 @@ async function readList<T extends Identified & Record<string, unknown>>(
   const valid = new Map<string, T>();
   for (let at = 0; at < all.length; at += SLICE_RECORDS) {
     const slice = all.slice(at, at + SLICE_RECORDS);
+    respellInstants(slice);
     for (const record of readCollection(collection, envelope.schemaVersion, slice).value as T[]) {
       // Parsing drops the fields that the app does not know, which could be of any size.
       if (hasShortIds(record) && !valid.has(record.id))
