@@ -69,5 +69,5 @@ export function Arc(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fromTop: { ...StyleSheet.absoluteFill, transform: [{ rotate: "-90deg" }] },
+  fromTop: { ...StyleSheet.absoluteFill, transform: [{ rotate: "-90deg" }], pointerEvents: "none" },
 });

@@ -22,16 +22,20 @@ function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): R
   const [text, setText] = useLiveProp("children");
   useEachSecond(useCallback((seconds) => setText(countdownText(seconds)), [setText]));
   const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
+  const lineHeight = Math.round(fontSize * 1.2);
+  const box = { width: size, height: lineHeight };
   return (
-    <AppText
-      variant="title"
-      role="timer"
-      allowFontScaling={false}
-      centered
-      testID="dial-time"
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2), width: size, flexShrink: 0 }}
-      {...text}
-    />
+    <View style={box}>
+      <AppText
+        variant="title"
+        role="timer"
+        allowFontScaling={false}
+        centered
+        testID="dial-time"
+        style={[styles.digits, box, { fontSize, lineHeight }]}
+        {...text}
+      />
+    </View>
   );
 }
 
@@ -100,4 +104,6 @@ const styles = StyleSheet.create({
   },
   face: { position: "absolute", alignItems: "center", justifyContent: "center" },
   disc: { position: "absolute", inset: DISC_INSET, borderRadius: corners.pill },
+  // Out of the flow, sized and clipped, so that a new second lays out nothing around it.
+  digits: { position: "absolute", top: 0, left: 0, overflow: "hidden" },
 });
