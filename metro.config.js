@@ -10,7 +10,7 @@ config.resolver.blockList = [
 ].flat();
 
 // A module runs when it is first used, so a launch pays for the Timer alone. On the web Babel
-// rewrites the imports, because Metro would still run all of react-native-web's index.
+// rewrites the imports instead of Metro: see babel.config.js.
 config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
   transform: { inlineRequires: true, experimentalImportSupport: platform !== "web" },
 });
