@@ -25,14 +25,24 @@ const filingOf = memoizeWeak(<T extends MonthlyRecord>(records: readonly T[]) =>
     ({ id, day = id }) => !id.startsWith(home) || !day.startsWith(home),
   );
   return {
-    homes: new Set(first ? [home, ...unusual.map(homeMonthOf)] : []),
+    sharedHome: unusual.every((record) => homeMonthOf(record) === home) ? home : null,
     moved: unusual.filter((record) => homeMonthOf(record) !== monthOf(record.id)),
   };
 });
 
-const movedRecords = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>): T[] =>
-  Object.values(months).flatMap((records) => filingOf(records).moved),
-);
+/** Every change to a collection pays for this walk over its months, so there is only one. */
+const surveyOf = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>) => {
+  const movedRecords: T[] = [];
+  const monthsWithStrays: string[] = [];
+  for (const month in months) {
+    const records = months[month];
+    if (!records?.length) continue;
+    const { sharedHome, moved } = filingOf(records);
+    if (moved.length > 0) movedRecords.push(...moved);
+    if (sharedHome !== month) monthsWithStrays.push(month);
+  }
+  return { movedRecords, monthsWithStrays };
+});
 
 const NO_RECORDS: readonly never[] = [];
 
@@ -43,7 +53,9 @@ export const findById = <T extends MonthlyRecord>(
   months: ByMonth<T>,
   id: string | null,
 ): T | undefined =>
-  id === null ? undefined : (findInCreationMonth(months, id) ?? byId(movedRecords(months), id));
+  id === null
+    ? undefined
+    : (findInCreationMonth(months, id) ?? byId(surveyOf(months).movedRecords, id));
 
 const withoutIn = <T extends Identified>(
   months: ByMonth<T>,
@@ -70,10 +82,8 @@ export function upsert<T extends MonthlyRecord>(months: ByMonth<T>, record: T): 
 
 function withStraysAtHome<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> {
   let result = months;
-  for (const month in months) {
+  for (const month of surveyOf(months).monthsWithStrays) {
     const records = months[month] ?? NO_RECORDS;
-    const { homes } = filingOf(records);
-    if (homes.size === 0 || (homes.size === 1 && homes.has(month))) continue;
     for (const stray of records.filter((record) => homeMonthOf(record) !== month)) {
       result = withoutIn(result, month, stray.id);
       if (!byId(result[homeMonthOf(stray)] ?? [], stray.id)) result = withAtHome(result, stray);
@@ -85,8 +95,8 @@ function withStraysAtHome<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<
 /** Puts every record in its own month, once. A kill during a move can leave it otherwise. */
 export const refile = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> => {
   const atHome = withStraysAtHome(months);
-  return movedRecords(atHome)
-    .filter((record) => findById(atHome, record.id) !== record)
+  return surveyOf(atHome)
+    .movedRecords.filter((record) => findById(atHome, record.id) !== record)
     .reduce((result, twin) => withoutIn(result, homeMonthOf(twin), twin.id), atHome);
 });
 
