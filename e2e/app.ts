@@ -93,6 +93,16 @@ class App {
     await this.press("task-discipline-Build", "save", "tab-timer", "open-tasks", "task-row");
   }
 
+  /** Null cancels the chooser. */
+  async pickFile(content, button = "restore-backup") {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.press(button),
+    ]);
+    const file = { name: "Untitled", mimeType: "application/octet-stream" };
+    await chooser.setFiles(content === null ? [] : { ...file, buffer: Buffer.from(content) });
+  }
+
   async workBlock(note = "") {
     await this.press("start");
     await this.awayFor("30:00");

@@ -1,4 +1,3 @@
-import { Buffer } from "node:buffer";
 import { readFile } from "node:fs/promises";
 
 import { expect, test } from "./app";
@@ -8,12 +7,6 @@ import { contentsOf } from "@/lib/backup/contents";
 import { writeBackup } from "@/state/backup/writer";
 
 const TODAY = "2027-01-06";
-
-async function pick(app, content, button = "restore-backup") {
-  const [chooser] = await Promise.all([app.page.waitForEvent("filechooser"), app.press(button)]);
-  const file = { name: "Untitled", mimeType: "application/octet-stream" };
-  await chooser.setFiles(content === null ? [] : { ...file, buffer: Buffer.from(content) });
-}
 
 const backupWith = (blocks) =>
   writeBackup(
@@ -51,7 +44,7 @@ test("a downloaded backup brings everything back after Delete all", async ({ app
   await expect.poll(() => storedRecords(app)).toEqual([]);
 
   await app.press("tab-stats");
-  await pick(app, await readFile(await download.path()), "stats-restore-backup");
+  await app.pickFile(await readFile(await download.path()), "stats-restore-backup");
   await expect(app.id("restore-blocks")).toHaveText("301 new");
   await app.press("confirm");
   await expect(app.id("restore-blocks")).toHaveText("301 added");
@@ -68,7 +61,7 @@ test("ten years do not fit: the newest months come in, and the timer still saves
   await app.workBlock("Mine");
   const [mine] = await storedRecords(app);
   await app.press("tab-settings");
-  await pick(app, await backupWith(30_000));
+  await app.pickFile(await backupWith(30_000));
   await app.press("confirm");
   await expect(app.id("restore-notice")).toContainText(/does not fit.*blocks from \w+ 202\d on/, {
     timeout: 30_000,
@@ -87,7 +80,7 @@ test("a cancel shows nothing, and a bad file gets its cause and changes nothing"
   app,
 }) => {
   await app.open("/settings");
-  await pick(app, null);
+  await app.pickFile(null);
   await app.settle();
   await expect(app.page.getByRole("dialog")).toBeHidden();
 
@@ -97,7 +90,7 @@ test("a cancel shows nothing, and a bad file gets its cause and changes nothing"
     [text.slice(0, 2000), "cut off"],
     [text.replace('"missing": []', `"missing": ${nested}`), "nested far deeper"],
   ]) {
-    await pick(app, content);
+    await app.pickFile(content);
     await expect(app.id("restore-notice")).toContainText(cause);
     await app.press("restore-done");
   }

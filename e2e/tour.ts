@@ -1,3 +1,5 @@
+import { readFileSync } from "node:fs";
+
 import { at } from "./app";
 
 import {
@@ -62,21 +64,35 @@ export async function tour(app, visit) {
   await see("task picker", "close", "close", "open-tasks");
   await see("discipline chips", "no-task");
   await see("focus", "open-tasks", "task-row", "start");
-  await app.awayFor("01:00");
+  await app.awayFor("01:40:00");
   await see("confirm", "stop");
-  await see("paused", "cancel", "pause");
+  await see("switch picker", "cancel", "dial-work");
+  await see("switch question", "discipline-Art");
+  await see("paused", "close", "pause");
   await app.press("resume");
-  await app.awayFor("03:00:00");
+  await app.awayFor("01:30:00");
   await see("note");
   await see("break", "note-dismiss");
-  await see("tasks", "tab-tasks");
+  await see("plan", "milestone-banner");
+  await see("tasks", "close", "tab-tasks");
   await see("task edit", "task-row");
+  await see("new task", "close", "add-task", "save");
   await see("projects", "close", "open-projects");
   await see("project edit", "project-row", "edit-project");
-  await see("stats", "close", "close", "back", "tab-stats");
+  await see("ship question", "close", "ship");
+  await see("recap", "confirm");
+  await see("stats", "close", "back", "tab-stats");
   await see("day log", "heat-2027-01-06");
   await see("note edit", "log-note");
-  await see("settings", "close", "tab-settings");
-  await see("delete all", "delete-all");
+  await see("block edit", "cancel", "edit-block");
+  await see("settings", "close", "close", "tab-settings");
+  await app.pickFile("# Devlog 2027");
+  await app.id("restore-done").waitFor();
+  await see("restore refused");
+  await app.press("restore-done");
+  await app.pickFile(readFileSync("__tests__/fixtures/backup-schema-2.json"));
+  await app.id("confirm").waitFor();
+  await see("restore preview");
+  await see("delete all", "close", "delete-all");
   await app.press("close");
 }

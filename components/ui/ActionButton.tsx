@@ -71,7 +71,14 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   button: { minHeight: sizes.button, paddingVertical: gaps.sm, paddingHorizontal: gaps.sm },
-  compact: { minHeight: sizes.touch, paddingVertical: gaps.xs },
+  // Large text goes under the icon, before it would break inside a word.
+  compact: {
+    minHeight: sizes.touch,
+    paddingVertical: gaps.xs,
+    flexWrap: "wrap",
+    alignContent: "center",
+    rowGap: 0,
+  },
   bare: { backgroundColor: palette.clear, borderColor: palette.clear },
   highlighted: { backgroundColor: palette.accent, borderColor: palette.accent, boxShadow: glow },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: corners.card - 1 },

@@ -1,6 +1,8 @@
 // Which part of the data lives under which storage key.
 import { bytesOf, isMonthOverCapacity, isOverCapacity } from "@/lib/capacity";
 import type { Data } from "@/lib/data";
+import { memoizeWeak } from "@/lib/memoize";
+import type { ByMonth } from "@/lib/months";
 
 export const CORE_KEYS = ["timer", "settings", "cadences", "projects", "drafts"] as const;
 const MONTHLY = ["blocks", "tasks"] as const;
@@ -61,13 +63,21 @@ export const inWriteOrder = (keys: Iterable<Key>): Key[] => {
   return [...keys].sort((a, b) => rank(a) - rank(b) || (a < b ? -1 : 1));
 };
 
+/** Remembered, since each save asks several times and most leave a collection as it was. */
+const changedMonths = memoizeWeak((old: ByMonth<unknown>) =>
+  memoizeWeak((current: ByMonth<unknown>) => {
+    const months: string[] = [];
+    for (const month in current) if (old[month] !== current[month]) months.push(month);
+    return months;
+  }),
+);
+
 export function changedKeys(before: Data, after: Data): Key[] {
   const keys: Key[] = CORE_KEYS.filter((key) => before[key] !== after[key]);
   for (const collection of MONTHLY) {
     const [old, current] = [before[collection], after[collection]];
     if (old === current) continue;
-    for (const month in current)
-      if (old[month] !== current[month]) keys.push(`${collection}:${month}`);
+    for (const month of changedMonths(old)(current)) keys.push(`${collection}:${month}`);
   }
   return keys;
 }
