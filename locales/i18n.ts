@@ -1,11 +1,6 @@
 import { createInstance } from "i18next";
 
-import main from "./en.json";
-import alerts from "./parts/alerts.json";
-import backup from "./parts/backup.json";
-import planning from "./parts/planning.json";
-
-const en = { ...main, ...alerts, ...backup, ...planning };
+import en from "./en.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -62,7 +62,7 @@ export function ActionButton({
         />
       )}
       {icon && <Icon name={icon} color={textColor} />}
-      <AppText variant="strong" color={textColor} centered>
+      <AppText variant="strong" color={textColor} capped={fills} centered>
         {label}
       </AppText>
     </Touchable>
@@ -70,17 +70,19 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.button, paddingVertical: gaps.sm, paddingHorizontal: gaps.sm },
-  // Large text goes under the icon, before it would break inside a word.
-  compact: {
-    minHeight: sizes.touch,
-    paddingVertical: gaps.xs,
+  button: {
+    minHeight: sizes.button,
+    paddingVertical: gaps.sm,
+    paddingHorizontal: gaps.sm,
+    // A label goes under its icon before it would break inside a word.
     flexWrap: "wrap",
     alignContent: "center",
     rowGap: 0,
   },
+  compact: { minHeight: sizes.touch, paddingVertical: gaps.xs },
   bare: { backgroundColor: palette.clear, borderColor: palette.clear },
   highlighted: { backgroundColor: palette.accent, borderColor: palette.accent, boxShadow: glow },
   gradient: { ...StyleSheet.absoluteFill, borderRadius: corners.card - 1 },
-  share: { flex: 1, alignSelf: "stretch" },
+  // With large text, a browser takes room from a shorter neighbour and a phone caps the size.
+  share: { flex: 1, alignSelf: "stretch", minWidth: "auto" },
 });

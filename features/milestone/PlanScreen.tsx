@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { PlanList } from "./PlanList";
 import { ShipQuestion } from "./ShipQuestion";
@@ -16,7 +16,7 @@ import { layout } from "@/components/ui/layout";
 import { goBack, ModalPage } from "@/components/ui/Page";
 import { Touchable } from "@/components/ui/Touchable";
 import { useScreenEvent } from "@/components/ui/useScreenEvent";
-import { gaps, TEXT_SCALE_CAP } from "@/constants/theme";
+import { gaps } from "@/constants/theme";
 import { MILESTONE } from "@/lib/cadences";
 import { byId } from "@/lib/lists";
 import { type Deadline, deadlineOf } from "@/lib/milestone";
@@ -72,7 +72,6 @@ function Actions({ projectId, plan, onShip }: ActionProps): ReactNode {
   const commands = useCommands();
   const isOnMilestone = useData((data) => data.timer.cadenceId === MILESTONE.id);
   const offersMilestone = plan.outlook.kind === "tight" && !isOnMilestone;
-  const hasRoomForIcon = useWindowDimensions().fontScale <= TEXT_SCALE_CAP;
   const isDue = plan.deadline.daysLeft <= 0;
   const isEmpty = plan.included.length + plan.putOff.length === 0;
 
@@ -86,7 +85,7 @@ function Actions({ projectId, plan, onShip }: ActionProps): ReactNode {
       <ActionButton
         fills
         kind={isDue && !offersMilestone ? "main" : "plain"}
-        icon={hasRoomForIcon ? "flag" : undefined}
+        icon="flag"
         label={t("shipping.shipped")}
         onPress={onShip}
         testID="ship"
