@@ -5,10 +5,39 @@ import { launchOptions } from "./chromium";
 import { serve } from "./serve";
 
 import { history, openTask, projectDue, stored } from "@/__tests__/support/factories";
-import { upsert } from "@/lib/months";
+import type { Data } from "@/lib/data";
+import { mapRecords, upsert } from "@/lib/months";
 
 const TODAY = "2027-01-06";
 const MORNING = new Date(`${TODAY}T09:00`).getTime();
+
+const BACKLOG = [
+  { title: "Crypt, second half", discipline: "Level", estimateBlocks: 8 },
+  { title: "Boss music", discipline: "Audio", estimateBlocks: 5 },
+  { title: "Steam Deck build", discipline: "Build", estimateBlocks: 4 },
+  { title: "Photo mode", discipline: "Code", estimateBlocks: 4 },
+] as const;
+
+/** Three days out, with somewhat more work than the usual pace gets through. */
+function beforeADeadline(): Data {
+  const past = history(1100, TODAY);
+  const project = projectDue("2027-01-09", { milestoneName: "Next Fest demo" });
+  const backlog = BACKLOG.map((task, n) =>
+    openTask(MORNING + n, { ...task, projectId: project.id }),
+  );
+  const finished = mapRecords(past.tasks, (task) => ({
+    ...task,
+    status: "done" as const,
+    completedAt: task.completedAt ?? task.createdAt,
+  }));
+  return {
+    ...past,
+    settings: { ...past.settings, milestoneGoal: 4 },
+    projects: [project],
+    tasks: backlog.reduce(upsert, finished),
+    timer: { ...past.timer, taskId: backlog[0]?.id ?? null },
+  };
+}
 
 async function photograph(): Promise<void> {
   const browser = await chromium.launch(launchOptions);
@@ -16,20 +45,14 @@ async function photograph(): Promise<void> {
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 1.5,
     permissions: ["notifications"],
+    locale: "en-GB",
     reducedMotion: "reduce",
   });
   const press = (testID: string): Promise<void> => page.getByTestId(testID).click();
   const shoot = (name: string): Promise<unknown> =>
     page.screenshot({ path: `docs/images/${name}.png`, animations: "disabled" });
 
-  const past = history(1100, TODAY);
-  const task = openTask(MORNING);
-  const entries = stored({
-    ...past,
-    projects: [projectDue("2027-01-08")],
-    tasks: upsert(past.tasks, task),
-    timer: { ...past.timer, taskId: task.id },
-  });
+  const entries = stored(beforeADeadline());
   await page.clock.install({ time: MORNING - 60_000 });
   await page.clock.pauseAt(MORNING);
   await page.goto(await serve("dist"));
@@ -43,15 +66,15 @@ async function photograph(): Promise<void> {
   await page.getByTestId("streak").waitFor();
   await shoot("stats");
   await press("tab-timer");
-  await press("advice-action");
-  await press("open-cadences");
-  await shoot("cadences");
-  await press("close");
+  await press("milestone-banner");
+  await shoot("plan");
+  await press("use-milestone");
   await press("start");
-  await page.clock.fastForward("11:34");
+  await page.mouse.move(0, 0);
+  await page.clock.fastForward("31:34");
   await shoot("focus");
-  await page.clock.fastForward("01:18:44");
-  await page.getByTestId("note-input").fill("Shader cache was stale, boots now");
+  await page.clock.fastForward("01:10:44");
+  await page.getByTestId("note-input").fill("Greyboxed the ossuary");
   await shoot("note");
   await browser.close();
 }

@@ -1,25 +1,31 @@
 // Each fixture is the storage of a real run of its release. Never edit one: add the next.
 import schema1 from "../fixtures/schema-1.json";
+import schema2 from "../fixtures/schema-2.json";
 import { phone } from "../support/phone";
-import { launch, pendingAlerts } from "../support/process";
+import { launch, pendingAlerts, waitUntil } from "../support/process";
 
 import { devlog } from "@/lib/devlog";
 import { valueAt } from "@/state/storage/keys";
 
-test("what schema version 1 stored opens whole, and its block runs on", async () => {
-  Object.entries(schema1).forEach(([name, text]) => phone.disk.set(name, text));
-  jest.setSystemTime(Date.parse("2027-02-05T09:00:00Z"));
+async function expectToOpenWhole(fixture, instant) {
+  Object.entries(fixture).forEach(([name, text]) => phone.disk.set(name, text));
+  jest.setSystemTime(Date.parse(instant));
   const app = await launch();
   expect(app.state()).toMatchObject({ status: "ready", repaired: [], toasts: [] });
   expect(app.state().faults).toEqual({});
 
-  for (const [name, text] of Object.entries(schema1)) {
+  for (const [name, text] of Object.entries(fixture)) {
     // Opening the app is a touch, which is all that may differ.
     const stored = JSON.parse(text, (field, value) =>
       field === "touchedAt" ? undefined : value,
     ).data;
     expect(valueAt(app.data(), name.replace("focus-timer:", ""))).toMatchObject(stored);
   }
+  return app;
+}
+
+test("what schema version 1 stored opens whole, and its block runs on", async () => {
+  const app = await expectToOpenWhole(schema1, "2027-02-05T09:00:00Z");
   expect(app.blocks()).toHaveLength(15);
   expect(devlog(app.data(), "2027-01-25")).toContain(
     "- 09:00 [Build] Fix the Steam Deck build (90m) — Shader cache was stale 🎮",
@@ -28,4 +34,18 @@ test("what schema version 1 stored opens whole, and its block runs on", async ()
     at: Date.parse("2027-02-05T09:30:07Z"),
     sound: "bell_low.wav",
   });
+});
+
+test("what schema version 2 stored opens whole, and its extended, split block runs on", async () => {
+  const app = await expectToOpenWhole(schema2, "2027-01-06T08:00:00Z");
+  await waitUntil(Date.parse("2027-01-06T09:05:00Z"));
+  expect(devlog(app.data(), "2027-01-06")).toBe(`# Devlog 2027-01-06
+
+- 09:00 [Level] Crypt, second half (40m)
+- 09:40 [Audio] Boss music 🎵 (75m) — Two layers of {drums}
+- 13:00 [Audio] Boss music 🎵 (20m)
+- 13:20 [Debug] No task (75m)
+
+Total: 210 min
+`);
 });
