@@ -32,11 +32,21 @@ test("between seconds there is no frame, and each second changes the dial alone"
   });
   await app.context.clock.runFor(5000);
   await app.expectDial("Focus", "24:53");
-  // The arc of a Sprint shortens by 0.6 points a second, and is drawn in whole points.
+  // The arc of a Sprint shortens by 0.6 points a second, and is drawn in steps of two.
   expect((await app.page.evaluate("work")).sort()).toEqual([
-    ...Array(3).fill("dial-arc"),
+    ...Array(2).fill("dial-arc"),
     ...Array(5).fill("dial-time"),
   ]);
+});
+
+test("the dial is whole again after a block is stopped", async ({ app }) => {
+  await app.open();
+  await app.press("discipline-Code", "start");
+  await app.context.clock.runFor(20_000);
+  await expect(app.id("dial-arc")).toHaveAttribute("stroke-dashoffset", "12");
+  await app.press("stop");
+  await app.expectDial("Ready", "25:00");
+  await expect(app.id("dial-arc")).toHaveAttribute("stroke-dashoffset", "0");
 });
 
 test("a double click acts once", async ({ app }) => {

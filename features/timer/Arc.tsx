@@ -11,6 +11,12 @@ import { palette } from "@/constants/theme";
 
 export const ARC_WIDTH = 8;
 
+/** In points. A finer step could hardly be seen on so wide a stroke, and would still cost a redraw. */
+const STEP = 2;
+
+const offsetAt = (share: number, length: number): number =>
+  Math.min(STEP * Math.ceil((length * (1 - share)) / STEP), length);
+
 interface Props {
   size: number;
   color: string;
@@ -23,9 +29,8 @@ function Remaining({ size, color, fullSeconds, blockId }: Props): ReactNode {
   const ring = ringOf(size);
   const length = 2 * Math.PI * ring.r;
   const [offset, setOffset] = useLiveProp("strokeDashoffset");
-  // In whole points: a smaller step cannot be seen, and would still cost a redraw.
   const motion = useMemo(
-    () => createArcMotion((share) => setOffset(Math.round(length * (1 - share)))),
+    () => createArcMotion((share) => setOffset(offsetAt(share, length))),
     [length, setOffset],
   );
   useEffect(() => motion.stop, [motion]);
