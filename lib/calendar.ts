@@ -29,6 +29,8 @@ export const startOf = (day: Day): Date => parseISO(day);
 export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && dayOf(startOf(text)) === text;
 
+export const isTimeOfDay = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
 export const shiftDay = (day: Day, by: number): Day => dayOf(addDays(startOf(day), by));
 
 export const mondayOf = (day: Day): Day => dayOf(startOfISOWeek(startOf(day)));

@@ -17,24 +17,22 @@ const projectIdsOf = memoizeWeak((tasks: readonly Task[]) => [
   ...new Set(tasks.map((task) => task.projectId)),
 ]);
 
-const withoutDeletedProjects = memoizeWeak((projects: readonly Project[]) => {
-  const isDeleted = (id: string | null): boolean => id !== null && !byId(projects, id);
-  const namesDeleted = memoizeWeak((month: readonly Task[]) => projectIdsOf(month).some(isDeleted));
-  return memoizeWeak((tasks: ByMonth<Task>) =>
-    Object.values(tasks).some(namesDeleted)
-      ? mapRecords(tasks, (task) =>
-          isDeleted(task.projectId) ? { ...task, projectId: null } : task,
-        )
-      : tasks,
+function freeTasks(tasks: ByMonth<Task>, deletedIds: readonly (string | null)[]): ByMonth<Task> {
+  const isDeleted = (id: string | null): boolean => deletedIds.includes(id);
+  if (!Object.values(tasks).some((month) => projectIdsOf(month).some(isDeleted))) return tasks;
+  return mapRecords(tasks, (task) =>
+    isDeleted(task.projectId) ? { ...task, projectId: null } : task,
   );
-});
+}
 
 /** While the stored projects are unread, a task's project may exist though it is not in `data`. */
 export function restoreInvariants(data: Data, { areProjectsRead = true } = {}): Data {
   const projects = withOneActive(data.projects);
   const blocks = refile(data.blocks);
   const refiled = refile(data.tasks);
-  const tasks = areProjectsRead ? withoutDeletedProjects(projects)(refiled) : refiled;
+  // A backup can bring a deleted project back.
+  const deletedIds = data.settings.deletedProjectIds.filter((id) => !byId(projects, id));
+  const tasks = areProjectsRead && deletedIds.length > 0 ? freeTasks(refiled, deletedIds) : refiled;
   const wasSound = projects === data.projects && blocks === data.blocks && tasks === data.tasks;
   return wasSound ? data : { ...data, projects, blocks, tasks };
 }

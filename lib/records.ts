@@ -202,6 +202,8 @@ export const settingsSchema = v.object({
   /** A milestone shipped while Milestone was chosen, and the user has yet to leave or keep it. */
   easeOffAfterShipping: v.boolean(),
   lastBackupAt: v.nullable(instant),
+  /** Their tasks are freed as their months load. A project that is only missing may come back. */
+  deletedProjectIds: v.array(v.string()),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
@@ -220,4 +222,5 @@ export const DEFAULT_SETTINGS: Settings = {
   cadenceBeforeMilestone: null,
   easeOffAfterShipping: false,
   lastBackupAt: null,
+  deletedProjectIds: [],
 };

@@ -161,6 +161,29 @@ describe("the block editor", () => {
     expect(textOf("week-Level")).toBe("Level40 min");
   });
 
+  test("a field that was only emptied leaves no draft", async () => {
+    await openApp(`/day/${TODAY}`);
+    await press("edit-block");
+    await type("block-minutes", "");
+    await pressAll("close", "edit-block");
+    expect(get("block-minutes").props.value).toBe("25");
+  });
+
+  test("a new block's draft comes back with the time that it showed", async () => {
+    await openApp(`/day/${TODAY}`);
+    await press("add-block");
+    await type("block-note", "Call");
+    await awayUntil(at("15:00"));
+    await openApp(`/block/new?day=${TODAY}`);
+    expect([textOf("block-time"), get("block-note").props.value]).toEqual(["08:35", "Call"]);
+  });
+
+  test("a draft with a date and a time that a browser left half typed opens", async () => {
+    seed({ drafts: [{ id: `block:new:${TODAY}`, fields: { day: "?", time: "?" } }] });
+    await openApp(`/block/new?day=${TODAY}`);
+    expect([textOf("block-date"), textOf("block-time")]).toEqual(["Pick a date", "Pick a time"]);
+  });
+
   test("an end in the future is refused at its field, and nothing is lost", async () => {
     await openApp(`/day/${TODAY}`);
     await pressAll("edit-block", "block-stopped");

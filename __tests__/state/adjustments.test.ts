@@ -113,6 +113,15 @@ describe("I kept working", () => {
     expect(offeredMinutes(app)).toBe(0);
   });
 
+  test("a pause before Finish now is not offered as work", async () => {
+    const app = await startBlock();
+    await awayUntil(at("09:20"));
+    app.commands.pause();
+    await awayUntil(at("10:00"));
+    app.commands.finishNow();
+    expect(offeredMinutes(app)).toBe(0);
+  });
+
   test("the block stays within 300 minutes", async () => {
     const app = await startBlock({ cadence: "milestone" });
     for (let press = 0; press < 40; press++) app.commands.extend();

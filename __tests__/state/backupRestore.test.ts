@@ -291,3 +291,15 @@ describe("when it cannot finish", () => {
     expect(blocksOnDisk()).toHaveLength(added.blocks);
   });
 });
+
+test("a chosen cadence that was made again by hand stays chosen", async () => {
+  const withJam = (id) => {
+    const data = dataOf({ cadences: [customCadence(id, "Jam")] });
+    return { ...data, timer: { ...data.timer, cadenceId: id, discipline: "Art" } };
+  };
+  const text = await backupOf(withJam("old"));
+  const app = await installWith(withJam("new"));
+  await restore(app, text);
+  app.commands.start();
+  expect(app.timer().block.cadenceName).toBe("Jam");
+});

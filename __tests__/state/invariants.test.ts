@@ -16,6 +16,7 @@ import {
 import { at, TODAY } from "../support/time";
 
 import { MINUTE } from "@/lib/calendar";
+import { EMPTY_DATA } from "@/lib/data";
 import { blocksOn } from "@/lib/history";
 import { device } from "@/platform/device";
 import { createApp } from "@/state/app";
@@ -58,7 +59,28 @@ describe("a task of an old month", () => {
     expect(onDisk("tasks:1970-01")).toMatchObject([{ projectId: null }]);
   });
 
-  test("keeps a project that only cannot be read", async () => {
+  test("loses it after a kill too", async () => {
+    (await launch({ withHistory: false })).commands.deleteProject(project.id);
+    await settle();
+    await launch();
+    expect(onDisk("tasks:1970-01")).toMatchObject([{ projectId: null }]);
+  });
+
+  test("keeps a project that was damaged, or whose deletion could not be saved", async () => {
+    phone.failsToWrite = (name) => name === nameOf("projects");
+    (await launch()).commands.deleteProject(project.id);
+    await settle();
+    phone.failsToWrite = () => false;
+    expect((await launch()).data().tasks["1970-01"]).toMatchObject([{ projectId: project.id }]);
+
+    seed({ settings: { ...EMPTY_DATA.settings } });
+    phone.disk.set(nameOf("projects"), "damaged");
+    await launch();
+    expect(onDisk("tasks:1970-01")).toMatchObject([{ projectId: project.id }]);
+  });
+
+  test("keeps a project that came back, and only cannot be read", async () => {
+    seed({ settings: { ...EMPTY_DATA.settings, deletedProjectIds: [project.id] } });
     phone.unreadable.set(nameOf("projects"), Infinity);
     const app = await launch();
     await app.lifecycle.continueWithout();
@@ -191,6 +213,55 @@ describe("a handover to another tab and back", () => {
     expect([blocksOnDisk().map(({ note }) => note), app.state().toasts]).toEqual([notes, []]);
   });
 
+  test.each([1, 2, 3])("loses nothing if it comes during read %i of a launch", async (count) => {
+    const settings = { ...EMPTY_DATA.settings, dailyGoal: 3 };
+    seed({
+      settings,
+      projects: [projectDue(TODAY)],
+      blocks: byMonth([finishedBlock(at("08:00"))]),
+    });
+    const stored = new Map(phone.disk);
+    let reads = 0;
+    async function getItem(name) {
+      await settle();
+      if (++reads === count) lifecycle.yieldToOtherTab();
+      return device.storage.getItem(name);
+    }
+    const { lifecycle } = createApp({ ...device, storage: { ...device.storage, getItem } });
+    await lifecycle.launch();
+    await lifecycle.launch();
+    await lifecycle.loadHistory();
+    expect(phone.disk).toEqual(stored);
+  });
+
+  test("keeps the other's record of a block that this tab caught up on unawares", async () => {
+    const app = await startBlock();
+    const stopped = finishedBlock(at("09:00"), {
+      focusSecs: 600,
+      completed: false,
+      note: "A call",
+    });
+    seed({ blocks: byMonth([stopped]) });
+    phone.failsToWrite = () => true;
+    await wait(26 * MINUTE);
+    await handOver(app, () => (phone.failsToWrite = () => false));
+    expect(blocksOnDisk()).toEqual([stopped]);
+  });
+
+  test("keeps an unsaved note on a block that the other tab only caught up on", async () => {
+    const app = await startBlock();
+    phone.failsToWrite = () => true;
+    await wait(10 * MINUTE);
+    app.commands.stop();
+    app.commands.saveNote(app.blocks()[0].id, "A call");
+    await wait(20 * MINUTE);
+    await handOver(app, ({ engine }) => {
+      phone.failsToWrite = () => false;
+      return engine.storage.save();
+    });
+    expect(blocksOnDisk()).toMatchObject([{ focusSecs: 600, note: "A call" }]);
+  });
+
   test("joins this tab's unsaved edits and deletions with the other's changes", async () => {
     const blocks = ["05:00", "06:00", "07:00"].map((time) => finishedBlock(at(time)));
     seed({ blocks: byMonth(blocks) });
@@ -213,4 +284,33 @@ test("a failure that the app recovers from is logged with its cause", async () =
   phone.failsToWrite = () => true;
   await startBlock();
   expect(console.warn).toHaveBeenCalledWith("Could not save timer:", new Error("disk I/O error"));
+});
+
+describe("a draft", () => {
+  const block = finishedBlock(at("08:00"));
+  const draft = { id: `note:${block.id}`, fields: { note: "Typed" } };
+  beforeEach(() => seed({ blocks: byMonth([block]), drafts: [draft] }));
+
+  test("stays stored until its record is", async () => {
+    const { commands } = await launch();
+    phone.failsToWrite = (name) => name.includes("blocks");
+    commands.saveNote(block.id, "Typed");
+    commands.saveDraft(draft.id, null);
+    await settle();
+    expect(onDisk("drafts")).toEqual([draft]);
+  });
+
+  test("goes with its block", async () => {
+    (await launch()).commands.deleteBlock(block.id);
+    await settle();
+    expect(onDisk("drafts")).toEqual([]);
+  });
+
+  test("that cannot be read does not hold up the timer", async () => {
+    phone.unreadable.set(nameOf("drafts"), 1);
+    expect((await launch()).state()).toMatchObject({
+      status: "ready",
+      faults: { drafts: "unreadable" },
+    });
+  });
 });

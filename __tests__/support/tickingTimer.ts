@@ -31,10 +31,7 @@ function begin(timer, isAuto) {
 
 function record(timer, kind) {
   const { discipline, begun, isAuto, startedAt } = timer;
-  const endedAt = Math.max(
-    startedAt,
-    timer.isPaused ? Math.min(timer.pausedAt, timer.now) : timer.now,
-  );
+  const endedAt = Math.max(startedAt, timer.now);
   timer.blocks.push({ secs: ownSecs(timer), kind, discipline, begun, isAuto, endedAt });
 }
 

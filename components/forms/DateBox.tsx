@@ -11,7 +11,7 @@ import { Sheet } from "../ui/Sheet";
 import { Touchable } from "../ui/Touchable";
 
 import { palette } from "@/constants/theme";
-import { type Day, dayOf, instantOf, startOf, timeOf } from "@/lib/calendar";
+import { type Day, dayOf, instantOf, isDay, isTimeOfDay, startOf, timeOf } from "@/lib/calendar";
 import { clockText, dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useStoreState } from "@/state/AppProvider";
@@ -33,11 +33,13 @@ function dateOf(value: string, isTime: boolean): Date {
 }
 
 export function DateBox(props: DateBoxProps): ReactNode {
-  const { label, value, mode = "date", lastDay, onChange, testID } = props;
+  const { label, mode = "date", lastDay, onChange, testID } = props;
   // iOS reports only a change, so its picker needs a button to accept the first value.
   const [draft, setDraft] = useState<Date | null>(null);
   const is24Hour = useStoreState((state) => state.uses24HourClock);
   const isTime = mode === "time";
+  // A draft from a browser, by way of a backup, can hold a mistyped value.
+  const value = (isTime ? isTimeOfDay : isDay)(props.value) ? props.value : "";
   const valueText = value && (isTime ? clockText(value, is24Hour) : dayText(value));
   const shown = valueText || t(isTime ? "common.pickTime" : "common.pickDate");
   const maximumDate = lastDay ? new Date(instantOf({ day: lastDay, time: "23:59" })) : undefined;

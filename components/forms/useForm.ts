@@ -55,17 +55,25 @@ function begin<Typed>(initial: Typed, draft?: Draft): Progress<Typed> {
   return { initial, typed, isRestored: !!draft, wasTried: false, error: null };
 }
 
-const changedFields = (typed: Draft["fields"], initial: Draft["fields"]): Draft["fields"] =>
+type Entries = Draft["fields"];
+
+const changedFields = (typed: Entries, initial: Entries): Entries =>
   Object.fromEntries(Object.entries(typed).filter(([name, value]) => value !== initial[name]));
+
+/** A required field that was emptied holds nothing that could have been saved. */
+const holdsSomething = (changed: Entries, errors: object): boolean =>
+  Object.entries(changed).some(([name, value]) => String(value).trim() !== "" || !(name in errors));
 
 /**
  * With a `draftId`, every change is stored until it is saved or discarded, so that it outlives a
  * kill, a reload or a browser's Back. Give the component a new `key` when the id changes.
+ * The draft of a new record keeps every field, since its defaults may differ next time.
  */
 export function useForm<Typed extends Draft["fields"], Fields>(
   form: Form<Typed, Fields>,
   first: Typed,
   draftId?: string,
+  { isNew = false } = {},
 ): FormState<Typed, Fields> {
   const { store, commands } = useApp();
   const [progress, setProgress] = useState(() =>
@@ -75,13 +83,16 @@ export function useForm<Typed extends Draft["fields"], Fields>(
   const { fields, errors: found } = readForm(form, typed);
   const errors: FieldErrors<Typed> = wasTried ? found : {};
 
-  function keepDraft(changed: Draft["fields"]): void {
-    if (draftId) commands.saveDraft(draftId, Object.keys(changed).length > 0 ? changed : null);
+  function keepDraft(entries: Entries | null): void {
+    if (draftId) commands.saveDraft(draftId, entries);
   }
 
   function change(changes: Partial<Typed>): void {
     setProgress((last) => ({ ...last, typed: { ...last.typed, ...changes } }));
-    keepDraft(changedFields({ ...typed, ...changes }, initial));
+    const next = { ...typed, ...changes };
+    const changed = changedFields(next, initial);
+    const isDirty = holdsSomething(changed, readForm(form, next).errors);
+    keepDraft(isDirty ? (isNew ? next : changed) : null);
   }
 
   const set =
@@ -94,20 +105,17 @@ export function useForm<Typed extends Draft["fields"], Fields>(
     errors,
     isRestored,
     problem: error ? t(`refusal.${error}`) : undefined,
-    // A required field that was emptied holds nothing that could have been saved.
-    isDirty: Object.entries(changedFields(typed, initial)).some(
-      ([name, value]) => !(String(value).trim() === "" && name in found),
-    ),
+    isDirty: holdsSomething(changedFields(typed, initial), found),
     change,
     set,
     text: (name) => ({ value: String(typed[name]), onChangeText: set(name), error: errors[name] }),
-    discard: () => keepDraft({}),
+    discard: () => keepDraft(null),
     reset: (next) => setProgress(begin(next)),
     submit(save) {
       const result = fields ? save(fields) : null;
       const isSaved = fields !== null && result === null;
       setProgress((last) => ({ ...last, wasTried: !isSaved, error: result }));
-      if (isSaved) keepDraft({});
+      if (isSaved) keepDraft(null);
       else failedSubmits.setState((count) => count + 1);
       return isSaved;
     },

@@ -50,7 +50,9 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
   );
   // The form knows whole minutes, so an end within this one is not in the future.
   const endOfMinute = useClock((now) => now - (now % MINUTE) + MINUTE - 1);
-  const form = useForm(blockForm(endOfMinute, block), first, `block:${block?.id ?? `new:${day}`}`);
+  const form = useForm(blockForm(endOfMinute, block), first, `block:${block?.id ?? `new:${day}`}`, {
+    isNew: !block,
+  });
   const { typed, errors } = form;
   const outcomes = [
     { value: "finished", label: t("block.finished") },

@@ -38,6 +38,7 @@ export function DaySelector({ day, onChange }: Props): ReactNode {
           <DateBox
             label={t("dayLog.day")}
             value={unfinished ?? day}
+            lastDay={today}
             onChange={go}
             testID="log-date"
           />

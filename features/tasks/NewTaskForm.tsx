@@ -29,6 +29,7 @@ export function NewTaskForm(): ReactNode {
     taskForm,
     { title: "", projectId: project?.id ?? null, discipline: null, estimateBlocks: "" },
     "task:new",
+    { isNew: true },
   );
   const title = useRef<TextInput>(null);
   const saveAndClose = useRef<() => void>(null);

@@ -63,3 +63,13 @@ export const newDrafts = ({ drafts }: Data, incoming: readonly Draft[]): Draft[]
 
 export const isFreshInstall = ({ blocks, tasks }: Data): boolean =>
   isEmpty(blocks) && isEmpty(tasks);
+
+/** The id that one of a backup's cadences has here, once they have all come in. */
+export function cadenceIdHere({ cadences }: Data, cadence: Cadence): string {
+  const isSame = (here: Cadence): boolean => signatureOf(here) === signatureOf(cadence);
+  return (
+    findCadence(cadences, cadence.id) ??
+    [...BUILT_IN_CADENCES, ...cadences].find(isSame) ??
+    cadence
+  ).id;
+}

@@ -4,7 +4,12 @@ import type { Settings } from "../records";
 import type { Choice } from "../timer/state";
 
 /** These describe one phone, so they are neither saved nor replaced. */
-const DEVICE_SETTINGS = ["alertsAsked", "alertsBannerDismissed", "lastBackupAt"] as const;
+const DEVICE_SETTINGS = [
+  "alertsAsked",
+  "alertsBannerDismissed",
+  "lastBackupAt",
+  "deletedProjectIds",
+] as const;
 type DeviceSetting = (typeof DEVICE_SETTINGS)[number];
 
 export type PortableSettings = Omit<Settings, DeviceSetting>;

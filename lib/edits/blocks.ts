@@ -1,7 +1,8 @@
 // Correcting the record in the Day log.
 import { type Span, spanOf } from "../blockSpan";
 import type { Data } from "../data";
-import type { BlockFields } from "../forms/block";
+import { saveDraft } from "./drafts";
+import { type BlockFields, noteDraftId } from "../forms/block";
 import { identityAt } from "../lists";
 import { findById, remove, upsert } from "../months";
 import type { Block } from "../records";
@@ -31,6 +32,6 @@ export function saveBlock(data: Data, id: string | null, fields: BlockFields, no
 }
 
 export const deleteBlock = (data: Data, id: string): Data => ({
-  ...data,
+  ...saveDraft(data, noteDraftId(id), null),
   blocks: remove(data.blocks, id),
 });

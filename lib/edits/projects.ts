@@ -1,4 +1,5 @@
 import type { Data } from "../data";
+import { changeSettings } from "./settings";
 import type { ProjectFields } from "../forms/project";
 import { byId, identityAt, withoutRecord, withRecord } from "../lists";
 import type { Project } from "../records";
@@ -40,6 +41,6 @@ export function updateProject(
 
 /** `restoreInvariants` frees its tasks, also those of a month that loads later. */
 export const deleteProject = (data: Data, id: string): Data => ({
-  ...data,
+  ...changeSettings(data, { deletedProjectIds: [...data.settings.deletedProjectIds, id] }),
   projects: withoutRecord(data.projects, id),
 });

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { spanOf } from "../blockSpan";
-import { dayOf, isDay } from "../calendar";
+import { dayOf, isDay, isTimeOfDay } from "../calendar";
 import { minutesOf } from "../history";
 import { type Block, blockSchema, LIMITS } from "../records";
 import { type Form, line, requiredDiscipline, wholeNumber } from "./fields";
@@ -43,10 +43,7 @@ export function blockForm(now: number, old?: Block): Form<TypedBlock, BlockField
     ),
     time: v.pipe(
       v.string(),
-      v.check(
-        (time) => v.is(blockSchema.entries.time, time),
-        () => t("invalid.time"),
-      ),
+      v.check(isTimeOfDay, () => t("invalid.time")),
     ),
     minutes: wholeNumber({ ...LIMITS.blockMin, min: shortest }),
     completed: v.boolean(),

@@ -39,10 +39,11 @@ export const continuationOf = (block: LiveBlock, at: number, partSecs: number): 
 export const isPlanMet = (timer: ActiveTimer, now: number): boolean =>
   elapsedMs(timer, now) >= plannedMs(timer);
 
-/** The record of a focus phase that ends now. If it is paused, its work ended with the pause. */
+/** The record of a focus phase that ends now. One that is stopped while paused ended then. */
 export function recordOf(timer: ActiveTimer, now: number, completed: boolean): Block {
   const { breakMin: _breakMin, partsSecs: _partsSecs, unattended, ...start } = timer.block;
-  const end = timer.phase === "paused" ? Math.min(Date.parse(timer.phaseStartedAt), now) : now;
+  const end =
+    !completed && timer.phase === "paused" ? Math.min(Date.parse(timer.phaseStartedAt), now) : now;
   const prompt = unattended ? "unattended" : "note";
   return {
     ...start,

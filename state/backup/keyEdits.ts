@@ -1,7 +1,7 @@
 // Changes to one storage key that either reach the storage or are taken back.
 import type { BackupHost } from "./wholeHistory";
 import { withinCapacity } from "../commands/runner";
-import { type Key, locate, valueAt, withValue } from "../storage/keys";
+import { type Key, listAt, locate, valueAt, withValue } from "../storage/keys";
 
 import type { Data } from "@/lib/data";
 import { byId, type Identified, oldestFirst } from "@/lib/lists";
@@ -10,8 +10,6 @@ import { byId, type Identified, oldestFirst } from "@/lib/lists";
 export type WriteFailure = "tooLarge" | "storageFull" | "saveFailed" | "interrupted";
 
 type List = readonly Identified[];
-
-const listAt = (data: Data, key: Key): List => (valueAt(data, key) ?? []) as List;
 
 export const withAdded = (data: Data, key: Key, records: List): Data =>
   records.length === 0

@@ -2,7 +2,14 @@
 import { withAdded } from "./keyEdits";
 import type { Key } from "../storage/keys";
 
-import { newBlocks, newCadences, newDrafts, newProjects, newTasks } from "@/lib/backup/additions";
+import {
+  cadenceIdHere,
+  newBlocks,
+  newCadences,
+  newDrafts,
+  newProjects,
+  newTasks,
+} from "@/lib/backup/additions";
 import type { BackupContents, RecordKind } from "@/lib/backup/contents";
 import { findCadence } from "@/lib/cadences";
 import type { Data } from "@/lib/data";
@@ -61,10 +68,11 @@ export const settingsSteps = ({
   { key: "settings", apply: (data) => (settings ? changeSettings(data, settings) : data) },
   {
     key: "timer",
-    apply: (data) =>
-      choice && !isActive(data.timer) && findCadence(cadences, choice.cadenceId)
-        ? choose(data, choice)
-        : data,
+    apply(data) {
+      const cadence = choice && findCadence(cadences, choice.cadenceId);
+      if (!cadence || isActive(data.timer)) return data;
+      return choose(data, { ...choice, cadenceId: cadenceIdHere(data, cadence) });
+    },
   },
   { key: "drafts", apply: (data) => withAdded(data, "drafts", newDrafts(data, drafts)) },
 ];

@@ -1,14 +1,14 @@
 // Joins a stored value with the changes that were made without knowing it, losing neither.
-import { type Key, valueAt, withValue } from "../storage/keys";
+import { type Key, locate, valueAt, withValue } from "../storage/keys";
 
 import type { Data } from "@/lib/data";
 import { byId, type Identified, oldestFirst } from "@/lib/lists";
-import type { Settings } from "@/lib/records";
+import type { Block, Settings } from "@/lib/records";
 import { stop } from "@/lib/timer/controls";
 import { catchUp, press } from "@/lib/timer/session";
 import { isActive, type Timer } from "@/lib/timer/state";
 
-type List = readonly Identified[];
+type Versions<T> = [own: T[], stored: T[], previous: T[]];
 
 function mergeSettings(data: Data, stored: Settings, previous: Settings): Data {
   const changed = Object.entries(data.settings).filter(
@@ -29,8 +29,22 @@ function mergeTimer(data: Data, stored: Timer, previous: Timer): Data {
   return { ...press(caughtUp, stop, handover), timer: newer };
 }
 
-function mergeLists(own: List, stored: List, previous: List): List {
-  const changed = own.filter((record) => record !== byId(previous, record.id));
+/** Both sides ended one block. The record wins, unless it is a catch-up that nobody has answered. */
+const mergeBlock = (own: Block, stored: Block): Block =>
+  stored.prompt && !own.prompt ? own : { ...stored, note: stored.note || own.note };
+
+function mergeLists<T extends Identified>(
+  own: readonly T[],
+  stored: readonly T[],
+  previous: readonly T[],
+  mergeTwins: (own: T, stored: T) => T = (record) => record,
+): readonly T[] {
+  const changed = own
+    .filter((record) => record !== byId(previous, record.id))
+    .map((record) => {
+      const twin = !byId(previous, record.id) && byId(stored, record.id);
+      return twin ? mergeTwins(record, twin) : record;
+    });
   const isDeleted = (id: string): boolean => !!byId(previous, id) && !byId(own, id);
   const others = stored.filter(({ id }) => !byId(changed, id) && !isDeleted(id));
   return [...others, ...changed].sort(oldestFirst);
@@ -42,5 +56,10 @@ export function merge(data: Data, key: Key, stored: unknown, previous: unknown):
   if (own === previous) return withValue(data, key, stored);
   if (key === "settings") return mergeSettings(data, stored as Settings, previous as Settings);
   if (key === "timer") return mergeTimer(data, stored as Timer, previous as Timer);
-  return withValue(data, key, mergeLists(own as List, stored as List, (previous ?? []) as List));
+  const lists = [own, stored, previous ?? []];
+  const merged =
+    locate(key).collection === "blocks"
+      ? mergeLists(...(lists as Versions<Block>), mergeBlock)
+      : mergeLists(...(lists as Versions<Identified>));
+  return withValue(data, key, merged);
 }

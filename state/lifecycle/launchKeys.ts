@@ -21,5 +21,6 @@ export function monthsNeededAtLaunch(keys: readonly Key[], { data, today }: Stor
 export const isEssentialUnread = ({ faults, data }: StoreState): boolean =>
   (Object.keys(faults) as Key[]).some((key) => {
     const { collection, month } = locate(key);
-    return month === null || (collection === "tasks" && data.timer.block !== null);
+    if (month === null) return collection !== "drafts";
+    return collection === "tasks" && data.timer.block !== null;
   });

@@ -1,6 +1,7 @@
 // Which part of the data lives under which storage key.
 import { bytesOf, isMonthOverCapacity, isOverCapacity } from "@/lib/capacity";
 import type { Data } from "@/lib/data";
+import type { Identified } from "@/lib/lists";
 import { memoizeWeak } from "@/lib/memoize";
 import type { ByMonth } from "@/lib/months";
 
@@ -20,12 +21,12 @@ const KEY_PATTERN = new RegExp(
 );
 
 /** Blocks go before the timer that has moved past them, and a draft outlives its record's save. */
-const WRITE_ORDER: readonly Collection[] = [
+export const WRITE_ORDER: readonly Collection[] = [
   "blocks",
   "timer",
+  "settings",
   "cadences",
   "projects",
-  "settings",
   "tasks",
   "drafts",
 ];
@@ -49,6 +50,9 @@ export function valueAt(data: Data, key: Key): unknown {
   const { collection, month } = locate(key);
   return month === null ? data[collection] : data[collection][month];
 }
+
+export const listAt = (data: Data, key: Key): readonly Identified[] =>
+  (valueAt(data, key) ?? []) as readonly Identified[];
 
 export function withValue(data: Data, key: Key, value: unknown): Data {
   const { collection, month } = locate(key);

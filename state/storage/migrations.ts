@@ -32,6 +32,7 @@ const MIGRATIONS: readonly Migration[] = [
       milestoneGoal: null,
       dayStartHour: 0,
       lastBackupAt: null,
+      deletedProjectIds: [],
       milestoneGoalOffered: false,
       cadenceBeforeMilestone: null,
       easeOffAfterShipping: false,

@@ -73,6 +73,8 @@ export function createPersistence(storage: KeyValueStorage, presumed = EMPTY_DAT
 
   async function read(key: Key): Promise<ReadResult> {
     const text = await storage.getItem(nameOf(key)).catch(logged(`read ${key}`));
+    // The store will not hear of this value, so it must not pass for one that the user removed.
+    if (isClosed) return { key, fault: "unreadable" };
     // iOS rejects an unreadable value once, and from then on calls it missing.
     const hasVanished = text === null && statuses.get(key) !== "unread";
     if (text === undefined || hasVanished) return fail(key, "unreadable");
@@ -112,7 +114,7 @@ export function createPersistence(storage: KeyValueStorage, presumed = EMPTY_DAT
     for (const planned of planWrites(unsavedKeys(data), onDisk, data)) {
       const { key, needs } = planned;
       if (isClosed) break;
-      if (statuses.has(key) || (needs && failed.has(needs))) {
+      if (statuses.has(key) || needs.some((collection) => failed.has(collection))) {
         failed.add(locate(key).collection);
         continue;
       }
