@@ -1,6 +1,7 @@
 // When a block that is entered by hand starts and ends.
 import {
   type Day,
+  daysFrom,
   instantOf,
   isBeforeDayStart,
   type LocalTime,
@@ -10,9 +11,12 @@ import {
   shiftDay,
   toIso,
   workdayAt,
+  workdayOf,
 } from "./calendar";
-import { minutesOf } from "./history";
+import type { Data } from "./data";
+import { blocksOn, minutesOf } from "./history";
 import type { Block, Settings } from "./records";
+import { isActive, isInFocus } from "./timer/state";
 
 export type Span = Pick<Block, "startedAt" | "endedAt" | "focusSecs">;
 
@@ -36,4 +40,26 @@ export function startOfMissedBlock(
   const start = localTimeOf(now - minutes * MINUTE);
   if (day >= workdayAt(now, settings)) return start;
   return { day: isBeforeDayStart(start.time, settings) ? shiftDay(day, 1) : day, time: start.time };
+}
+
+/** Another block, recorded or running, that has a minute or more of this span too. */
+export function overlapping(
+  data: Data,
+  fields: LocalTime & { minutes: number },
+  now: number,
+  old?: Block,
+): LocalTime | undefined {
+  const { startedAt, endedAt } = spanOf(fields, old);
+  const { timer, settings } = data;
+  const running =
+    isActive(timer) && isInFocus(timer) ? [{ ...timer.block, endedAt: toIso(now) }] : [];
+  const sharedTime = (other: Pick<Span, "startedAt" | "endedAt">): number =>
+    Math.min(Date.parse(endedAt), Date.parse(other.endedAt)) -
+    Math.max(Date.parse(startedAt), Date.parse(other.startedAt));
+  const nearby = daysFrom(shiftDay(workdayOf(fields, settings), -1), 3).flatMap((day) =>
+    blocksOn(data, day),
+  );
+  return [...nearby, ...running].find(
+    (other) => other.id !== old?.id && sharedTime(other) >= MINUTE,
+  );
 }

@@ -16,3 +16,6 @@ export function isSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
 
 /** Props that let the space bar press a switch or a radio button, where there is a keyboard. */
 export const spaceBarProps = (_press: () => void): object => ({});
+
+/** Props for something that can be tapped, and that no keyboard should land on. */
+export const unfocusableProps: object = { focusable: false };

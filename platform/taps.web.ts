@@ -11,3 +11,6 @@ export const spaceBarProps = (press: () => void): object => ({
     press();
   },
 });
+
+// Not -1, which a modal would still give the focus to.
+export const unfocusableProps: object = { tabIndex: null };

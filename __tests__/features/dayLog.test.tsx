@@ -161,6 +161,20 @@ describe("the block editor", () => {
     expect(textOf("week-Level")).toBe("Level40 min");
   });
 
+  test("a new block's minutes move its start until that is set, and an overlap is named", async () => {
+    await openApp(`/day/${TODAY}`);
+    await pressAll("add-block", "block-discipline-Art");
+    expect(has("block-remarks")).toBe(false);
+    await type("block-minutes", "50");
+    expect([textOf("block-time"), textOf("block-remarks")]).toEqual([
+      "08:10",
+      "It overlaps the block at 08:00, and both will count.",
+    ]);
+    await pickTime("07:00");
+    await type("block-minutes", "60");
+    expect([textOf("block-time"), has("block-remarks")]).toEqual(["07:00", false]);
+  });
+
   test("a field that was only emptied leaves no draft", async () => {
     await openApp(`/day/${TODAY}`);
     await press("edit-block");

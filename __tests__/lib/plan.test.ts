@@ -70,7 +70,7 @@ test("today offers no more than is left of it", () => {
   expect(plan(crunch(), at("23:00")).need).toBe((593.75 - 60) / 2);
   const lastEvening = plan(crunch({ dueIn: 1 }), at("23:00"));
   expect([needText(lastEvening), lastEvening.outlook]).toEqual([
-    "No time",
+    "9 h 54 min",
     { kind: "tooMuch", excess: 593.75 - 60 },
   ]);
 });

@@ -163,7 +163,7 @@ test("no history gives NaN, a negative time, no time for some work or a day of o
       const lefts = plan.included.map(({ minutesLeft }) => minutesText(minutesLeft));
       const words = [outlookSentence(plan), basisText(plan), ...lefts].join(" ");
       expect(words).not.toMatch(/NaN|Infinity|undefined|\{\{|-\d|\d\.\d|\b0 (min|Milestone)/);
-      expect(needText(plan)).toMatch(/^((1?\d|2[0-4]) h)? ?(\d+ min)?$|^(Over 24 h|No time|—)$/);
+      expect(needText(plan)).toMatch(/^((1?\d|2[0-4]) h)? ?(\d+ min)?$|^(Over 24 h|—)$/);
     }),
     OPTIONS,
   );

@@ -22,6 +22,8 @@ export interface FormStatus {
 
 export interface FormState<Typed, Fields> extends FormStatus {
   typed: Typed;
+  /** What would be saved, or null while anything is wrong. */
+  fields: Fields | null;
   /** Empty until the first attempt to save, so that nobody is scolded mid-word. */
   errors: FieldErrors<Typed>;
   change: (changes: Partial<Typed>) => void;
@@ -102,6 +104,7 @@ export function useForm<Typed extends Draft["fields"], Fields>(
 
   return {
     typed,
+    fields,
     errors,
     isRestored,
     problem: error ? t(`refusal.${error}`) : undefined,

@@ -11,7 +11,7 @@ import { useScreenEvent } from "./useScreenEvent";
 import { Toasts } from "../states/Toasts";
 
 import { corners, gaps, palette } from "@/constants/theme";
-import { isSecondTap } from "@/platform/taps";
+import { isSecondTap, unfocusableProps } from "@/platform/taps";
 
 export interface HostedSheet {
   label: string;
@@ -61,7 +61,7 @@ export function SheetHost({ onLeave, closesOncePerGesture, children }: Props): R
       >
         <Pressable
           aria-hidden
-          tabIndex={-1}
+          {...unfocusableProps}
           onPress={(event) => isSecondTap(event) || requestClose()}
           testID="scrim"
           style={styles.scrim}

@@ -1,27 +1,24 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactNode, useRef, useState } from "react";
 
 import { savedBlock } from "./savedBlock";
+import { SpanFields } from "./SpanFields";
 import { TaskField } from "./TaskField";
 
-import { DateBox } from "@/components/forms/DateBox";
 import { FormPage } from "@/components/forms/FormPage";
 import { Labelled } from "@/components/forms/Labelled";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
-import { layout } from "@/components/ui/layout";
 import { PillChoice } from "@/components/ui/PillChoice";
-import { gaps } from "@/constants/theme";
 import { startOfMissedBlock } from "@/lib/blockSpan";
 import { type Day, MINUTE } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
 import { type BlockFields, blockForm, type TypedBlock } from "@/lib/forms/block";
 import { minutesOf } from "@/lib/history";
-import { type Block, LIMITS } from "@/lib/records";
+import { type Block } from "@/lib/records";
 import { chosenCadence, chosenDiscipline, chosenTask } from "@/lib/timer/session";
 import { t } from "@/locales/i18n";
-import { useApp, useCalendarDay, useClock, useClockText } from "@/state/AppProvider";
+import { useApp, useClock, useClockText } from "@/state/AppProvider";
 import type { CommandResult } from "@/state/engine/engine";
 
 function typedOf(block: Block): TypedBlock {
@@ -54,6 +51,8 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
     isNew: !block,
   });
   const { typed, errors } = form;
+  const saveAndClose = useRef<() => void>(null);
+  const submit = (): void => saveAndClose.current?.();
   const outcomes = [
     { value: "finished", label: t("block.finished") },
     { value: "stopped", label: t(block?.continuedAt ? "block.part" : "block.stopped") },
@@ -69,6 +68,7 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
     <FormPage
       title={t(block ? "block.edit" : "block.add")}
       form={form}
+      saveRef={saveAndClose}
       onSave={() => form.submit(save)}
       deletion={
         block && {
@@ -96,37 +96,7 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
           testID="block-discipline"
         />
       </Labelled>
-      <Labelled label={t("block.date")} error={errors.day}>
-        <DateBox
-          label={t("block.date")}
-          value={typed.day}
-          lastDay={useCalendarDay()}
-          onChange={form.set("day")}
-          testID="block-date"
-        />
-      </Labelled>
-      <View style={[layout.wrap, styles.pair]}>
-        <View style={styles.half}>
-          <Labelled label={t("block.time")} error={errors.time}>
-            <DateBox
-              mode="time"
-              label={t("block.time")}
-              value={typed.time}
-              onChange={form.set("time")}
-              testID="block-time"
-            />
-          </Labelled>
-        </View>
-        <View style={styles.half}>
-          <TextField
-            {...form.text("minutes")}
-            label={t("block.minutes")}
-            hint={t("common.range", LIMITS.blockMin)}
-            inputMode="numeric"
-            testID="block-minutes"
-          />
-        </View>
-      </View>
+      <SpanFields form={form} block={block} day={day} now={endOfMinute} onSubmit={submit} />
       <Labelled hint={t("block.outcomeHint")}>
         <PillChoice
           label={t("block.outcome")}
@@ -136,12 +106,12 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
           testID="block"
         />
       </Labelled>
-      <TextField {...form.text("note")} label={t("note.label")} testID="block-note" />
+      <TextField
+        {...form.text("note")}
+        label={t("note.label")}
+        onSubmitEditing={submit}
+        testID="block-note"
+      />
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { rowGap: gaps.smd },
-  half: { flexGrow: 1, flexBasis: 140 },
-});

@@ -62,16 +62,19 @@ function DayButtons({ day, hasBlocks }: { day: Day; hasBlocks: boolean }): React
   );
 }
 
-function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
+function DayLog({ day }: { day: Day }): ReactNode {
   const { store } = useApp();
   const navigation = useNavigation();
-  const [{ day, saved }, setView] = useState<{ day: Day; saved: LocalTime | null }>({
-    day: firstDay,
-    saved: null,
-  });
+  const [saved, setSaved] = useState<LocalTime | null>(null);
   const loadable = useStoreState((state) => selectHistoryOfDay(state, day));
   const blocks = isLoaded(loadable) ? blocksOn(loadable, day) : [];
   const editing = useNoteEditing(blocks);
+
+  // The day is the route's, so that a reload or a browser's Forward returns to it.
+  function show(to: Day, savedStart: LocalTime | null): void {
+    setSaved(savedStart);
+    router.setParams({ day: to });
+  }
 
   useModalLock(editing.blockId !== null);
   usePreventRemove(editing.blockId !== null, ({ data }) => {
@@ -80,7 +83,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
   useScreenEvent("focus", () => {
     const { start } = savedBlock.getState();
     savedBlock.setState({ start: null });
-    if (start) setView({ day: workdayOf(start, store.getState().data.settings), saved: start });
+    if (start) show(workdayOf(start, store.getState().data.settings), start);
   });
 
   const noteButtons = (
@@ -104,10 +107,7 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
       }
       holdsList
     >
-      <DaySelector
-        day={day}
-        onChange={(to) => editing.finish() && setView({ day: to, saved: null })}
-      />
+      <DaySelector day={day} onChange={(to) => editing.finish() && show(to, null)} />
       <HistoryGate value={loadable}>
         {(history) => (
           // A list of its own for each day and each save, which starts from the top.
@@ -120,5 +120,5 @@ function DayLog({ firstDay }: { firstDay: Day }): ReactNode {
 
 export function DayLogScreen(): ReactNode {
   const { day } = useLocalSearchParams<{ day: string }>();
-  return isDay(day) ? <DayLog firstDay={day} /> : <NotFound what="day" />;
+  return isDay(day) ? <DayLog day={day} /> : <NotFound what="day" />;
 }

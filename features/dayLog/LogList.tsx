@@ -16,7 +16,7 @@ import { countCompleted, type History, totalMinutes } from "@/lib/history";
 import type { Block } from "@/lib/records";
 import { dayText, durationText, joinWithDot, taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClockText } from "@/state/AppProvider";
+import { useClockText, useToday } from "@/state/AppProvider";
 
 const FIRST_ROWS = 10;
 
@@ -43,6 +43,7 @@ function Summary({ day, blocks }: Pick<Props, "day" | "blocks">): ReactNode {
 
 export function LogList({ day, blocks, history, editing, saved }: Props): ReactNode {
   const clockText = useClockText();
+  const isFuture = day > useToday();
   const { blockId, field, begin, finish } = editing;
   const isFresh = (block: Block): boolean => block.day === saved?.day && block.time === saved.time;
   const lastNeeded = blocks.findLastIndex((block) => isFresh(block) || block.id === blockId);
@@ -65,7 +66,11 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
       )}
       ListHeaderComponent={blocks.length > 0 ? <Summary day={day} blocks={blocks} /> : null}
       ListEmptyComponent={
-        <Placeholder icon="book-open" title={t("dayLog.empty")} detail={t("dayLog.emptyDetail")} />
+        <Placeholder
+          icon="book-open"
+          title={t("dayLog.empty")}
+          detail={t(isFuture ? "dayLog.future" : "dayLog.emptyDetail")}
+        />
       }
       initialNumToRender={Math.max(FIRST_ROWS, lastNeeded + 1)}
       renderScrollComponent={renderScrollArea}

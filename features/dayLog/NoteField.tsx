@@ -1,8 +1,8 @@
 import { type ReactNode, type Ref, useImperativeHandle } from "react";
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ErrorLine, RestoredLine } from "@/components/forms/Labelled";
-import { TextBox } from "@/components/forms/TextField";
+import { fieldStyles, TextBox } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { layout } from "@/components/ui/layout";
 import { useReveal } from "@/components/ui/ScrollArea";
@@ -32,21 +32,30 @@ export function NoteField({ block, onSubmit, ref }: Props): ReactNode {
     save: () => form.submit(({ note }) => commands.saveNote(block.id, note)),
     discard: form.discard,
   }));
+  const height = Math.max(fieldStyles.box.minHeight, 24 * useWindowDimensions().fontScale);
   return (
     <View
       ref={useReveal(true)}
       collapsable={false}
       style={[layout.tightStack, { paddingBottom: gaps.smd }]}
     >
-      <TextBox
-        {...form.text("note")}
-        label={t("note.label")}
-        autoFocus
-        onSubmitEditing={onSubmit}
-        testID="log-note-input"
-      />
+      <View style={{ height }}>
+        <TextBox
+          {...form.text("note")}
+          label={t("note.label")}
+          autoFocus
+          onSubmitEditing={onSubmit}
+          testID="log-note-input"
+          style={[styles.box, { height }]}
+        />
+      </View>
       <ErrorLine message={form.errors.note ?? form.problem} />
       <RestoredLine form={form} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Out of the flow and sized, so that a key lays out none of the list around it.
+  box: { position: "absolute", top: 0, left: 0, width: "100%", overflow: "hidden" },
+});

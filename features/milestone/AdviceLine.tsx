@@ -47,7 +47,9 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
       return {
         icon: "zap",
         text: advice.blocksADay
-          ? t("advice.tight", { count: advice.blocksADay })
+          ? t(advice.deadline.daysLeft > 1 ? "advice.tight" : "advice.tightToday", {
+              count: advice.blocksADay,
+            })
           : t("advice.takeMilestone"),
         label: t("advice.use", { cadence: cadenceText(MILESTONE) }),
         onPress: () => commands.chooseCadence(MILESTONE.id),

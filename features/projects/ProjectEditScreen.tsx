@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useRef } from "react";
 import { View } from "react-native";
 
 import { ShippedList } from "./ShippedList";
@@ -40,10 +40,13 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
   const setDate = form.set("milestoneDate");
   const replaced = active && active.id !== project?.id ? active : undefined;
 
+  const saveAndClose = useRef<() => void>(null);
+
   return (
     <FormPage
       title={t(project ? "projects.edit" : "projects.new")}
       form={form}
+      saveRef={saveAndClose}
       onSave={() => form.submit((fields) => commands.saveProject(project?.id ?? null, fields))}
       deletion={
         project && {
@@ -53,7 +56,12 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
         }
       }
     >
-      <TextField {...form.text("name")} label={t("projects.name")} testID="project-name" />
+      <TextField
+        {...form.text("name")}
+        label={t("projects.name")}
+        onSubmitEditing={() => saveAndClose.current?.()}
+        testID="project-name"
+      />
       <TextField
         {...form.text("milestoneName")}
         label={t("projects.milestoneName")}

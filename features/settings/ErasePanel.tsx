@@ -11,7 +11,7 @@ import { RestoreButton } from "@/features/backup/RestoreButton";
 import { SaveBackupButton } from "@/features/backup/SaveBackupButton";
 import { eraseForm } from "@/lib/forms/settings";
 import { t } from "@/locales/i18n";
-import { useApp } from "@/state/AppProvider";
+import { useApp, useStoreState } from "@/state/AppProvider";
 
 function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { lifecycle } = useApp();
@@ -47,12 +47,14 @@ function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function ErasePanel(): ReactNode {
   const [isAsking, setAsking] = useState(false);
+  const wasErased = useStoreState((state) => state.toasts.includes("erased"));
   return (
     <Panel title={t("settings.data")}>
       <AppText variant="small" color="quiet">
         {t("settings.dataHint")} {t("backup.hint")}
       </AppText>
-      <SaveBackupButton />
+      {/* What it last said is about data that is gone. */}
+      <SaveBackupButton key={String(wasErased)} />
       <LastBackup />
       <RestoreButton />
       <ActionButton

@@ -1,7 +1,7 @@
 // expo-router's navigators without their views. In a browser those draw no transition, yet they
 // load Animated and the headers before the first frame, and leave hidden tabs in the Tab key's reach.
 import { Navigator, TabRouter } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TabBar } from "./TabBar";
@@ -12,7 +12,26 @@ import { layout } from "@/components/ui/layout";
 function Scene({ isFocused, children }: { isFocused: boolean; children: ReactNode }): ReactNode {
   const [wasShown, setShown] = useState(isFocused);
   if (isFocused && !wasShown) setShown(true);
-  return wasShown && <View style={isFocused ? layout.fill : styles.hidden}>{children}</View>;
+
+  // Hiding drops the keyboard's focus, so on return it goes back to the button that led away.
+  const lastFocused = useRef<unknown>(null);
+  useEffect(() => {
+    const isLost =
+      !document.activeElement?.checkVisibility() || document.activeElement === document.body;
+    if (isFocused && isLost && lastFocused.current instanceof HTMLButtonElement)
+      lastFocused.current.focus({ preventScroll: true });
+  }, [isFocused]);
+
+  return (
+    wasShown && (
+      <View
+        onFocus={({ target }) => (lastFocused.current = target)}
+        style={isFocused ? layout.fill : styles.hidden}
+      >
+        {children}
+      </View>
+    )
+  );
 }
 
 function Scenes(): ReactNode {

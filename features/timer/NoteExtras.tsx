@@ -33,7 +33,7 @@ function TaskDone({ taskId }: { taskId: string | null }): ReactNode {
   );
 }
 
-function KeptWorking({ block }: { block: Block }): ReactNode {
+function KeptWorking({ block, onClaimed }: Pick<Props, "block" | "onClaimed">): ReactNode {
   const commands = useCommands();
   const data = useData((all) => all);
   const minutes = useClock((now) => Math.floor(overtimeSecs(data, block, now) / 60));
@@ -42,7 +42,10 @@ function KeptWorking({ block }: { block: Block }): ReactNode {
     <PillButton
       label={t("note.keptWorking", { minutes })}
       icon="plus"
-      onPress={() => commands.claimOvertime(block.id)}
+      onPress={() => {
+        commands.claimOvertime(block.id);
+        onClaimed();
+      }}
       testID="note-kept-working"
     />
   );
@@ -54,9 +57,11 @@ interface Props {
   /** With a note typed, nothing is offered that would drop it. */
   hasNote: boolean;
   onDropped: () => void;
+  /** Its button goes away, and would take the keyboard's focus with it. */
+  onClaimed: () => void;
 }
 
-export function NoteExtras({ block, waiting, hasNote, onDropped }: Props): ReactNode {
+export function NoteExtras({ block, waiting, hasNote, onDropped, onClaimed }: Props): ReactNode {
   const commands = useCommands();
   const dropping = (command: () => void) => (): void => {
     onDropped();
@@ -65,7 +70,7 @@ export function NoteExtras({ block, waiting, hasNote, onDropped }: Props): React
   return (
     <View style={[layout.wrap, styles.row]}>
       <TaskDone taskId={block.taskId} />
-      <KeptWorking block={block} />
+      <KeptWorking block={block} onClaimed={onClaimed} />
       {!hasNote && block.prompt === "unattended" && (
         <PillButton
           label={t("note.notWorking")}

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { type TextInput, View } from "react-native";
 
 import { NoteExtras } from "./NoteExtras";
 import { useSecondsLeft } from "./useSecondsLeft";
@@ -54,6 +54,7 @@ interface Props {
 export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
   const commands = useCommands();
   const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
+  const field = useRef<TextInput>(null);
   const length = lengthOf(oneLine(form.typed.note));
   const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
 
@@ -77,6 +78,7 @@ export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
         label={t("note.label")}
         placeholder={t("note.placeholder")}
         autoFocus
+        ref={field}
         submitBehavior="submit"
         blurOnSubmit={false}
         onSubmitEditing={() => (isNewEnter() || length > 0) && save()}
@@ -89,7 +91,13 @@ export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
           {`${length}/${LIMITS.note.max}`}
         </AppText>
       </View>
-      <NoteExtras block={block} waiting={waiting} hasNote={length > 0} onDropped={form.discard} />
+      <NoteExtras
+        block={block}
+        waiting={waiting}
+        hasNote={length > 0}
+        onDropped={form.discard}
+        onClaimed={() => field.current?.focus()}
+      />
     </Sheet>
   );
 }

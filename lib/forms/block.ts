@@ -19,6 +19,10 @@ type Kept = Pick<Block, "taskId" | "day" | "time" | "completed" | "note">;
 export type BlockFields = Kept & Pick<Block, "discipline"> & { minutes: number };
 export type TypedBlock = Kept & { discipline: Block["discipline"] | null; minutes: string };
 
+/** A block of a few seconds may stay at 0 minutes. */
+export const blockMinutes = (old?: Block): Form<string, number> =>
+  wholeNumber({ ...LIMITS.blockMin, ...(old && minutesOf(old) === 0 && { min: 0 }) });
+
 /** The field to blame for a block that would end after `now`. */
 function futureField(fields: BlockFields, now: number, old?: Block): keyof BlockFields | null {
   const { startedAt, endedAt } = spanOf(fields, old);
@@ -29,7 +33,6 @@ function futureField(fields: BlockFields, now: number, old?: Block): keyof Block
 
 /** `old` is the block that is being corrected, if it is not a new one. */
 export function blockForm(now: number, old?: Block): Form<TypedBlock, BlockFields> {
-  const shortest = Math.min(LIMITS.blockMin.min, old ? minutesOf(old) : Infinity);
   const fields = v.object({
     taskId: blockSchema.entries.taskId,
     discipline: requiredDiscipline,
@@ -45,7 +48,7 @@ export function blockForm(now: number, old?: Block): Form<TypedBlock, BlockField
       v.string(),
       v.check(isTimeOfDay, () => t("invalid.time")),
     ),
-    minutes: wholeNumber({ ...LIMITS.blockMin, min: shortest }),
+    minutes: blockMinutes(old),
     completed: v.boolean(),
     note: line(LIMITS.note),
   });

@@ -15,10 +15,11 @@ export const minutesText = (minutes: number): string =>
   durationText(minutes > 0 ? Math.max(1, Math.round(minutes)) : 0);
 
 /** A need that no day could hold is not given as if it were a figure to aim for. */
-export function needText({ need, outlook }: Plan): string {
+export function needText({ need, outlook, minutesLeft, minutesToday }: Plan): string {
   if (outlook.kind === "overdue") return t("plan.noFigure");
-  if (need === null) return t("plan.outOfTime");
-  return need > DAY_MIN ? t("plan.overADay") : minutesText(need);
+  // The last day is too short for the work, but that is how long it would have to be.
+  const dayLength = need ?? minutesToday + minutesLeft;
+  return dayLength > DAY_MIN ? t("plan.overADay") : minutesText(dayLength);
 }
 
 export function outlookTitle({ outlook: { kind }, putOff }: Plan): string {
@@ -54,7 +55,7 @@ export function outlookSentence({ outlook, putOff, pace, isLastDay, deadline }: 
 }
 
 /** Where the figures come from. */
-export function basisText({ rate, pace, deadline }: Plan): string {
+export function basisText({ rate, pace, deadline, isLastDay }: Plan): string {
   const duration = minutesText(rate.minutes);
   return [
     rate.samples === null
@@ -62,6 +63,7 @@ export function basisText({ rate, pace, deadline }: Plan): string {
       : t("plan.basis.measured", { duration, samples: rate.samples }),
     pace && t("plan.basis.pace", { days: pace.days }),
     deadline.daysLeft > 0 && t("plan.basis.dueDayFree"),
+    deadline.daysLeft === 0 && !isLastDay && t("plan.basis.tonight"),
   ]
     .filter(Boolean)
     .join(" ");

@@ -30,7 +30,7 @@ export function createCommands(
   engine: Engine,
   permission: AlertPermission,
 ): Commands {
-  const runner = createRunner(store, engine);
+  const runner = createRunner(engine);
   const { run, add } = runner;
   return {
     ...createTimerCommands(runner, store, permission),

@@ -1,7 +1,5 @@
 import type { Change, CommandResult, Engine } from "../engine/engine";
 import { outgrowsKey } from "../storage/keys";
-import type { Store } from "../store";
-import { setToast } from "../toasts";
 
 import type { Data } from "@/lib/data";
 
@@ -21,11 +19,7 @@ export const withinCapacity =
     return outgrowsKey(data, changed) ? "full" : changed;
   };
 
-export function createRunner(store: Store, engine: Engine): Runner {
-  function run(change: Change): CommandResult {
-    // That all data is gone is true only until the next command.
-    setToast(store, "erased", false);
-    return engine.dispatch({ change, isTouch: true });
-  }
+export function createRunner(engine: Engine): Runner {
+  const run: Runner["run"] = (change) => engine.dispatch({ change, isTouch: true });
   return { run, add: (edit) => run(withinCapacity(edit)) };
 }

@@ -5,6 +5,7 @@ import type { Ringer } from "../alerts/ringer";
 import type { SyncAlerts } from "../alerts/sync";
 import { createQueue } from "../queue";
 import type { Store } from "../store";
+import { setToast } from "../toasts";
 import { type Commit, createStorageSync, type StorageSync } from "./storageSync";
 import { createTicker } from "./ticker";
 
@@ -112,6 +113,7 @@ export function createEngine(
 
     clock.setState(now);
     commit(data);
+    if (data !== before) setToast(store, "erased", false);
     if (data !== before || force) void storage.save().then(() => syncAlerts(force));
 
     if (isTouch) ringer.noteTouch();
