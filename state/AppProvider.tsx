@@ -50,6 +50,10 @@ export const useCalendarDay = (): Day => useStoreState((state) => state.calendar
 /** Renders again only when `select` gives a new value, so select what is shown, not the time. */
 export const useClock = <T,>(select: (now: number) => T): T => useStore(useApp().clock, select);
 
+/** The same for what moves by the minute, which a second's tick then does not wake. */
+export const useSlowClock = <T,>(select: (now: number) => T): T =>
+  useStore(useApp().engine.slowClock, select);
+
 /** Writes an `HH:MM` time in the phone's style. */
 export function useClockText(): (time: string) => string {
   const uses24HourClock = useStoreState((state) => state.uses24HourClock);

@@ -18,7 +18,7 @@ import { minutesOf } from "@/lib/history";
 import { type Block } from "@/lib/records";
 import { chosenCadence, chosenDiscipline, chosenTask } from "@/lib/timer/session";
 import { t } from "@/locales/i18n";
-import { useApp, useClock, useClockText } from "@/state/AppProvider";
+import { useApp, useSlowClock, useClockText } from "@/state/AppProvider";
 import type { CommandResult } from "@/state/engine/engine";
 
 function typedOf(block: Block): TypedBlock {
@@ -46,7 +46,7 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
     block ? typedOf(block) : missedBlock(store.getState().data, day, Date.now()),
   );
   // The form knows whole minutes, so an end within this one is not in the future.
-  const endOfMinute = useClock((now) => now - (now % MINUTE) + MINUTE - 1);
+  const endOfMinute = useSlowClock((now) => now - (now % MINUTE) + MINUTE - 1);
   const form = useForm(blockForm(endOfMinute, block), first, `block:${block?.id ?? `new:${day}`}`, {
     isNew: !block,
   });

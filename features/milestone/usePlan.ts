@@ -8,7 +8,13 @@ import type { CadenceChoice } from "@/lib/plan/rate";
 import { workloadOf } from "@/lib/plan/workload";
 import type { Project } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";
-import { useCalendarDay, useClock, useData, useStoreState, useToday } from "@/state/AppProvider";
+import {
+  useCalendarDay,
+  useSlowClock,
+  useData,
+  useStoreState,
+  useToday,
+} from "@/state/AppProvider";
 import { isLoaded, selectHistory } from "@/state/selectors";
 
 export const useCadenceChoice = (): CadenceChoice =>
@@ -23,7 +29,7 @@ export function usePlan(project: Project | undefined): Plan | null {
   const cadences = useCadenceChoice();
   const today = useToday();
   const calendarDay = useCalendarDay();
-  const minute = useClock((now) => now - (now % MINUTE));
+  const minute = useSlowClock((now) => now - (now % MINUTE));
 
   const workload = useMemo(
     () =>

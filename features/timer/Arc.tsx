@@ -12,7 +12,7 @@ import { palette } from "@/constants/theme";
 export const ARC_WIDTH = 8;
 
 /** In points. A finer step could hardly be seen on so wide a stroke, and would still cost a redraw. */
-const STEP = 2;
+const STEP = 3;
 
 const offsetAt = (share: number, length: number): number =>
   Math.min(STEP * Math.ceil((length * (1 - share)) / STEP), length);

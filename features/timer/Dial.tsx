@@ -42,17 +42,14 @@ function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): R
 function Face({ size }: { size: number }): ReactNode {
   const timer = useData((data) => data.timer);
   const fullSeconds = useFullSeconds();
+  // The rest of a split block is no new start for the arc.
+  const runId = timer.block?.partsSecs ? undefined : timer.block?.id;
   const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "break" : "accent";
   const textColor = timer.phase === "paused" ? "quiet" : hue;
   return (
     <View testID="dial" style={[styles.face, { width: size, height: size }]}>
       <LinearGradient colors={[palette[`${hue}Tint`], palette.card]} style={styles.disc} />
-      <Arc
-        size={size}
-        color={palette[textColor]}
-        fullSeconds={fullSeconds}
-        blockId={timer.block?.id}
-      />
+      <Arc size={size} color={palette[textColor]} fullSeconds={fullSeconds} blockId={runId} />
       <AppText
         variant="overline"
         color={textColor}

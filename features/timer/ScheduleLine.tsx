@@ -7,7 +7,7 @@ import { chosenCadence } from "@/lib/timer/session";
 import { isRunning, type Timer } from "@/lib/timer/state";
 import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClock, useClockText, useData } from "@/state/AppProvider";
+import { useSlowClock, useClockText, useData } from "@/state/AppProvider";
 
 type TimeText = (instant: number) => string;
 
@@ -35,7 +35,7 @@ export function ScheduleLine(): ReactNode {
   const cadence = useData(chosenCadence);
   const clockText = useClockText();
   // A running phase's line does not move with the clock.
-  const minute = useClock((now) => (isRunning(timer) ? 0 : now - (now % MINUTE)));
+  const minute = useSlowClock((now) => (isRunning(timer) ? 0 : now - (now % MINUTE)));
   return (
     <AppText variant="small" color="quiet" centered testID="schedule">
       {scheduleText(timer, cadence, minute, (instant) => clockText(timeOf(instant)))}

@@ -14,7 +14,7 @@ import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
 import { focusedSecs, isActive, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClock, useData, useToday } from "@/state/AppProvider";
+import { useSlowClock, useData, useToday } from "@/state/AppProvider";
 
 /** It follows the running block by the minute, so keep it a leaf. */
 function FocusedTime(): ReactNode {
@@ -26,7 +26,7 @@ function FocusedTime(): ReactNode {
       ? timer
       : null,
   );
-  const minutes = useClock((now) =>
+  const minutes = useSlowClock((now) =>
     running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
   );
   return (

@@ -1,8 +1,8 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useMemo } from "react";
 
 import { SECOND } from "@/lib/calendar";
 import { chosenCadence } from "@/lib/timer/session";
-import { isActive, remainingMs, type Timer } from "@/lib/timer/state";
+import { countdownOf, isActive } from "@/lib/timer/state";
 import { useApp, useClock, useData } from "@/state/AppProvider";
 
 /** The length of the current phase; before a block starts, that of its focus. */
@@ -11,25 +11,27 @@ export const useFullSeconds = (): number =>
     isActive(data.timer) ? data.timer.phaseLengthMs / SECOND : chosenCadence(data).focusMin * 60,
   );
 
-/** What the dial reads, rounded up. */
-const secondsLeft = (timer: Timer, fullSeconds: number, now: number): number =>
-  isActive(timer) ? Math.ceil(remainingMs(timer, now) / SECOND) : fullSeconds;
-
-/** Whatever uses this renders every second, so keep it a leaf. */
-export function useSecondsLeft(): number {
+/** What the dial reads at any time, rounded up. The timer is read once, and not at each tick. */
+function useCountdown(): (now: number) => number {
   const timer = useData((data) => data.timer);
   const fullSeconds = useFullSeconds();
-  return useClock((now) => secondsLeft(timer, fullSeconds, now));
+  return useMemo(() => {
+    if (!isActive(timer)) return () => fullSeconds;
+    const remainingAt = countdownOf(timer);
+    return (now: number) => Math.ceil(remainingAt(now) / SECOND);
+  }, [timer, fullSeconds]);
 }
+
+/** Whatever uses this renders every second, so keep it a leaf. */
+export const useSecondsLeft = (): number => useClock(useCountdown());
 
 /** Calls `show` before the first frame and at each tick, without a render. */
 export function useEachSecond(show: (secondsLeft: number) => void): void {
   const { clock } = useApp();
-  const timer = useData((data) => data.timer);
-  const fullSeconds = useFullSeconds();
+  const secondsLeftAt = useCountdown();
   useLayoutEffect(() => {
-    const tick = (now: number): void => show(secondsLeft(timer, fullSeconds, now));
+    const tick = (now: number): void => show(secondsLeftAt(now));
     tick(clock.getState());
     return clock.subscribe(tick);
-  }, [clock, timer, fullSeconds, show]);
+  }, [clock, secondsLeftAt, show]);
 }

@@ -111,12 +111,16 @@ export const isInFocus = (timer: Timer): boolean =>
 export const mostRemainingMs = (timer: ActiveTimer): number =>
   timer.phaseLengthMs - (isInFocus(timer) ? timer.block.partsSecs * SECOND : 0);
 
-export function remainingMs(timer: ActiveTimer, now: number): number {
-  const left = isRunning(timer)
-    ? Date.parse(timer.phaseEndsAt) - now
-    : Math.round(timer.pausedRemainingSecs * SECOND);
-  return Math.min(Math.max(left, 0), mostRemainingMs(timer));
+/** The milliseconds that are left of the phase, as a function of the time. */
+export function countdownOf(timer: ActiveTimer): (now: number) => number {
+  const most = mostRemainingMs(timer);
+  if (!isRunning(timer))
+    return () => Math.min(Math.round(timer.pausedRemainingSecs * SECOND), most);
+  const endsAt = Date.parse(timer.phaseEndsAt);
+  return (now) => Math.min(Math.max(endsAt - now, 0), most);
 }
+
+export const remainingMs = (timer: ActiveTimer, now: number): number => countdownOf(timer)(now);
 
 export const elapsedMs = (timer: ActiveTimer, now: number): number =>
   timer.phaseLengthMs - remainingMs(timer, now);

@@ -48,6 +48,8 @@ interface Action {
 export interface Engine {
   /** The time, apart from the store so that a tick wakes only what shows it. */
   clock: StoreApi<number>;
+  /** The time of the last action, of which there is at least one as each minute turns. */
+  slowClock: StoreApi<number>;
   storage: StorageSync;
   dispatch: (action?: Action) => CommandResult;
   /** Stops ticking, silences the bell and lets the screen sleep, until the next action in front. */
@@ -65,6 +67,7 @@ export function createEngine(
   syncAlerts: SyncAlerts,
 ): Engine {
   const clock = createStore(() => Date.now());
+  const slowClock = createStore(() => Date.now());
   const ticker = createTicker(clock, (clockJumped) => dispatch({ force: clockJumped }));
   const enqueue = createQueue();
   let isKeptAwake = false;
@@ -112,6 +115,7 @@ export function createEngine(
     const data = isTouch ? withTimer(changed, touch(changed.timer, now)) : changed;
 
     clock.setState(now);
+    slowClock.setState(now);
     commit(data);
     if (data !== before) setToast(store, "erased", false);
     if (data !== before || force) void storage.save().then(() => syncAlerts(force));
@@ -126,5 +130,5 @@ export function createEngine(
     return typeof result === "string" ? result : null;
   }
 
-  return { clock, storage, dispatch, suspend, syncAlerts };
+  return { clock, slowClock, storage, dispatch, suspend, syncAlerts };
 }
