@@ -65,3 +65,16 @@ test("finished tasks that were never timed give no multiplier, and the card says
     "Not enough dataYour finished tasks have no finished blocks.",
   );
 });
+
+test("Stats shows what changed in the Day log above it, and on another tab", async () => {
+  seed({ blocks: byMonth([finishedBlock(at("07:00"))]) });
+  await openApp("/stats");
+  await pressAll("stats-today", "edit-block");
+  await type("block-minutes", "40");
+  await pressAll("save", "close");
+  expect(textOf("week-total")).toBe("Total 40 min");
+  await pressAll("tab-timer", "discipline-Code");
+  await workBlock();
+  await press("tab-stats");
+  expect(textOf("week-total")).toBe("Total 1 h 5 min");
+});

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useIsFocused } from "expo-router";
+import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { EstimateCard } from "./EstimateCard";
@@ -15,13 +15,43 @@ import { Page } from "@/components/ui/Page";
 import { PillButton } from "@/components/ui/Pill";
 import { gaps } from "@/constants/theme";
 import { RestoreButton } from "@/features/backup/RestoreButton";
+import type { History } from "@/lib/history";
 import { isEmpty } from "@/lib/months";
 import { t } from "@/locales/i18n";
 import { useStoreState, useToday } from "@/state/AppProvider";
-import { selectHistory } from "@/state/selectors";
+import { type Loadable, selectHistory } from "@/state/selectors";
+
+const Cards = memo(function Cards({ history }: { history: History }): ReactNode {
+  if (isEmpty(history.blocks)) {
+    return (
+      <Placeholder icon="bar-chart-2" title={t("stats.empty")} detail={t("stats.emptyDetail")}>
+        <RestoreButton onlyWhenFresh testID="stats-restore-backup" />
+      </Placeholder>
+    );
+  }
+  return (
+    <>
+      <WeekCard history={history} />
+      <EstimateCard history={history} />
+      <View style={[layout.wrap, { rowGap: gaps.smd }]}>
+        <WheelCard history={history} />
+        <StreakCard history={history} />
+      </View>
+      <HeatmapCard history={history} />
+    </>
+  );
+});
+
+/** Out of sight the cards wait: drawing them would take longer than the save that changed them. */
+function useHistoryWhileShown(): Loadable<History> {
+  const latest = useStoreState(selectHistory);
+  const [shown, setShown] = useState(latest);
+  if (useIsFocused() && shown !== latest) setShown(latest);
+  return shown;
+}
 
 export function StatisticsScreen(): ReactNode {
-  const loadable = useStoreState(selectHistory);
+  const loadable = useHistoryWhileShown();
   const today = useToday();
   return (
     <Page
@@ -34,29 +64,7 @@ export function StatisticsScreen(): ReactNode {
         />
       }
     >
-      <HistoryGate value={loadable}>
-        {(history) =>
-          !isEmpty(history.blocks) ? (
-            <>
-              <WeekCard history={history} />
-              <EstimateCard history={history} />
-              <View style={[layout.wrap, { rowGap: gaps.smd }]}>
-                <WheelCard history={history} />
-                <StreakCard history={history} />
-              </View>
-              <HeatmapCard history={history} />
-            </>
-          ) : (
-            <Placeholder
-              icon="bar-chart-2"
-              title={t("stats.empty")}
-              detail={t("stats.emptyDetail")}
-            >
-              <RestoreButton onlyWhenFresh testID="stats-restore-backup" />
-            </Placeholder>
-          )
-        }
-      </HistoryGate>
+      <HistoryGate value={loadable}>{(history) => <Cards history={history} />}</HistoryGate>
     </Page>
   );
 }
