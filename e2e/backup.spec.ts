@@ -42,12 +42,15 @@ test("a downloaded backup brings everything back after Delete all", async ({ app
   await app.fill({ "erase-input": "delete" });
   await app.press("confirm");
   await expect.poll(() => storedRecords(app)).toEqual([]);
+  await expect(app.id("toast")).toContainText("All data was deleted.");
+  await expect(app.id("backup-notice")).toHaveCount(0);
 
   await app.press("tab-stats");
   await app.pickFile(await readFile(await download.path()), "stats-restore-backup");
   await expect(app.id("restore-blocks")).toHaveText("301 new");
   await app.press("confirm");
   await expect(app.id("restore-blocks")).toHaveText("301 added");
+  await expect(app.id("toast")).toHaveCount(0);
   await app.press("restore-done");
   await expect(app.id("streak")).toBeVisible();
   expect(await storedRecords(app)).toEqual(before);

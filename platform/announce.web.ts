@@ -1,9 +1,4 @@
-const region = document.createElement("div");
-region.setAttribute("aria-live", "polite");
-region.style.cssText =
-  "position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)";
-document.body.append(region);
-
+/** The region is in public/index.html: a screen reader may miss one that arrives with its text. */
 export function announce(message: string): void {
-  region.textContent = message;
+  document.getElementById("announcer")?.replaceChildren(message);
 }

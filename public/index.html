@@ -25,11 +25,20 @@
       #root {
         display: flex;
       }
+      #announcer {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
     </style>
   </head>
   <body>
     <noscript>The timer needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
     <script>
       // The router and the clock need the browser's locale data before the first frame. Loading it
       // here uses the time in which the page would only wait for the bundle.

@@ -14,7 +14,7 @@ import { ScrollView, type ScrollViewProps, type View } from "react-native";
 
 import { reveal } from "@/platform/reveal";
 
-const RequestReveal = createContext<((target: View) => void) | null>(null);
+export const RequestReveal = createContext<((target: View) => void) | null>(null);
 
 export function ScrollArea({
   ref,

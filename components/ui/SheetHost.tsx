@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "./layout";
 import { useCountSheet } from "./ModalLock";
 import { useReducedMotion } from "./Motion";
+import { RequestReveal } from "./ScrollArea";
 import { useOncePerGesture } from "./useOncePerGesture";
 import { useScreenEvent } from "./useScreenEvent";
 import { Toasts } from "../states/Toasts";
@@ -71,7 +72,10 @@ export function SheetHost({ onLeave, closesOncePerGesture, children }: Props): R
         </View>
         <View style={[layout.column, styles.sheet, { paddingBottom: insets.bottom + gaps.sm }]}>
           <SetHostedSheet value={setSheet}>
-            <IsWindowReady value={isReady}>{children}</IsWindowReady>
+            <IsWindowReady value={isReady}>
+              {/* The page behind a sheet is not its to scroll. */}
+              <RequestReveal value={null}>{children}</RequestReveal>
+            </IsWindowReady>
           </SetHostedSheet>
         </View>
       </KeyboardAvoidingView>

@@ -54,7 +54,7 @@ export interface Persistence {
 /** The words of browsers, SQLite and iOS for it. */
 const FULL = /quota|is full|no space|out of space|enough space/i;
 
-/** `presumed` is what an earlier session knew of the keys whose changes it could not save. */
+/** `presumed` is what an earlier launch knew of the keys whose changes it could not save. */
 export function createPersistence(storage: KeyValueStorage, presumed = EMPTY_DATA): Persistence {
   let onDisk = presumed;
   let isClosed = false;
