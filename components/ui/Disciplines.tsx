@@ -3,7 +3,6 @@ import { View } from "react-native";
 
 import { AppText } from "./AppText";
 import { layout } from "./layout";
-import { Pill } from "./Pill";
 import { PillChoice, type PillChoiceProps } from "./PillChoice";
 
 import { disciplineColors } from "@/constants/theme";
@@ -17,16 +16,6 @@ export function DisciplineChoice(
   props: Omit<PillChoiceProps<Discipline>, "label" | "options">,
 ): ReactNode {
   return <PillChoice {...props} label={t("common.discipline")} options={OPTIONS} />;
-}
-
-export function DisciplinePill({
-  discipline,
-  selected,
-}: {
-  discipline: Discipline;
-  selected?: boolean;
-}): ReactNode {
-  return <Pill label={discipline} hue={disciplineColors[discipline]} selected={selected} />;
 }
 
 export function DisciplineDot({ discipline }: { discipline: Discipline }): ReactNode {

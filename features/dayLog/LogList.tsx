@@ -73,6 +73,7 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
         />
       }
       initialNumToRender={Math.max(FIRST_ROWS, lastNeeded + 1)}
+      windowSize={5}
       renderScrollComponent={renderScrollArea}
       removeClippedSubviews={false}
       contentContainerStyle={styles.list}
