@@ -16,7 +16,7 @@ import {
 import type { Data } from "./data";
 import { blocksOn, minutesOf } from "./history";
 import type { Block, Settings } from "./records";
-import { isActive, isInFocus } from "./timer/state";
+import { isInFocus } from "./timer/state";
 
 export type Span = Pick<Block, "startedAt" | "endedAt" | "focusSecs">;
 
@@ -51,8 +51,7 @@ export function overlapping(
 ): LocalTime | undefined {
   const { startedAt, endedAt } = spanOf(fields, old);
   const { timer, settings } = data;
-  const running =
-    isActive(timer) && isInFocus(timer) ? [{ ...timer.block, endedAt: toIso(now) }] : [];
+  const running = isInFocus(timer) ? [{ ...timer.block, endedAt: toIso(now) }] : [];
   const sharedTime = (other: Pick<Span, "startedAt" | "endedAt">): number =>
     Math.min(Date.parse(endedAt), Date.parse(other.endedAt)) -
     Math.max(Date.parse(startedAt), Date.parse(other.startedAt));

@@ -29,7 +29,11 @@ export const startOf = (day: Day): Date => parseISO(day);
 export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && dayOf(startOf(text)) === text;
 
-export const isTimeOfDay = (text: string): boolean => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+export const TIME_PATTERN = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+
+export const isTimeOfDay = (text: string): boolean => new RegExp(`^${TIME_PATTERN}$`).test(text);
+
+export const startOfMinute = (instant: number): number => instant - (instant % MINUTE);
 
 export const shiftDay = (day: Day, by: number): Day => dayOf(addDays(startOf(day), by));
 

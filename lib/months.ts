@@ -17,6 +17,12 @@ export const monthOf = (idOrDay: string): string => idOrDay.slice(0, 7);
 /** A block belongs to the month of its day, and a task to the month of its creation. */
 export const homeMonthOf = (record: MonthlyRecord): string => monthOf(record.day ?? record.id);
 
+export function groupByMonth<T extends MonthlyRecord>(records: readonly T[]): ByMonth<T> {
+  const months: Record<string, T[]> = {};
+  for (const record of records) (months[homeMonthOf(record)] ??= []).push(record);
+  return months;
+}
+
 /** `moved` are the few records that their id alone would not find. */
 const filingOf = memoizeWeak(<T extends MonthlyRecord>(records: readonly T[]) => {
   const [first] = records;

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import { TIME_PATTERN } from "./calendar";
 import { lengthOf } from "./text";
 
 export const DISCIPLINES = [
@@ -71,12 +72,11 @@ const DATE = `(?:${[
   String.raw`\d{4}-(?:0[13578]|1[02])-31`,
   `${LEAP_YEAR}-02-29`,
 ].join("|")})`;
-const TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
 
 /** It names a month, in whose storage key its record is looked for. */
 const monthlyId = matching(new RegExp(`^${MONTH}`));
 const day = matching(new RegExp(`^${DATE}$`));
-export const instant = matching(new RegExp(String.raw`^${DATE}T${TIME}:[0-5]\d\.\d{3}Z$`));
+export const instant = matching(new RegExp(String.raw`^${DATE}T${TIME_PATTERN}:[0-5]\d\.\d{3}Z$`));
 export const discipline = v.picklist(DISCIPLINES);
 
 export const cadenceSchema = v.object({
@@ -158,7 +158,7 @@ export const blockStartEntries = {
   startedAt: instant,
   /** The local day and time where it started, so that travel does not move history. */
   day,
-  time: matching(new RegExp(`^${TIME}$`)),
+  time: matching(new RegExp(`^${TIME_PATTERN}$`)),
 };
 
 export const blockSchema = v.object({

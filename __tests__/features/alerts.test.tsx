@@ -17,17 +17,13 @@ import {
   textOf,
   wait,
   waitUntil,
+  startBlock,
 } from "../support/screens";
 import { at } from "../support/time";
 
 const isAndroid = Platform.OS === "android";
 const mute = () => (isAndroid ? blockChannel("bell-mid-v1") : (phone.allowsSound = false));
 const unmute = () => Object.assign(phone, { channelChanges: new Map(), allowsSound: true });
-
-async function startBlock() {
-  await openApp();
-  await pressAll("discipline-Debug", "start");
-}
 
 async function inSystemSettings(change) {
   await setAppState("background");

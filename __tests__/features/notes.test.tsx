@@ -18,15 +18,11 @@ import {
   textOf,
   type,
   wait,
+  startBlock,
 } from "../support/screens";
 import { at } from "../support/time";
 
 import { HOUR } from "@/lib/calendar";
-
-async function startBlock() {
-  await openApp();
-  await pressAll("discipline-Debug", "start");
-}
 
 describe("the note sheet", () => {
   test("opens on any tab, and keeps typed text through a phase change", async () => {

@@ -14,13 +14,9 @@ import {
   settle,
   textOf,
   type,
+  startBlock,
 } from "../support/screens";
 import { at } from "../support/time";
-
-async function startBlock() {
-  await openApp();
-  await pressAll("discipline-Debug", "start");
-}
 
 describe("Settings", () => {
   test("a wrong goal is explained and leaves the old one", async () => {

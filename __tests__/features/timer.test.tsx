@@ -15,16 +15,12 @@ import {
   textOf,
   wait,
   waitUntil,
+  startBlock,
 } from "../support/screens";
 import { at } from "../support/time";
 
 import * as appText from "@/components/ui/AppText";
 import { MINUTE } from "@/lib/calendar";
-
-async function startBlock() {
-  await openApp();
-  await pressAll("discipline-Debug", "start");
-}
 
 test("Start says why it is disabled, and the last choice is remembered", async () => {
   await openApp();

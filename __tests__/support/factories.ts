@@ -3,7 +3,7 @@ import { SPRINT } from "@/lib/cadences";
 import { type Day, MINUTE, shiftDay, startOf, toIso } from "@/lib/calendar";
 import { type Data, EMPTY_DATA } from "@/lib/data";
 import { idAt, oldestFirst } from "@/lib/lists";
-import { homeMonthOf, type ByMonth, type MonthlyRecord } from "@/lib/months";
+import { groupByMonth, type ByMonth, type MonthlyRecord } from "@/lib/months";
 import { type Block, DISCIPLINES, type Project, type Settings, type Task } from "@/lib/records";
 import { liveBlock } from "@/lib/timer/blocks";
 import { encode } from "@/state/storage/codec";
@@ -33,12 +33,8 @@ function seeded(seed: number): (limit: number) => number {
   return (limit) => (state = (state * 48_271) % 2_147_483_647) % limit;
 }
 
-export function byMonth<T extends MonthlyRecord>(records: readonly T[]): ByMonth<T> {
-  const months: Record<string, T[]> = {};
-  for (const record of [...records].sort(oldestFirst))
-    (months[homeMonthOf(record)] ??= []).push(record);
-  return months;
-}
+export const byMonth = <T extends MonthlyRecord>(records: readonly T[]): ByMonth<T> =>
+  groupByMonth([...records].sort(oldestFirst));
 
 export function finishedBlock(at: number, changes: Partial<Block> = {}): Block {
   const plan = { cadence: SPRINT, taskId: null, discipline: "Code" } as const;

@@ -79,6 +79,11 @@ export async function pickDate(testID, day) {
   }
 }
 
+export async function startBlock() {
+  await openApp();
+  await pressAll("discipline-Debug", "start");
+}
+
 export async function addTask(title, { estimate = "4", discipline = "Build" } = {}) {
   await pressAll("tab-tasks", "add-task");
   await type("task-title", title);

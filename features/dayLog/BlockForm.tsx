@@ -11,7 +11,7 @@ import { useForm } from "@/components/forms/useForm";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { PillChoice } from "@/components/ui/PillChoice";
 import { startOfMissedBlock } from "@/lib/blockSpan";
-import { type Day, MINUTE } from "@/lib/calendar";
+import { type Day, MINUTE, startOfMinute } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
 import { type BlockFields, blockForm, type TypedBlock } from "@/lib/forms/block";
 import { minutesOf } from "@/lib/history";
@@ -46,7 +46,7 @@ export function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNod
     block ? typedOf(block) : missedBlock(store.getState().data, day, Date.now()),
   );
   // The form knows whole minutes, so an end within this one is not in the future.
-  const endOfMinute = useSlowClock((now) => now - (now % MINUTE) + MINUTE - 1);
+  const endOfMinute = useSlowClock((now) => startOfMinute(now) + MINUTE - 1);
   const form = useForm(blockForm(endOfMinute, block), first, `block:${block?.id ?? `new:${day}`}`, {
     isNew: !block,
   });

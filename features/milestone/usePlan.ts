@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { MINUTE } from "@/lib/calendar";
+import { startOfMinute } from "@/lib/calendar";
 import { deadlineOf } from "@/lib/milestone";
 import { type Plan, planAt } from "@/lib/plan/plan";
 import type { CadenceChoice } from "@/lib/plan/rate";
@@ -29,7 +29,7 @@ export function usePlan(project: Project | undefined): Plan | null {
   const cadences = useCadenceChoice();
   const today = useToday();
   const calendarDay = useCalendarDay();
-  const minute = useSlowClock((now) => now - (now % MINUTE));
+  const minute = useSlowClock(startOfMinute);
 
   const workload = useMemo(
     () =>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
-import { dayOf, MINUTE, timeOf } from "@/lib/calendar";
+import { dayOf, MINUTE, timeOf, startOfMinute } from "@/lib/calendar";
 import type { Cadence } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";
 import { isRunning, type Timer } from "@/lib/timer/state";
@@ -35,7 +35,7 @@ export function ScheduleLine(): ReactNode {
   const cadence = useData(chosenCadence);
   const clockText = useClockText();
   // A running phase's line does not move with the clock.
-  const minute = useSlowClock((now) => (isRunning(timer) ? 0 : now - (now % MINUTE)));
+  const minute = useSlowClock((now) => (isRunning(timer) ? 0 : startOfMinute(now)));
   return (
     <AppText variant="small" color="quiet" centered testID="schedule">
       {scheduleText(timer, cadence, minute, (instant) => clockText(timeOf(instant)))}

@@ -11,7 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { palette, corners, gaps } from "@/constants/theme";
 import { workdayOf } from "@/lib/calendar";
 import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
-import { focusedSecs, isActive, isInFocus } from "@/lib/timer/state";
+import { focusedSecs, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useSlowClock, useData, useToday } from "@/state/AppProvider";
@@ -22,9 +22,7 @@ function FocusedTime(): ReactNode {
   const history = useData(historyOf);
   const recorded = useMemo(() => totalMinutes(blocksOn(history, today)), [history, today]);
   const running = useData(({ timer, settings }) =>
-    isActive(timer) && isInFocus(timer) && workdayOf(timer.block, settings) === today
-      ? timer
-      : null,
+    isInFocus(timer) && workdayOf(timer.block, settings) === today ? timer : null,
   );
   const minutes = useSlowClock((now) =>
     running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,

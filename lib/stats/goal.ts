@@ -4,7 +4,7 @@ import { type Day, workdayOf } from "../calendar";
 import type { Data } from "../data";
 import { blocksOn, countCompleted, type History } from "../history";
 import type { Block, Settings } from "../records";
-import { isActive, isInFocus } from "../timer/state";
+import { isInFocus } from "../timer/state";
 
 export const LONG_DAY_MIN = 6 * 60;
 
@@ -26,7 +26,7 @@ export const goalFor = ({ dailyGoal, milestoneGoal }: Settings, isMilestoneDay: 
  */
 export function expectedMilestoneDays(data: Data, today: Day): Day[] {
   const { timer, settings } = data;
-  const isRunning = isActive(timer) && isInFocus(timer) && timer.block.cadenceId === MILESTONE.id;
+  const isRunning = isInFocus(timer) && timer.block.cadenceId === MILESTONE.id;
   const isChosen = timer.cadenceId === MILESTONE.id && countCompleted(blocksOn(data, today)) === 0;
   return [...(isRunning ? [workdayOf(timer.block, settings)] : []), ...(isChosen ? [today] : [])];
 }

@@ -18,7 +18,7 @@ import {
 export const EXTENSION_MIN = 5;
 
 export const canExtend = (timer: Timer): boolean =>
-  isActive(timer) && isInFocus(timer) && timer.phaseLengthMs < LONGEST_FOCUS;
+  isInFocus(timer) && timer.phaseLengthMs < LONGEST_FOCUS;
 
 export const extend: Control = (timer) => {
   if (!isActive(timer) || !canExtend(timer)) return withoutBlocks(timer);
@@ -32,7 +32,7 @@ export const extend: Control = (timer) => {
 };
 
 export const canFinishNow = (timer: Timer, now: number): boolean =>
-  isActive(timer) && isInFocus(timer) && 2 * elapsedMs(timer, now) >= plannedMs(timer);
+  isInFocus(timer) && 2 * elapsedMs(timer, now) >= plannedMs(timer);
 
 /** Ends the focus as the bell would, with the minutes that it really had. */
 export const finishNow: Control = (untouched, now, context) => {
@@ -45,14 +45,14 @@ export type SwitchScope = "fromNow" | "wholeBlock";
 
 /** In a block's first minute a new task simply replaces the old one. */
 export const canSplit = (timer: Timer, now: number): boolean =>
-  isActive(timer) && isInFocus(timer) && focusedSecs(timer, now) >= 60;
+  isInFocus(timer) && focusedSecs(timer, now) >= 60;
 
 /** Gives the running block, and those after it, another task or discipline. */
 export const switchWork =
   ({ taskId, discipline }: Work, scope: SwitchScope): Control =>
   (from, now, context) => {
     const work = { taskId, discipline };
-    if (!isActive(from) || !isInFocus(from)) return withoutBlocks({ ...from, ...work });
+    if (!isInFocus(from)) return withoutBlocks({ ...from, ...work });
     const { timer, blocks } =
       scope === "fromNow" && canSplit(from, now)
         ? split(from, now, context)

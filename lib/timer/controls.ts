@@ -103,4 +103,4 @@ export const touch = (timer: Timer, now: number): Timer =>
 
 /** Whether Stop or Skip would give up enough focus to be worth a question. */
 export const needsConfirm = (timer: Timer, now: number): boolean =>
-  isActive(timer) && isInFocus(timer) && elapsedMs(timer, now) >= MINUTE;
+  isInFocus(timer) && elapsedMs(timer, now) >= MINUTE;

@@ -4,8 +4,7 @@ import { remove } from "../months";
 import { type Control, withoutBlocks } from "./controls";
 import { idleTimer, isActive, isInFocus, type Timer } from "./state";
 
-export const canDiscard = (timer: Timer): boolean =>
-  isActive(timer) && isInFocus(timer) && timer.block.unattended;
+export const canDiscard = (timer: Timer): boolean => isInFocus(timer) && timer.block.unattended;
 
 /** Whether the user has yet to say what becomes of the running block. */
 export const isQuestioned = (timer: Timer): boolean =>

@@ -104,7 +104,9 @@ export const isActive = (timer: Timer): timer is ActiveTimer => timer.block !== 
 export const timedPhaseOf = (timer: ActiveTimer): TimedPhase =>
   timer.phase === "paused" ? timer.pausedPhase : timer.phase;
 
-export const isInFocus = (timer: Timer): boolean =>
+type FocusTimer = ActiveTimer & ({ phase: "focus" } | { phase: "paused"; pausedPhase: "focus" });
+
+export const isInFocus = (timer: Timer): timer is FocusTimer =>
   isActive(timer) && timedPhaseOf(timer) === "focus";
 
 /** The most time that can be left: what parts have recorded is spent, whatever the clock says. */

@@ -8,9 +8,8 @@ import { readCollection } from "../storage/codec";
 import { type Collection, type Key, keyNamed, nameOf } from "../storage/keys";
 
 import { type Counts, portableChoice, portableSettings } from "@/lib/backup/contents";
-import { append } from "@/lib/history";
 import { type Identified, oldestFirst } from "@/lib/lists";
-import { type ByMonth, homeMonthOf, type MonthlyRecord } from "@/lib/months";
+import { groupByMonth } from "@/lib/months";
 import {
   blockSchema,
   cadenceSchema,
@@ -60,12 +59,6 @@ async function readList<T extends Identified & Record<string, unknown>>(
   return { records: [...valid.values()].sort(oldestFirst), unreadable: all.length - valid.size };
 }
 
-function byMonth<T extends MonthlyRecord>(records: readonly T[]): ByMonth<T> {
-  const months = new Map<string, T[]>();
-  for (const record of records) append(months, homeMonthOf(record), record);
-  return Object.fromEntries(months);
-}
-
 /** All or none: a default in place of one of them could not be told from the user's choice. */
 function readSettings({ settings, schemaVersion }: Envelope): Backup["settings"] {
   if (!v.is(v.looseObject({}), settings)) return null;
@@ -105,8 +98,8 @@ export async function readBackup(
     cadences: cadences.records,
     projects: projects.records,
     drafts: drafts.records,
-    tasks: byMonth(tasks.records),
-    blocks: byMonth(blocks.records),
+    tasks: groupByMonth(tasks.records),
+    blocks: groupByMonth(blocks.records),
     unreadable: {
       blocks: blocks.unreadable,
       tasks: tasks.unreadable,

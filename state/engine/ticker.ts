@@ -1,6 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
-import { MINUTE, SECOND } from "@/lib/calendar";
+import { MINUTE, SECOND, startOfMinute } from "@/lib/calendar";
 import { isRunning, type Timer } from "@/lib/timer/state";
 
 /** A tick this far from its time means that the clock was changed, or that the device slept. */
@@ -24,7 +24,7 @@ export function createTicker(
   const stop = (): void => clearTimeout(timeout);
 
   function follow(timer: Timer, since: number): void {
-    const nextMinute = since - (since % MINUTE) + MINUTE;
+    const nextMinute = startOfMinute(since) + MINUTE;
     const endsAt = isRunning(timer) ? Date.parse(timer.phaseEndsAt) : null;
     const dueAt = Math.min(nextMinute, endsAt ?? Infinity);
 
