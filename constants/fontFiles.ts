@@ -1,5 +1,5 @@
 // Each weight by its own path: the packages' indexes would bundle every weight.
-import Feather from "@expo/vector-icons/Feather";
+import Feather from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
 import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
 import { DMSans_500Medium } from "@expo-google-fonts/dm-sans/500Medium";
 import { DMSans_700Bold } from "@expo-google-fonts/dm-sans/700Bold";
@@ -10,5 +10,5 @@ export const FONT_FILES = {
   DMSans_400Regular,
   DMSans_500Medium,
   DMSans_700Bold,
-  ...Feather.font,
+  Feather,
 };
