@@ -1,5 +1,16 @@
-// Metro's inline requires cannot see through an index that re-exports defaults, so without this the
-// web would run all of react-native-web at launch. Making every import lazy costs more than it saves.
-const isSibling = (path) => path.startsWith("./");
+const isIn = (folder) => (file) => file?.replaceAll("\\", "/").includes(`/${folder}/`) ?? false;
 
-module.exports = { presets: [["babel-preset-expo", { web: { lazyImports: isSibling } }]] };
+const WEB_OVERRIDES = [
+  {
+    // Metro's inline requires cannot see through an index that re-exports defaults, so the web would
+    // run all of react-native-web at launch. Making more imports lazy costs more than it saves.
+    test: isIn("node_modules"),
+    presets: [["babel-preset-expo", { web: { lazyImports: (path) => path.startsWith("./") } }]],
+  },
+  { test: isIn("expo-router/build"), plugins: ["./plugins/babelSharedHelpers"] },
+];
+
+module.exports = (api) => ({
+  presets: ["babel-preset-expo"],
+  overrides: api.caller((caller) => caller?.platform === "web") ? WEB_OVERRIDES : [],
+});
