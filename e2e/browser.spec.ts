@@ -39,6 +39,27 @@ test("between seconds there is no frame, and each second changes the dial alone"
   ]);
 });
 
+test("today's minutes follow the running block", async ({ app }) => {
+  await app.open();
+  await expect(app.id("today-minutes")).toHaveText("0 min focused");
+  await app.press("discipline-Code", "start");
+  await app.context.clock.runFor("03:01");
+  await expect(app.id("today-minutes")).toHaveText("3 min focused");
+});
+
+test("the first screen has its typefaces and its icons' font", async ({ app }) => {
+  await app.open();
+  const { used, loaded } = await app.page.evaluate(() => ({
+    used: [...document.querySelectorAll("[dir=auto]")].map(
+      (text) => getComputedStyle(text).fontFamily,
+    ),
+    loaded: [...document.fonts]
+      .filter(({ status }) => status === "loaded")
+      .map(({ family }) => family),
+  }));
+  expect(new Set(used)).toEqual(new Set(loaded));
+});
+
 test("the dial is whole again after a block is stopped", async ({ app }) => {
   await app.open();
   await app.press("discipline-Code", "start");

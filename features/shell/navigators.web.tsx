@@ -6,8 +6,6 @@ import { StyleSheet, View } from "react-native";
 
 import { TabBar } from "./TabBar";
 
-import { layout } from "@/components/ui/layout";
-
 /** Mounts when first shown, and keeps its state while it is hidden. */
 function Scene({ isFocused, children }: { isFocused: boolean; children: ReactNode }): ReactNode {
   const [wasShown, setShown] = useState(isFocused);
@@ -26,7 +24,7 @@ function Scene({ isFocused, children }: { isFocused: boolean; children: ReactNod
     wasShown && (
       <View
         onFocus={({ target }) => (lastFocused.current = target)}
-        style={isFocused ? layout.fill : styles.hidden}
+        style={isFocused ? styles.shown : styles.hidden}
       >
         {children}
       </View>
@@ -78,4 +76,8 @@ export function TabNavigator(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: "none" } });
+const styles = StyleSheet.create({
+  // No box of its own, since each box around the digits is visited again every second.
+  shown: { display: "contents" },
+  hidden: { display: "none" },
+});

@@ -17,7 +17,7 @@ import { MilestoneBanner } from "@/features/milestone/MilestoneBanner";
 export function TimerScreen(): ReactNode {
   const isShort = useWindowDimensions().height < sizes.shortWindow;
   return (
-    <View style={layout.fill}>
+    <>
       {/* Its sheets are its children, so it would take their first tap to close the keyboard. */}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <MilestoneBanner />
@@ -32,7 +32,7 @@ export function TimerScreen(): ReactNode {
         <Controls />
         {!isShort && <TodayCard />}
       </View>
-    </View>
+    </>
   );
 }
 

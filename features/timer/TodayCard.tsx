@@ -1,7 +1,9 @@
 import { router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useCallback, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useEachTick } from "./useEachTick";
+import { useLiveProp } from "./useLiveProp";
 import { useProgressToday } from "./useProgressToday";
 
 import { AppText } from "@/components/ui/AppText";
@@ -14,7 +16,7 @@ import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
 import { focusedSecs, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useSlowClock, useData, useToday } from "@/state/AppProvider";
+import { useApp, useData, useToday } from "@/state/AppProvider";
 
 /** It follows the running block by the minute, so keep it a leaf. */
 function FocusedTime(): ReactNode {
@@ -24,14 +26,16 @@ function FocusedTime(): ReactNode {
   const running = useData(({ timer, settings }) =>
     isInFocus(timer) && workdayOf(timer.block, settings) === today ? timer : null,
   );
-  const minutes = useSlowClock((now) =>
-    running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
+  const [text, setText] = useLiveProp("children");
+  const show = useCallback(
+    (now: number) => {
+      const minutes = running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0;
+      setText(t("timer.focused", { duration: durationText(recorded + minutes) }));
+    },
+    [recorded, running, setText],
   );
-  return (
-    <AppText variant="strong" fills capped testID="today-minutes">
-      {t("timer.focused", { duration: durationText(recorded + minutes) })}
-    </AppText>
-  );
+  useEachTick(useApp().engine.slowClock, show);
+  return <AppText variant="strong" fills capped testID="today-minutes" {...text} />;
 }
 
 export function TodayCard(): ReactNode {

@@ -1,6 +1,6 @@
 import { type RefCallback, useState } from "react";
 
-/** The props that change with the seconds. */
+/** The props that change with the clock. */
 export interface LiveProps {
   children: string;
   strokeDashoffset: number;

@@ -1,4 +1,6 @@
-import { useLayoutEffect, useMemo } from "react";
+import { useCallback, useMemo } from "react";
+
+import { useEachTick } from "./useEachTick";
 
 import { SECOND } from "@/lib/calendar";
 import { chosenCadence } from "@/lib/timer/session";
@@ -25,13 +27,11 @@ function useCountdown(): (now: number) => number {
 /** Whatever uses this renders every second, so keep it a leaf. */
 export const useSecondsLeft = (): number => useClock(useCountdown());
 
-/** Calls `show` before the first frame and at each tick, without a render. */
+/** Tells `show` the seconds that are left, without a render. */
 export function useEachSecond(show: (secondsLeft: number) => void): void {
-  const { clock } = useApp();
   const secondsLeftAt = useCountdown();
-  useLayoutEffect(() => {
-    const tick = (now: number): void => show(secondsLeftAt(now));
-    tick(clock.getState());
-    return clock.subscribe(tick);
-  }, [clock, secondsLeftAt, show]);
+  useEachTick(
+    useApp().clock,
+    useCallback((now) => show(secondsLeftAt(now)), [secondsLeftAt, show]),
+  );
 }
