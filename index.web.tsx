@@ -7,4 +7,7 @@ import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import { ctx } from "expo-router/_ctx";
 
+import { keepKeyboardFocus } from "@/platform/keyboardFocus.web";
+
+keepKeyboardFocus();
 registerRootComponent(() => <ExpoRoot context={ctx} />);

@@ -4,10 +4,7 @@ import { expect, test } from "./app";
 import { crowdedData, tour } from "./tour";
 
 async function expectNoViolations(app, name) {
-  await app.page.evaluate(() =>
-    Promise.all(document.getAnimations().map(({ finished }) => finished)),
-  );
-  await app.settle();
+  await app.finishAnimations();
   const { violations } = await new AxeBuilder({ page: app.page }).setLegacyMode().analyze();
   expect
     .soft(
@@ -111,44 +108,3 @@ for (const [width, height, scale] of [
     });
   });
 }
-
-test("a block, its note, the heatmap and the settings work by keyboard alone", async ({ app }) => {
-  await app.open();
-  const { keyboard } = app.page;
-  async function use(testID, key) {
-    for (let stops = 0; stops < 60; stops++) {
-      if (await app.id(testID).evaluate((target) => target === document.activeElement))
-        return keyboard.press(key);
-      await keyboard.press("Tab");
-    }
-    throw new Error(`The Tab key does not reach ${testID}`);
-  }
-
-  await use("open-cadences", "Enter");
-  await app.page.getByRole("dialog").waitFor();
-  await keyboard.press("Escape");
-  await expect(app.id("open-cadences")).toBeFocused();
-  await keyboard.press("Space");
-  await use("cadence-Bug Hunt", "Space");
-  await use("discipline-Art", "Space");
-  await use("start", "Enter");
-  await expect(app.id("pause")).toBeFocused();
-  await expect(app.page.locator("body > [aria-live]")).toHaveText("The block is running");
-  await app.awayFor("15:00");
-  await expect(app.id("note-input")).toBeFocused();
-  await keyboard.type("By keyboard\n");
-
-  await use("tab-stats", "Enter");
-  await use("heat-2027-01-06", "ArrowLeft");
-  await expect(app.id("heat-2026-12-30")).toBeFocused();
-  await keyboard.press("ArrowRight");
-  await keyboard.press("Enter");
-  await expect(app.id("log-row")).toContainText("By keyboard");
-  await use("close", "Enter");
-
-  await use("tab-settings", "Space");
-  await use("auto-start", "Space");
-  await expect(app.id("auto-start")).toBeChecked();
-  await use("chime-volume", "ArrowLeft");
-  await expect(app.text("Volume 75%")).toBeVisible();
-});

@@ -69,6 +69,14 @@ class App {
   /** Lets the work that a tap has queued finish; the paused clock does not hold it up. */
   settle = () => new Promise((resolve) => setTimeout(resolve, 150));
 
+  /** A sheet takes the focus only once it has slid in. */
+  async finishAnimations() {
+    await this.page.evaluate(() =>
+      Promise.all(document.getAnimations().map(({ finished }) => finished)),
+    );
+    await this.settle();
+  }
+
   async setVisibility(state) {
     await this.settle();
     await this.page.evaluate((value) => window.setVisibility(value), state);

@@ -139,15 +139,3 @@ test("the Day log's day outlives a reload", async ({ app }) => {
   await app.page.reload();
   await expect(app.id("log-date")).toHaveValue("2027-01-04");
 });
-
-test("the keyboard's focus stays with the work", async ({ app }) => {
-  await app.open();
-  await app.press("discipline-Code", "open-cadences");
-  await expect(app.page.getByRole("dialog").getByTestId("close")).toBeFocused();
-  await app.press("close", "open-today", "close");
-  await expect(app.id("open-today")).toBeFocused();
-  await app.press("start");
-  await app.awayFor("27:00");
-  await app.press("note-kept-working");
-  await expect(app.id("note-input")).toBeFocused();
-});

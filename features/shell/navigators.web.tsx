@@ -6,6 +6,8 @@ import { StyleSheet, View } from "react-native";
 
 import { TabBar } from "./TabBar";
 
+import { isFocusLost } from "@/platform/keyboardFocus.web";
+
 /** Mounts when first shown, and keeps its state while it is hidden. */
 function Scene({ isFocused, children }: { isFocused: boolean; children: ReactNode }): ReactNode {
   const [wasShown, setShown] = useState(isFocused);
@@ -14,9 +16,7 @@ function Scene({ isFocused, children }: { isFocused: boolean; children: ReactNod
   // Hiding drops the keyboard's focus, so on return it goes back to the button that led away.
   const lastFocused = useRef<unknown>(null);
   useEffect(() => {
-    const isLost =
-      !document.activeElement?.checkVisibility() || document.activeElement === document.body;
-    if (isFocused && isLost && lastFocused.current instanceof HTMLButtonElement)
+    if (isFocused && isFocusLost() && lastFocused.current instanceof HTMLButtonElement)
       lastFocused.current.focus({ preventScroll: true });
   }, [isFocused]);
 
