@@ -1,4 +1,4 @@
-// Each weight by its own path: the packages' indexes would bundle every weight.
+// Each font by its own path: the packages' indexes would bundle them all.
 import Feather from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf";
 import { DMSans_400Regular } from "@expo-google-fonts/dm-sans/400Regular";
 import { DMSans_500Medium } from "@expo-google-fonts/dm-sans/500Medium";
