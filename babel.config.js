@@ -1,13 +1,11 @@
-const isIn = (folder) => (file) => file?.replaceAll("\\", "/").includes(`/${folder}/`) ?? false;
-
 const WEB_OVERRIDES = [
   {
     // Metro's inline requires cannot see through an index that re-exports defaults, so the web would
     // run all of react-native-web at launch. Making more imports lazy costs more than it saves.
-    test: isIn("node_modules"),
+    test: "./node_modules",
     presets: [["babel-preset-expo", { web: { lazyImports: (path) => path.startsWith("./") } }]],
   },
-  { test: isIn("expo-router/build"), plugins: ["./plugins/babelSharedHelpers"] },
+  { test: "./node_modules/expo-router/build", plugins: ["./plugins/babelSharedHelpers"] },
 ];
 
 module.exports = (api) => ({
