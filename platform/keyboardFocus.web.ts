@@ -1,8 +1,11 @@
 // A browser drops the focus when its control is removed, hidden or disabled.
 import { nextTask } from "./nextTask";
 
-const ACTING_KEYS = ["Enter", " ", "Escape"];
 const CONTROLS = "button, input, [tabindex='0']";
+
+/** A space in a field is only typing. */
+const isActing = ({ key, target }: KeyboardEvent): boolean =>
+  key === "Enter" || key === "Escape" || (key === " " && !(target instanceof HTMLInputElement));
 
 const controlsInFront = (): HTMLElement[] => [
   ...(document.querySelector("[aria-modal]") ?? document).querySelectorAll<HTMLElement>(CONTROLS),
@@ -21,14 +24,14 @@ export function keepKeyboardFocus(): void {
   /** The controls up to the one on which a key is down. */
   let leadingUp: HTMLElement[] = [];
 
-  function notePlace({ key, repeat, target }: KeyboardEvent): void {
-    if (repeat || !ACTING_KEYS.includes(key)) return;
+  function notePlace(event: KeyboardEvent): void {
+    if (event.repeat || !isActing(event)) return;
     const controls = controlsInFront();
-    leadingUp = controls.slice(0, controls.indexOf(target as HTMLElement) + 1);
+    leadingUp = controls.slice(0, controls.indexOf(event.target as HTMLElement) + 1);
   }
 
-  async function restorePlace({ key }: KeyboardEvent): Promise<void> {
-    if (!ACTING_KEYS.includes(key)) return;
+  async function restorePlace(event: KeyboardEvent): Promise<void> {
+    if (!isActing(event)) return;
     const before = leadingUp.splice(0);
     // Space presses a button only once the key is up.
     await nextTask();
