@@ -7,6 +7,9 @@ export { expect };
 
 export const at = (time, day = "2027-01-06") => Date.parse(`${day}T${time}+05:30`);
 
+/** More than any screen has for the Tab key. */
+export const MOST_STOPS = 100;
+
 /** Records bells and notifications, and lets a test hide the tab, which headless Chromium cannot. */
 function instrumentPage() {
   window.rung = [];
@@ -55,6 +58,17 @@ class App {
 
   async press(...testIDs) {
     for (const testID of testIDs) await this.id(testID).click();
+  }
+
+  /** Tabs to a control, and presses a key on it. */
+  async operate(testID, key = "Enter") {
+    await this.finishAnimations();
+    for (let stops = 0; stops < MOST_STOPS; stops++) {
+      if (await this.id(testID).evaluate((target) => target === document.activeElement))
+        return this.page.keyboard.press(key);
+      await this.page.keyboard.press("Tab");
+    }
+    throw new Error(`The Tab key does not reach ${testID}`);
   }
 
   async fill(fields) {

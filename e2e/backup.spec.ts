@@ -111,11 +111,7 @@ test("a backup is restored by keyboard alone", async ({ app }) => {
 
   for (const testID of ["confirm", "restore-done"]) {
     await app.id(testID).waitFor();
-    await expect(async () => {
-      await keyboard.press("Tab");
-      await expect(app.id(testID)).toBeFocused({ timeout: 50 });
-    }).toPass({ intervals: [0], timeout: 10_000 });
-    await keyboard.press("Enter");
+    await app.operate(testID);
   }
   // The file's last block has no note yet.
   await expect(app.id("note-input")).toBeFocused();

@@ -1,19 +1,7 @@
-import { at, expect, test } from "./app";
+import { at, expect, MOST_STOPS, test } from "./app";
 import { crowdedData, tour } from "./tour";
 
 import { byMonth, openTask, projectDue } from "@/__tests__/support/factories";
-
-const MOST_STOPS = 100;
-
-async function operate(app, testID, key = "Enter") {
-  await app.finishAnimations();
-  for (let stops = 0; stops < MOST_STOPS; stops++) {
-    if (await app.id(testID).evaluate((target) => target === document.activeElement))
-      return app.page.keyboard.press(key);
-    await app.page.keyboard.press("Tab");
-  }
-  throw new Error(`The Tab key does not reach ${testID}`);
-}
 
 const focused = (app) => app.page.locator(":focus").filter({ visible: true });
 
@@ -49,7 +37,7 @@ test("the keyboard leads to every screen and control, and never loses its place"
   app.press = async (...testIDs) => {
     for (const testID of testIDs) {
       await app.context.clock.runFor(600);
-      await operate(app, testID);
+      await app.operate(testID);
     }
   };
   await tour(app, async (name) => {
@@ -71,23 +59,23 @@ test("when a control goes, the one that follows it takes the focus", async ({ ap
   await app.settle();
   await expect(focused(app), "a key on no control moves nothing").toHaveCount(0);
 
-  await operate(app, "milestone-banner");
+  await app.operate("milestone-banner");
   const [, second] = await app.page.getByTestId("plan-open-task").allTextContents();
   await app.page.getByTestId("plan-later").first().press("Enter");
   await expect(focused(app)).toHaveText(second);
 
-  await operate(app, "close");
-  await operate(app, "tab-tasks");
+  await app.operate("close");
+  await app.operate("tab-tasks");
   await app.page.getByTestId("task-tick").first().press("Space");
   await expect(app.page.getByTestId("task-tick")).toHaveCount(2);
   await expect(app.page.getByTestId("task-tick").first()).toBeFocused();
 
-  await operate(app, "tab-timer");
-  await operate(app, "discipline-Code");
-  await operate(app, "start");
+  await app.operate("tab-timer");
+  await app.operate("discipline-Code");
+  await app.operate("start");
   await app.awayFor("25:00");
   await keyboard.type("Half a note");
-  await operate(app, "note-dismiss");
+  await app.operate("note-dismiss");
   await expect(focused(app)).toHaveText("Keep editing");
   await keyboard.press("Enter");
   await expect(app.id("note-dismiss")).toBeFocused();
@@ -109,31 +97,31 @@ test("a block, its note, the heatmap and the settings work by keyboard alone", a
   await app.open();
   const { keyboard } = app.page;
 
-  await operate(app, "open-cadences", "Enter");
+  await app.operate("open-cadences", "Enter");
   await app.page.getByRole("dialog").waitFor();
   await keyboard.press("Escape");
   await expect(app.id("open-cadences")).toBeFocused();
   await keyboard.press("Space");
-  await operate(app, "cadence-Bug Hunt", "Space");
-  await operate(app, "discipline-Art", "Space");
-  await operate(app, "start", "Enter");
+  await app.operate("cadence-Bug Hunt", "Space");
+  await app.operate("discipline-Art", "Space");
+  await app.operate("start", "Enter");
   await expect(app.id("pause")).toBeFocused();
   await expect(app.page.locator("body > [aria-live]")).toHaveText("The block is running");
   await app.awayFor("15:00");
   await expect(app.id("note-input")).toBeFocused();
   await keyboard.type("By keyboard\n");
 
-  await operate(app, "tab-stats", "Enter");
-  await operate(app, "heat-2027-01-06", "ArrowLeft");
+  await app.operate("tab-stats", "Enter");
+  await app.operate("heat-2027-01-06", "ArrowLeft");
   await expect(app.id("heat-2026-12-30")).toBeFocused();
   await keyboard.press("ArrowRight");
   await keyboard.press("Enter");
   await expect(app.id("log-row")).toContainText("By keyboard");
-  await operate(app, "close", "Enter");
+  await app.operate("close", "Enter");
 
-  await operate(app, "tab-settings", "Space");
-  await operate(app, "auto-start", "Space");
+  await app.operate("tab-settings", "Space");
+  await app.operate("auto-start", "Space");
   await expect(app.id("auto-start")).toBeChecked();
-  await operate(app, "chime-volume", "ArrowLeft");
+  await app.operate("chime-volume", "ArrowLeft");
   await expect(app.text("Volume 75%")).toBeVisible();
 });

@@ -31,7 +31,9 @@ export const isDay = (text: string): boolean =>
 
 export const TIME_PATTERN = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
 
-export const isTimeOfDay = (text: string): boolean => new RegExp(`^${TIME_PATTERN}$`).test(text);
+export const TIME_OF_DAY = new RegExp(`^${TIME_PATTERN}$`);
+
+export const isTimeOfDay = (text: string): boolean => TIME_OF_DAY.test(text);
 
 export const startOfMinute = (instant: number): number => instant - (instant % MINUTE);
 

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import { TIME_PATTERN } from "./calendar";
+import { TIME_OF_DAY, TIME_PATTERN } from "./calendar";
 import { lengthOf } from "./text";
 
 export const DISCIPLINES = [
@@ -158,7 +158,7 @@ export const blockStartEntries = {
   startedAt: instant,
   /** The local day and time where it started, so that travel does not move history. */
   day,
-  time: matching(new RegExp(`^${TIME_PATTERN}$`)),
+  time: matching(TIME_OF_DAY),
 };
 
 export const blockSchema = v.object({
