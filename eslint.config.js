@@ -30,7 +30,7 @@ const NOT_IN_HERMES = "Hermes, the engine on phones, lacks this; Node would not 
 
 const BANNED_PACKAGES = [
   { name: "date-fns", message: "Import each function by its own path." },
-  { name: "@expo/vector-icons", message: "Import the one family by its own path." },
+  { name: "@expo/vector-icons", message: "This would bundle every family. Use Icon." },
   { name: "expo-constants", message: "Only expo-router needs this." },
   { name: "expo/fetch", message: NO_NETWORK },
   ...["react-native-reanimated", "react-native-worklets"].map((name) => ({
