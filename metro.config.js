@@ -9,10 +9,9 @@ config.resolver.blockList = [
   /node_modules[\\/]react-native-worklets[\\/]/,
 ].flat();
 
-// A module runs when it is first used, so a launch pays for the Timer alone. On the web Babel
-// rewrites the imports instead of Metro: see babel.config.js.
-config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
-  transform: { inlineRequires: true, experimentalImportSupport: platform !== "web" },
+// A module runs when it is first used, so a launch pays for the Timer alone.
+config.transformer.getTransformOptions = async () => ({
+  transform: { inlineRequires: true, experimentalImportSupport: true },
 });
 
 module.exports = config;

@@ -2,8 +2,3 @@ declare module "*.wav" {
   const asset: number;
   export default asset;
 }
-
-declare module "*.ttf" {
-  const asset: number;
-  export default asset;
-}

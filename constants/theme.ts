@@ -49,7 +49,6 @@ export const TEXT_SCALE_CAP = 1.4;
 export const glow = `0 4px 16px ${palette.accent}47`;
 
 export const fonts = {
-  icons: "Feather",
   display: "Syne_700Bold",
   regular: "DMSans_400Regular",
   medium: "DMSans_500Medium",

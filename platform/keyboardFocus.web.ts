@@ -1,5 +1,6 @@
 // A browser drops the focus when its control is removed, hidden or disabled.
 import { nextTask } from "./nextTask";
+import type { Unsubscribe } from "./types";
 
 const CONTROLS = "button, input, [tabindex='0']";
 
@@ -14,13 +15,24 @@ const controlsInFront = (): HTMLElement[] => [
 const isUsable = (control: Element): boolean =>
   control.checkVisibility() && !control.matches(":disabled");
 
-export function isFocusLost(): boolean {
+function isFocusLost(): boolean {
   const focused = document.activeElement;
   return !focused || focused === document.body || !isUsable(focused);
 }
 
-/** When a key takes away the control that it acted on, the one now in its place gets the focus. */
-export function keepKeyboardFocus(): void {
+/** The buttons that have had the focus and are still in the page, the latest last. */
+let visited: HTMLElement[] = [];
+
+function noteVisit({ target }: FocusEvent): void {
+  if (target instanceof HTMLButtonElement)
+    visited = [...visited.filter((button) => button.isConnected && button !== target), target];
+}
+
+export function returnKeyboardFocus(): void {
+  if (isFocusLost()) visited.findLast(isUsable)?.focus({ preventScroll: true });
+}
+
+export function keepKeyboardFocus(): Unsubscribe {
   /** The controls up to the one on which a key is down. */
   let leadingUp: HTMLElement[] = [];
 
@@ -42,6 +54,10 @@ export function keepKeyboardFocus(): void {
     (next ?? previous)?.focus();
   }
 
-  addEventListener("keydown", notePlace, { capture: true });
-  addEventListener("keyup", (event) => void restorePlace(event), { capture: true });
+  const listening = new AbortController();
+  const options = { capture: true, signal: listening.signal };
+  addEventListener("focusin", noteVisit, options);
+  addEventListener("keydown", notePlace, options);
+  addEventListener("keyup", (event) => void restorePlace(event), options);
+  return () => listening.abort();
 }

@@ -39,11 +39,5 @@
     <noscript>The timer needs JavaScript.</noscript>
     <div id="root"></div>
     <div id="announcer" aria-live="polite"></div>
-    <script>
-      // The router and the clock need the browser's locale data before the first frame. Loading it
-      // here uses the time in which the page would only wait for the bundle.
-      "a".localeCompare("b");
-      new Intl.DateTimeFormat(navigator.language, { hour: "numeric" });
-    </script>
   </body>
 </html>

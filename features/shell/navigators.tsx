@@ -1,11 +1,16 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
+import { enableScreens } from "react-native-screens";
 
 import { TabBar } from "./TabBar";
 
 import { useReducedMotion } from "@/components/ui/Motion";
 import { palette } from "@/constants/theme";
+import { returnKeyboardFocus } from "@/platform/keyboardFocus";
+
+// On by default only on phones. Without it, the Tab key reaches the tabs that are hidden.
+enableScreens();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 
@@ -15,6 +20,7 @@ export function StackNavigator(): ReactNode {
     <ThemeProvider value={THEME}>
       {/* Not native modals: iOS would drop a sheet that is presented from beneath one. */}
       <Stack
+        screenListeners={{ focus: returnKeyboardFocus }}
         screenOptions={{ headerShown: false, animation: isReduced ? "fade" : "slide_from_bottom" }}
       />
     </ThemeProvider>

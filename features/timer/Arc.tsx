@@ -1,13 +1,13 @@
-import { type ReactNode, useCallback, useEffect, useMemo } from "react";
+import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { createArcMotion } from "./arcMotion";
-import { useLiveProp } from "./useLiveProp";
-import { useEachSecond } from "./useSecondsLeft";
+import { useCountdown } from "./useSecondsLeft";
 
 import { useReducedMotion } from "@/components/ui/Motion";
 import { palette } from "@/constants/theme";
+import { useApp } from "@/state/AppProvider";
 
 export const ARC_WIDTH = 8;
 
@@ -28,25 +28,28 @@ function Remaining({ size, color, fullSeconds, blockId }: Props): ReactNode {
   const isReduced = useReducedMotion();
   const ring = ringOf(size);
   const length = 2 * Math.PI * ring.r;
-  const [offset, setOffset] = useLiveProp("strokeDashoffset");
+  const { clock } = useApp();
+  const secondsLeftAt = useCountdown();
+  const [offset, setOffset] = useState(0);
   const motion = useMemo(
     () => createArcMotion((share) => setOffset(offsetAt(share, length))),
-    [length, setOffset],
+    [length],
   );
   useEffect(() => motion.stop, [motion]);
-  useEachSecond(
-    useCallback(
-      (seconds) => motion.moveTo(seconds / fullSeconds, blockId, !isReduced),
-      [motion, fullSeconds, blockId, isReduced],
-    ),
-  );
+  // Not `useClock`: most seconds move the arc by less than a step, and need no render.
+  useLayoutEffect(() => {
+    const follow = (now: number): void =>
+      motion.moveTo(secondsLeftAt(now) / fullSeconds, blockId, !isReduced);
+    follow(clock.getState());
+    return clock.subscribe(follow);
+  }, [clock, motion, secondsLeftAt, fullSeconds, blockId, isReduced]);
   return (
     <Circle
       {...ring}
       stroke={color}
       strokeLinecap="round"
       strokeDasharray={length}
-      {...offset}
+      strokeDashoffset={offset}
       testID="dial-arc"
     />
   );

@@ -1,14 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, useCallback, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Arc, ARC_WIDTH } from "./Arc";
 import { DIAL_TEXT_CAP, DialCaption } from "./DialCaption";
-import { useLiveProp } from "./useLiveProp";
-import { useEachSecond, useFullSeconds } from "./useSecondsLeft";
+import { useFullSeconds, useSecondsLeft } from "./useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
-import { palette, corners, gaps } from "@/constants/theme";
+import { corners, gaps, palette } from "@/constants/theme";
 import { isActive, timedPhaseOf } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -19,23 +18,18 @@ const LARGEST = 288;
 const REST_OF_SCREEN = 550;
 
 function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
-  const [text, setText] = useLiveProp("children");
-  useEachSecond(useCallback((seconds) => setText(countdownText(seconds)), [setText]));
+  const seconds = useSecondsLeft();
   const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
-  const lineHeight = Math.round(fontSize * 1.2);
-  const box = { width: size, height: lineHeight };
   return (
-    <View style={box}>
-      <AppText
-        variant="title"
-        role="timer"
-        allowFontScaling={false}
-        centered
-        testID="dial-time"
-        style={[styles.digits, box, { fontSize, lineHeight }]}
-        {...text}
-      />
-    </View>
+    <AppText
+      variant="title"
+      role="timer"
+      allowFontScaling={false}
+      testID="dial-time"
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
+    >
+      {countdownText(seconds)}
+    </AppText>
   );
 }
 
@@ -101,6 +95,4 @@ const styles = StyleSheet.create({
   },
   face: { position: "absolute", alignItems: "center", justifyContent: "center" },
   disc: { position: "absolute", inset: DISC_INSET, borderRadius: corners.pill },
-  // Out of the flow, sized and clipped, so that a new second lays out nothing around it.
-  digits: { position: "absolute", top: 0, left: 0, overflow: "hidden" },
 });

@@ -1,22 +1,20 @@
 import { router } from "expo-router";
-import { type ReactNode, useCallback, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useEachTick } from "./useEachTick";
-import { useLiveProp } from "./useLiveProp";
 import { useProgressToday } from "./useProgressToday";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
-import { palette, corners, gaps } from "@/constants/theme";
+import { corners, gaps, palette } from "@/constants/theme";
 import { workdayOf } from "@/lib/calendar";
 import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
 import { focusedSecs, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useApp, useData, useToday } from "@/state/AppProvider";
+import { useData, useSlowClock, useToday } from "@/state/AppProvider";
 
 /** It follows the running block by the minute, so keep it a leaf. */
 function FocusedTime(): ReactNode {
@@ -26,16 +24,14 @@ function FocusedTime(): ReactNode {
   const running = useData(({ timer, settings }) =>
     isInFocus(timer) && workdayOf(timer.block, settings) === today ? timer : null,
   );
-  const [text, setText] = useLiveProp("children");
-  const show = useCallback(
-    (now: number) => {
-      const minutes = running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0;
-      setText(t("timer.focused", { duration: durationText(recorded + minutes) }));
-    },
-    [recorded, running, setText],
+  const minutes = useSlowClock((now) =>
+    running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
   );
-  useEachTick(useApp().engine.slowClock, show);
-  return <AppText variant="strong" fills capped testID="today-minutes" {...text} />;
+  return (
+    <AppText variant="strong" fills capped testID="today-minutes">
+      {t("timer.focused", { duration: durationText(recorded + minutes) })}
+    </AppText>
+  );
 }
 
 export function TodayCard(): ReactNode {

@@ -8,7 +8,6 @@ export interface ArcMotion {
   stop: () => void;
 }
 
-/** Not Animated, which would have to load before the first frame for this one curve. */
 export function createArcMotion(draw: (share: number) => void): ArcMotion {
   let target: { share: number; blockId: string | undefined } | undefined;
   /** How far the arc is from its target. */

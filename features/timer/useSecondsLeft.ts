@@ -1,11 +1,9 @@
-import { useCallback, useMemo } from "react";
-
-import { useEachTick } from "./useEachTick";
+import { useMemo } from "react";
 
 import { SECOND } from "@/lib/calendar";
 import { chosenCadence } from "@/lib/timer/session";
 import { countdownOf, isActive } from "@/lib/timer/state";
-import { useApp, useClock, useData } from "@/state/AppProvider";
+import { useClock, useData } from "@/state/AppProvider";
 
 /** The length of the current phase; before a block starts, that of its focus. */
 export const useFullSeconds = (): number =>
@@ -14,7 +12,7 @@ export const useFullSeconds = (): number =>
   );
 
 /** What the dial reads at any time, rounded up. The timer is read once, and not at each tick. */
-function useCountdown(): (now: number) => number {
+export function useCountdown(): (now: number) => number {
   const timer = useData((data) => data.timer);
   const fullSeconds = useFullSeconds();
   return useMemo(() => {
@@ -26,12 +24,3 @@ function useCountdown(): (now: number) => number {
 
 /** Whatever uses this renders every second, so keep it a leaf. */
 export const useSecondsLeft = (): number => useClock(useCountdown());
-
-/** Tells `show` the seconds that are left, without a render. */
-export function useEachSecond(show: (secondsLeft: number) => void): void {
-  const secondsLeftAt = useCountdown();
-  useEachTick(
-    useApp().clock,
-    useCallback((now) => show(secondsLeftAt(now)), [secondsLeftAt, show]),
-  );
-}
