@@ -1,11 +1,11 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
-import { mediaVolume } from "./mediaVolume";
 import type { Bell } from "./types";
 import { stopVibrating, vibrate } from "./vibration";
 
 import { BELL_SOUNDS } from "@/assets/sounds";
 import { SECOND } from "@/lib/calendar";
+import { NativeModules } from "react-native";
 
 /** A bell lasts 4 seconds. A player that has not finished by now never will. */
 const STALLED_AFTER = 10 * SECOND;
@@ -47,6 +47,18 @@ function release(player: AudioPlayer): void {
   player.pause();
   player.remove();
   player.release();
+}
+
+/**
+ * From 0 to 1, or null where it cannot be read. The library is missing from Expo Go, and is not
+ * linked on iOS, where it would take over the audio session and let the mute switch silence the
+ * chime. Loading it there is fatal, whatever catches it.
+ */
+async function mediaVolume(): Promise<number | null> {
+  if (!NativeModules.VolumeManager) return null;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const library: typeof import("react-native-volume-manager") = require("react-native-volume-manager");
+  return (await library.getVolume()).volume;
 }
 
 export const bell: Bell = {

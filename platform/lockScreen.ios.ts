@@ -1,5 +1,5 @@
 // iOS: one Live Activity. It counts down with the app dead, but only the app can update or end it.
-import { isRunningInExpoGo } from "expo";
+import { requireOptionalNativeModule } from "expo";
 import type { LiveActivityFactory } from "expo-widgets";
 
 import { type ActivityCard, type ActivityProps, activityLayout } from "./liveActivity";
@@ -18,7 +18,7 @@ const LOOKS = {
 let factory: LiveActivityFactory<ActivityProps> | undefined;
 
 function createFactory(): LiveActivityFactory<ActivityProps> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it throws in Expo Go
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
   const library: typeof import("expo-widgets") = require("expo-widgets");
   return library.createLiveActivity("Timer", activityLayout);
 }
@@ -41,7 +41,8 @@ const propsOf = (current: LockScreenCard, next: LockScreenCard | undefined): Act
 
 export const lockScreen: LockScreen = {
   async show([current, next]) {
-    if (isRunningInExpoGo()) return;
+    // Expo Go lacks it, and loading the library without it is fatal, whatever catches it.
+    if (!requireOptionalNativeModule("ExpoWidgets")) return;
     factory ??= createFactory();
     const running = factory.getInstances();
     const kept = current && running[0];

@@ -1,5 +1,5 @@
 // Replaces the native modules, and nothing else.
-import { AccessibilityInfo, AppState, Vibration } from "react-native";
+import { AccessibilityInfo, AppState, NativeModules, Platform, Vibration } from "react-native";
 
 import { vibrate } from "./notificationCenter";
 import { listen, phone, resetPhone } from "./phone";
@@ -21,6 +21,16 @@ jest.mock("expo/src/environment/ExpoGo", () => ({
   isRunningInExpoGo: () => jest.requireActual("./phone").phone.isExpoGo,
   getExpoGoProjectConfig: () => null,
 }));
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const requireOptionalNativeModule = (name) =>
+    name === "ExpoWidgets"
+      ? !jest.requireActual("./phone").phone.isExpoGo && {}
+      : expo.requireOptionalNativeModule(name);
+  return Object.create(expo, {
+    requireOptionalNativeModule: { value: requireOptionalNativeModule },
+  });
+});
 jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./asyncStorage"));
 jest.mock("expo-localization", () => ({
   getCalendars: () => [{ uses24hourClock: jest.requireActual("./phone").phone.uses24HourClock }],
@@ -51,6 +61,9 @@ jest.mock("@/assets/sounds/bell_low.wav", () => "bell_low.wav");
 jest.mock("@/assets/sounds/bell_mid.wav", () => "bell_mid.wav");
 jest.mock("@/assets/sounds/bell_high.wav", () => "bell_high.wav");
 
+Object.defineProperty(NativeModules, "VolumeManager", {
+  get: () => (Platform.OS === "android" && !phone.isExpoGo ? {} : null),
+});
 Object.defineProperty(AppState, "currentState", { get: () => phone.appState });
 AppState.addEventListener = (_event, listener) => listen("appState", listener);
 AccessibilityInfo.isReduceMotionEnabled = async () => phone.reducedMotion;

@@ -1,7 +1,7 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
-import { enableScreens } from "react-native-screens";
+import { enableScreens, screensEnabled } from "react-native-screens";
 
 import { TabBar } from "./TabBar";
 
@@ -10,7 +10,7 @@ import { palette } from "@/constants/theme";
 import { returnKeyboardFocus } from "@/platform/keyboardFocus";
 
 // On by default only on phones. Without it, the Tab key reaches the tabs that are hidden.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.ground } };
 
