@@ -32,3 +32,8 @@ export const EMPTY_DATA: Data = {
   blocks: {},
   tasks: {},
 };
+
+export const changeSettings = (data: Data, changes: Partial<Settings>): Data => ({
+  ...data,
+  settings: { ...data.settings, ...changes },
+});

@@ -1,7 +1,26 @@
 import type { Day } from "./calendar";
 import { blocksOn, type History, minutesOf, totalMinutes } from "./history";
-import { escapeMarkdown } from "./markdown";
 import { taskTitle } from "./wording";
+
+/** Characters that are markup only where they stand, so that ordinary text gains no backslash. */
+const MARKUP = new RegExp(
+  [
+    String.raw`\\(?=[!-/:-@[-\x60{-~])`, // a backslash that would escape what follows
+    "`",
+    String.raw`<(?=\S)`, // a tag or an autolink
+    String.raw`&(?=#?\w+;)`, // an entity
+    String.raw`(?<=[^ ])\*|\*(?=[^ ])`, // emphasis, unless it stands alone
+    String.raw`(?<![\p{L}\p{N}]_*)_|_(?!_*[\p{L}\p{N}])`, // the same, unless inside a word
+    String.raw`(?<=\S)~`, // the end of GitHub's strikethrough
+  ].join("|"),
+  "gu",
+);
+
+/** Escapes one line of text so that, in the middle of a Markdown line, it renders as typed. */
+export function escapeMarkdown(text: string): string {
+  const escaped = text.replace(MARKUP, "\\$&");
+  return text.includes("](") ? escaped.replace(/[[\]]/g, "\\$&") : escaped;
+}
 
 /** A day's blocks as Markdown. */
 export function devlog(history: History, day: Day): string {

@@ -24,7 +24,7 @@ export function groupByMonth<T extends MonthlyRecord>(records: readonly T[]): By
 }
 
 /** `moved` are the few records that their id alone would not find. */
-const filingOf = memoizeWeak(<T extends MonthlyRecord>(records: readonly T[]) => {
+const indexMonth = memoizeWeak(<T extends MonthlyRecord>(records: readonly T[]) => {
   const [first] = records;
   const home = first ? homeMonthOf(first) : "";
   const unusual = records.filter(
@@ -37,13 +37,13 @@ const filingOf = memoizeWeak(<T extends MonthlyRecord>(records: readonly T[]) =>
 });
 
 /** Every change to a collection pays for this walk over its months, so there is only one. */
-const surveyOf = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>) => {
+const indexMonths = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>) => {
   const movedRecords: T[] = [];
   const monthsWithStrays: string[] = [];
   for (const month in months) {
     const records = months[month];
     if (!records?.length) continue;
-    const { sharedHome, moved } = filingOf(records);
+    const { sharedHome, moved } = indexMonth(records);
     if (moved.length > 0) movedRecords.push(...moved);
     if (sharedHome !== month) monthsWithStrays.push(month);
   }
@@ -61,7 +61,7 @@ export const findById = <T extends MonthlyRecord>(
 ): T | undefined =>
   id === null
     ? undefined
-    : (findInCreationMonth(months, id) ?? byId(surveyOf(months).movedRecords, id));
+    : (findInCreationMonth(months, id) ?? byId(indexMonths(months).movedRecords, id));
 
 const withoutIn = <T extends Identified>(
   months: ByMonth<T>,
@@ -88,7 +88,7 @@ export function upsert<T extends MonthlyRecord>(months: ByMonth<T>, record: T): 
 
 function withStraysAtHome<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> {
   let result = months;
-  for (const month of surveyOf(months).monthsWithStrays) {
+  for (const month of indexMonths(months).monthsWithStrays) {
     const records = months[month] ?? NO_RECORDS;
     for (const stray of records.filter((record) => homeMonthOf(record) !== month)) {
       result = withoutIn(result, month, stray.id);
@@ -101,7 +101,7 @@ function withStraysAtHome<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<
 /** Puts every record in its own month, once. A kill during a move can leave it otherwise. */
 export const refile = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> => {
   const atHome = withStraysAtHome(months);
-  return surveyOf(atHome)
+  return indexMonths(atHome)
     .movedRecords.filter((record) => findById(atHome, record.id) !== record)
     .reduce((result, twin) => withoutIn(result, homeMonthOf(twin), twin.id), atHome);
 });

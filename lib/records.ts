@@ -26,6 +26,11 @@ export interface Work {
 export const TONES = ["low", "mid", "high"] as const;
 export type Tone = (typeof TONES)[number];
 
+export type AlertSound = Tone | "quiet";
+
+export const alertSoundOf = (tone: Tone, volume: number): AlertSound =>
+  volume === 0 ? "quiet" : tone;
+
 export interface Limit {
   min: number;
   max: number;

@@ -1,10 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState } from "react-native";
 
-import { alerts, tray } from "./alerts";
-import { bell } from "./bell";
+import { alerts, tray } from "./alerts/alerts";
+import { bell } from "./alerts/bell";
 import { uses24HourClock } from "./clockStyle";
-import { lockScreen } from "./lockScreen";
+import { lockScreen } from "./lockScreen/lockScreen";
 import { confirmBeforeClosing, storage } from "./storage";
 import type { Device } from "./types";
 

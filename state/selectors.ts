@@ -1,6 +1,6 @@
 // What screens may show of the history. No figure is given until all that it needs has been read.
-import { type Key, locate } from "./storage/keys";
-import type { StoreState } from "./store";
+import { locate } from "./storage/keys";
+import { faultyKeys, type StoreState } from "./store";
 
 import type { Day } from "@/lib/calendar";
 import { blocksOn, type History, historyOf, monthsHolding } from "@/lib/history";
@@ -17,7 +17,7 @@ export const selectReadableHistory = ({ historyLoaded, data }: StoreState): Load
   historyLoaded ? historyOf(data) : "loading";
 
 export function selectHistory(state: StoreState): Loadable<History> {
-  const lacksMonth = (Object.keys(state.faults) as Key[]).some((key) => locate(key).month !== null);
+  const lacksMonth = faultyKeys(state.faults).some((key) => locate(key).month !== null);
   return state.historyLoaded && lacksMonth ? "unreadable" : selectReadableHistory(state);
 }
 

@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { type AlertState, INITIAL_ALERT_STATE } from "./alerts/state";
 import type { Key } from "./storage/keys";
 import type { Fault } from "./storage/persistence";
-import type { Toast } from "./toasts";
 
 import { type Day, dayOf } from "@/lib/calendar";
 import { type Data, EMPTY_DATA } from "@/lib/data";
@@ -36,6 +35,9 @@ export interface StoreState extends LoadState, AlertState {
 
 export type Store = StoreApi<StoreState>;
 
+export const faultyKeys = (faults: StoreState["faults"]): Key[] =>
+  (Object.keys(faults) as Key[]).sort();
+
 export const NOTHING_LOADED: LoadState = {
   historyLoaded: false,
   faults: {},
@@ -54,3 +56,14 @@ export const createAppStore = (): Store =>
     calendarDay: dayOf(Date.now()),
     uses24HourClock: true,
   }));
+
+export type Toast =
+  "saveFailed" | "storageFull" | "full" | "eraseFailed" | "erased" | "bellFailed" | "shareFailed";
+
+export function setToast(store: Store, toast: Toast, shown: boolean): void {
+  const { toasts } = store.getState();
+  if (toasts.includes(toast) === shown) return;
+  store.setState({
+    toasts: shown ? [...toasts, toast] : toasts.filter((other) => other !== toast),
+  });
+}

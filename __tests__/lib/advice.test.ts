@@ -2,9 +2,9 @@ import { C, crunch, inDays, PROJECT, worked } from "../support/crunch";
 import { byMonth, dataOf } from "../support/factories";
 import { at } from "../support/time";
 
+import { changeSettings } from "@/lib/data";
 import { chooseCadence } from "@/lib/edits/choice";
 import { updateProject } from "@/lib/edits/projects";
-import { changeSettings } from "@/lib/edits/settings";
 import { ship } from "@/lib/edits/shipping";
 import { setPutOff } from "@/lib/edits/tasks";
 import { adviceFor, dismissAdvice } from "@/lib/plan/advice";

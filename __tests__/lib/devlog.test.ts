@@ -4,8 +4,7 @@ import * as fc from "fast-check";
 import { byMonth, dataOf, finishedBlock, openTask } from "../support/factories";
 import { at, TODAY } from "../support/time";
 
-import { devlog } from "@/lib/devlog";
-import { escapeMarkdown } from "@/lib/markdown";
+import { devlog, escapeMarkdown } from "@/lib/devlog";
 import { oneLine } from "@/lib/text";
 
 const childrenOf = (node) => {

@@ -11,7 +11,7 @@ import { cadenceForm } from "@/lib/forms/cadence";
 import { readForm } from "@/lib/forms/fields";
 import { dayStartForm } from "@/lib/forms/settings";
 import { isolate } from "@/lib/text";
-import { unattendedRun } from "@/lib/timer/unattendedRun";
+import { unattendedRun } from "@/lib/timer/session";
 import { clockText } from "@/lib/wording";
 
 const TYPED = {

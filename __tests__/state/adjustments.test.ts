@@ -15,7 +15,7 @@ import { at, TODAY } from "../support/time";
 
 import { HOUR, MINUTE, toIso } from "@/lib/calendar";
 import { blocksOn } from "@/lib/history";
-import { isQuestioned } from "@/lib/timer/disown";
+import { isConfirming } from "@/lib/timer/disown";
 import { overtimeSecs } from "@/lib/timer/overtime";
 import { remainingMs } from "@/lib/timer/state";
 
@@ -243,9 +243,9 @@ describe("disowning", () => {
     [null, ["22:00", "23:30"]],
   ])("ends the chain, whatever the answer about the running block (%s)", async (answer, times) => {
     const app = await openAfterFourStarts();
-    expect(isQuestioned(app.timer())).toBe(true);
+    expect(isConfirming(app.timer())).toBe(true);
     if (answer) app.commands[answer]();
-    expect(isQuestioned(app.timer())).toBe(!answer);
+    expect(isConfirming(app.timer())).toBe(!answer);
     await settle();
     await kill();
     await wait(9 * HOUR);

@@ -10,12 +10,28 @@ import {
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { Labelled } from "./Labelled";
-import { useTypingLock } from "./useTypingLock";
+import { useModalLock } from "../ui/ModalLock";
 import { IsWindowReady } from "../ui/SheetHost";
 import { useScreenEvent } from "../ui/useScreenEvent";
 
-import { palette, corners, fonts, gaps } from "@/constants/theme";
+import { corners, fonts, gaps, palette } from "@/constants/theme";
 import { useApp } from "@/state/AppProvider";
+
+/** Long enough for the tap that took the focus away to land. */
+const TAP_MS = 300;
+
+/** Holds back the note sheet while a field has the focus, since it would take the rest of the keys. */
+function useTypingLock(): (hasFocus: boolean) => void {
+  const [isLocked, setLocked] = useState(false);
+  const release = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useModalLock(isLocked);
+  useScreenEvent("blur", () => setLocked(false));
+  return (hasFocus) => {
+    clearTimeout(release.current);
+    if (hasFocus) setLocked(true);
+    else release.current = setTimeout(setLocked, TAP_MS, false);
+  };
+}
 
 export interface TextBoxProps extends TextInputProps {
   label: string;

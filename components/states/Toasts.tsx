@@ -6,7 +6,7 @@ import { Notice, type NoticeAction } from "../ui/Notice";
 
 import { t } from "@/locales/i18n";
 import { useCommands, useStoreState } from "@/state/AppProvider";
-import type { Toast } from "@/state/toasts";
+import type { Toast } from "@/state/store";
 
 /** They stay until they are mended or dismissed. */
 export function Toasts({ actions }: { actions?: Partial<Record<Toast, NoticeAction>> }): ReactNode {

@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ActionButton } from "./ActionButton";
+import { AppText } from "./AppText";
 import { layout } from "./layout";
+import { useAnnounce } from "./useAnnounce";
 
 import { t } from "@/locales/i18n";
 
@@ -32,5 +34,28 @@ export function ConfirmButtons({
         testID={confirmID}
       />
     </View>
+  );
+}
+
+interface DiscardProps {
+  onDiscard: () => void;
+  onKeep: () => void;
+}
+
+/** Takes the place of a form's buttons, so that what would be lost stays in view. */
+export function DiscardQuestion({ onDiscard, onKeep }: DiscardProps): ReactNode {
+  useAnnounce(t("discard.title"));
+  return (
+    <>
+      <AppText variant="strong" color="danger" role="alert">
+        {t("discard.title")}
+      </AppText>
+      <ConfirmButtons
+        cancelLabel={t("discard.keep")}
+        confirmLabel={t("discard.confirm")}
+        onCancel={onKeep}
+        onConfirm={onDiscard}
+      />
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "./AppText";
 import { layout } from "./layout";
-import { PillChoice, type PillChoiceProps } from "./PillChoice";
+import { PillChoice, type PillChoiceProps } from "./Pill";
 
 import { disciplineColors } from "@/constants/theme";
 import { type Discipline, DISCIPLINES } from "@/lib/records";

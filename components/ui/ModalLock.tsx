@@ -1,7 +1,8 @@
 // One thing at a time: the note prompt waits while a sheet, a form or a field is in use.
 import { createContext, type ReactNode, use, useLayoutEffect, useState } from "react";
-import { Platform } from "react-native";
 import { createStore, type StoreApi, useStore } from "zustand";
+
+import { MODAL_EXIT_MS } from "@/platform/input/modals";
 
 interface Counts {
   locks: number;
@@ -11,9 +12,6 @@ interface Counts {
 const createCounts = (): StoreApi<Counts> => createStore(() => ({ locks: 0, sheets: 0 }));
 
 const OpenCounts = createContext(createCounts());
-
-/** iOS drops a modal that is presented while the last one is still sliding away. */
-const RELEASE_DELAY_MS = Platform.OS === "ios" ? 600 : 0;
 
 export function ModalLockProvider({ children }: { children: ReactNode }): ReactNode {
   const [counts] = useState(createCounts);
@@ -32,7 +30,7 @@ function useCounted(name: keyof Counts, isCounted: boolean, releaseDelay: number
 }
 
 export const useModalLock = (isLocked: boolean): void =>
-  useCounted("locks", isLocked, RELEASE_DELAY_MS);
+  useCounted("locks", isLocked, MODAL_EXIT_MS);
 
 export function useCountSheet(): void {
   useModalLock(true);

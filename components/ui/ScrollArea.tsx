@@ -12,7 +12,7 @@ import {
 } from "react";
 import { ScrollView, type ScrollViewProps, type View } from "react-native";
 
-import { reveal } from "@/platform/reveal";
+import { reveal } from "@/platform/input/reveal";
 
 export const RequestReveal = createContext<((target: View) => void) | null>(null);
 

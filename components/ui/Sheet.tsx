@@ -2,7 +2,7 @@ import { type ReactNode, use, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
-import { DiscardQuestion } from "./DiscardQuestion";
+import { DiscardQuestion } from "./ConfirmButtons";
 import { IconAction } from "./IconAction";
 import { layout } from "./layout";
 import { ScrollArea } from "./ScrollArea";

@@ -12,7 +12,7 @@ import { useScreenEvent } from "./useScreenEvent";
 import { Toasts } from "../states/Toasts";
 
 import { corners, gaps, palette } from "@/constants/theme";
-import { isSecondTap, unfocusableProps } from "@/platform/taps";
+import { isSecondTap, unfocusableProps } from "@/platform/input/taps";
 
 export interface HostedSheet {
   label: string;

@@ -8,7 +8,7 @@ import {
 } from "react-native";
 
 import { sizes } from "@/constants/theme";
-import { isSecondTap, spaceBarProps } from "@/platform/taps";
+import { isSecondTap, spaceBarProps } from "@/platform/input/taps";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;

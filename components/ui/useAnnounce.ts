@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { Platform } from "react-native";
 
-import { announce } from "@/platform/announce";
+import { announce } from "@/platform/input/announce";
 
 /** iOS has no live regions, so a message that appears has to be announced. */
 export function useAnnounce(message: string | undefined): void {

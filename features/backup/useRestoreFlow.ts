@@ -1,5 +1,5 @@
 import { memoizeWeak } from "@/lib/memoize";
-import { backupFiles } from "@/platform/backupFile";
+import { backupFiles } from "@/platform/files/backupFile";
 import type { App } from "@/state/app";
 import { useApp } from "@/state/AppProvider";
 import { createRestoreFlow, type RestoreFlow } from "@/state/backup/restoreFlow";

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useModalLock } from "@/components/ui/ModalLock";
-import { backupFiles } from "@/platform/backupFile";
+import { backupFiles } from "@/platform/files/backupFile";
 import { useApp } from "@/state/AppProvider";
 import { saveBackup, type SaveResult } from "@/state/backup/save";
 

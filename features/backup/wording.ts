@@ -2,7 +2,7 @@ import { keyText } from "@/features/shell/storageWording";
 import { dayOf, timeOf } from "@/lib/calendar";
 import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { backupFiles } from "@/platform/backupFile";
+import { backupFiles } from "@/platform/files/backupFile";
 import { useClockText } from "@/state/AppProvider";
 import type { Key } from "@/state/storage/keys";
 

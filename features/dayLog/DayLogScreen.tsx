@@ -19,8 +19,8 @@ import { type Day, isDay, type LocalTime, workdayOf } from "@/lib/calendar";
 import { devlog } from "@/lib/devlog";
 import { blocksOn } from "@/lib/history";
 import { t } from "@/locales/i18n";
+import { shareMarkdown } from "@/platform/files/share";
 import { logged } from "@/platform/log";
-import { shareMarkdown } from "@/platform/share";
 import { useApp, useStoreState, useToday } from "@/state/AppProvider";
 import { isLoaded, selectHistoryOfDay } from "@/state/selectors";
 

@@ -2,16 +2,15 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { OUTLOOK_COLORS } from "./outlookColors";
 import { usePlan } from "./usePlan";
+import { OUTLOOK_COLORS } from "./VerdictCard";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { corners, gaps, palette } from "@/constants/theme";
-import { openProject } from "@/features/projects/openProject";
-import { ProjectPicker } from "@/features/projects/ProjectPicker";
+import { openProject, ProjectPicker } from "@/features/projects/ProjectList";
 import { activeProject, deadlineOf } from "@/lib/milestone";
 import { verdictOf } from "@/lib/plan/plan";
 import type { Project } from "@/lib/records";

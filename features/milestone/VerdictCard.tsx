@@ -2,14 +2,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Figures } from "./Figures";
-import { OUTLOOK_COLORS } from "./outlookColors";
 
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { useAnnounce } from "@/components/ui/useAnnounce";
-import { corners, palette } from "@/constants/theme";
-import type { Plan } from "@/lib/plan/plan";
+import { type Color, corners, palette } from "@/constants/theme";
+import type { Outlook, Plan } from "@/lib/plan/plan";
 import {
   basisText,
   minutesText,
@@ -19,6 +18,15 @@ import {
 } from "@/lib/plan/wording";
 import { joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
+
+export const OUTLOOK_COLORS: Record<Outlook["kind"], Color> = {
+  onTrack: "good",
+  tight: "caution",
+  tooMuch: "danger",
+  noPace: "text",
+  noTasks: "text",
+  overdue: "text",
+};
 
 /** The work that fits, and after it the work that does not, or else the time to spare. */
 function FitBar({ plan: { outlook, minutesLeft } }: { plan: Plan }): ReactNode {

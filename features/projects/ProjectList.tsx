@@ -1,9 +1,12 @@
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Pill } from "@/components/ui/Pill";
+import { Sheet } from "@/components/ui/Sheet";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { deadlineOf } from "@/lib/milestone";
@@ -12,6 +15,10 @@ import { activeFirst } from "@/lib/taskGroups";
 import { deadlineText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCalendarDay, useData } from "@/state/AppProvider";
+
+/** Its plan, or while it has no milestone the form that sets one. */
+export const openProject = ({ id, milestoneDate }: Project): void =>
+  router.push(milestoneDate ? `/plan/${id}` : `/project/${id}`);
 
 interface RowProps {
   project: Project;
@@ -54,6 +61,27 @@ export function ProjectList({ onPress, empty }: Props): ReactNode {
       windowSize={3}
       contentContainerStyle={[layout.content, styles.list]}
     />
+  );
+}
+
+interface PickerProps {
+  title: string;
+  onPick: (project: Project) => void;
+  /** The button for an answer that is not in the list. */
+  other?: { label: string; testID: string; onPress: () => void };
+  onClose: () => void;
+}
+
+export function ProjectPicker({ title, onPick, other, onClose }: PickerProps): ReactNode {
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={other && <ActionButton icon="plus" {...other} />}
+      holdsList
+    >
+      <ProjectList onPress={onPick} />
+    </Sheet>
   );
 }
 

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { openProject } from "./openProject";
-import { ProjectList } from "./ProjectList";
+import { openProject, ProjectList } from "./ProjectList";
 
 import { Placeholder } from "@/components/states/Placeholder";
 import { ActionButton } from "@/components/ui/ActionButton";

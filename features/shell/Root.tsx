@@ -15,7 +15,7 @@ import { Workspace } from "./Workspace";
 
 import { ModalLockProvider } from "@/components/ui/ModalLock";
 import { MotionProvider } from "@/components/ui/Motion";
-import { keepKeyboardFocus } from "@/platform/keyboardFocus";
+import { keepKeyboardFocus } from "@/platform/input/keyboardFocus";
 import { AppProvider, useStoreState } from "@/state/AppProvider";
 
 const FONTS = {

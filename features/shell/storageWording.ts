@@ -2,7 +2,7 @@ import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { type Key, locate } from "@/state/storage/keys";
 import type { Fault } from "@/state/storage/persistence";
-import type { StoreState } from "@/state/store";
+import { faultyKeys, type StoreState } from "@/state/store";
 
 const MOST_NAMED = 3;
 
@@ -24,7 +24,7 @@ export function keysText(keys: readonly Key[]): string {
 export const faultsText = (faults: StoreState["faults"]): string =>
   (["unreadable", "newer"] satisfies Fault[])
     .flatMap((fault) => {
-      const keys = (Object.keys(faults) as Key[]).filter((key) => faults[key] === fault);
+      const keys = faultyKeys(faults).filter((key) => faults[key] === fault);
       return keys.length > 0 ? t(`storage.${fault}`, { what: keysText(keys) }) : [];
     })
     .join(" ");

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Rect, Text } from "react-native-svg";
 
-import { useMilestoneDays } from "./useMilestoneDays";
+import { useMilestoneDays } from "./useGoal";
 
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
@@ -13,7 +13,7 @@ import type { History } from "@/lib/history";
 import { FULL_SHADE, type HeatCell, heatmap, HEATMAP_WEEKS } from "@/lib/stats/heatmap";
 import { dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { gridCellProps } from "@/platform/gridCell";
+import { gridCellProps } from "@/platform/input/gridCell";
 import { useToday } from "@/state/AppProvider";
 
 const ROWS = 7;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useMilestoneDays } from "./useMilestoneDays";
+import { useMilestoneDays } from "./useGoal";
 
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
 import { Labelled } from "@/components/forms/Labelled";
-import { PillChoice } from "@/components/ui/PillChoice";
-import { ProjectPicker } from "@/features/projects/ProjectPicker";
+import { PillChoice } from "@/components/ui/Pill";
+import { ProjectPicker } from "@/features/projects/ProjectList";
 import { byId } from "@/lib/lists";
 import { activeFirst } from "@/lib/taskGroups";
 import { t } from "@/locales/i18n";

@@ -1,8 +1,7 @@
-import { type ReactNode, type RefObject, useRef } from "react";
+import { type ReactNode, type RefObject, useMemo, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { ProjectField } from "./ProjectField";
-import { useMultiplier } from "./useMultiplier";
 
 import { Labelled } from "@/components/forms/Labelled";
 import { TextField } from "@/components/forms/TextField";
@@ -11,8 +10,19 @@ import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { readForm } from "@/lib/forms/fields";
 import { estimateForm, type TaskInput, type TypedTask } from "@/lib/forms/task";
 import { LIMITS } from "@/lib/records";
-import { planFor } from "@/lib/stats/multiplier";
+import { type Multiplier, multiplierOf, type NoMultiplier, planFor } from "@/lib/stats/multiplier";
 import { t } from "@/locales/i18n";
+import { useStoreState, useToday } from "@/state/AppProvider";
+import { isLoaded, selectHistory, type Unloaded } from "@/state/selectors";
+
+function useMultiplier(): Multiplier | NoMultiplier | Unloaded {
+  const history = useStoreState(selectHistory);
+  const today = useToday();
+  return useMemo(
+    () => (isLoaded(history) ? multiplierOf(history, today) : history),
+    [history, today],
+  );
+}
 
 function useEstimateHint(typed: string): string {
   const multiplier = useMultiplier();

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { AlertsBanner } from "./AlertsBanner";
-import { Controls } from "./Controls";
-import { Dial } from "./Dial";
-import { NextBlock } from "./NextBlock";
-import { ScheduleLine } from "./ScheduleLine";
-import { TodayCard } from "./TodayCard";
-import { WorkTag } from "./WorkTag";
+import { AlertsBanner } from "./components/AlertsBanner";
+import { Controls } from "./components/Controls";
+import { Dial } from "./components/Dial";
+import { NextBlock } from "./components/NextBlock";
+import { ScheduleLine } from "./components/ScheduleLine";
+import { TodayCard } from "./components/TodayCard";
+import { WorkTag } from "./components/WorkTag";
 
 import { layout } from "@/components/ui/layout";
 import { gaps, sizes } from "@/constants/theme";

@@ -1,7 +1,7 @@
 // What a backup holds, whatever the file that carries it.
 import type { Data } from "../data";
 import type { Settings } from "../records";
-import type { Choice } from "../timer/state";
+import { type Choice, choiceOf } from "../timer/state";
 
 /** These describe one phone, so they are neither saved nor replaced. */
 const DEVICE_SETTINGS = [
@@ -35,14 +35,8 @@ export const portableSettings = (settings: Settings): PortableSettings =>
     Object.entries(settings).filter(([name]) => !DEVICE_SETTINGS.includes(name as DeviceSetting)),
   ) as PortableSettings;
 
-export const portableChoice = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
-  cadenceId,
-  taskId,
-  discipline,
-});
-
 export const contentsOf = ({ settings, timer, ...records }: Data): BackupContents => ({
   ...records,
   settings: portableSettings(settings),
-  choice: portableChoice(timer),
+  choice: choiceOf(timer),
 });

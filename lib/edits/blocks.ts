@@ -1,7 +1,7 @@
 // Correcting the record in the Day log.
 import { type Span, spanOf } from "../blockSpan";
 import type { Data } from "../data";
-import { saveDraft } from "./drafts";
+import { saveDraft } from "../drafts";
 import { type BlockFields, noteDraftId } from "../forms/block";
 import { identityAt } from "../lists";
 import { findById, remove, upsert } from "../months";
@@ -35,3 +35,12 @@ export const deleteBlock = (data: Data, id: string): Data => ({
   ...saveDraft(data, noteDraftId(id), null),
   blocks: remove(data.blocks, id),
 });
+
+/** A note, even an empty one, answers the block's prompt. */
+export function saveNote(data: Data, blockId: string, note: string): Data {
+  const block = findById(data.blocks, blockId);
+  return block ? { ...data, blocks: upsert(data.blocks, { ...block, note, prompt: null }) } : data;
+}
+
+export const dismissPrompts = (data: Data, blockIds: readonly string[]): Data =>
+  blockIds.reduce((changed, id) => saveNote(changed, id, ""), data);

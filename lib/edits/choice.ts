@@ -1,8 +1,7 @@
 // What the user picks for the next block.
 import { MILESTONE } from "../cadences";
-import type { Data } from "../data";
+import { changeSettings, type Data } from "../data";
 import { findById } from "../months";
-import { changeSettings } from "./settings";
 import type { Choice } from "../timer/state";
 
 export const choose = (data: Data, choice: Partial<Choice>): Data => ({

@@ -1,5 +1,4 @@
-import type { Data } from "../data";
-import { changeSettings } from "./settings";
+import { changeSettings, type Data } from "../data";
 import type { ProjectFields } from "../forms/project";
 import { byId, identityAt, withoutRecord, withRecord } from "../lists";
 import type { Project } from "../records";

@@ -1,9 +1,8 @@
 import { MILESTONE } from "../cadences";
 import { dayOf, toIso } from "../calendar";
-import type { Data } from "../data";
+import { changeSettings, type Data } from "../data";
 import { byId } from "../lists";
 import { updateProject } from "./projects";
-import { changeSettings } from "./settings";
 import { recapOf } from "../plan/recap";
 
 /** Ends the project's milestone. That brings back the tasks that were put off until after it. */

@@ -1,14 +1,13 @@
 // The one thing that the line under the banner has to say. It only ever offers.
 import { findCadence, MILESTONE, SPRINT } from "../cadences";
 import { type Day, daysUpTo } from "../calendar";
-import type { Data } from "../data";
-import type { Outlook } from "./plan";
-import { type CadenceChoice, latestOrdinaryBlock } from "./rate";
+import { changeSettings, type Data } from "../data";
 import { updateProject } from "../edits/projects";
-import { changeSettings } from "../edits/settings";
 import type { History } from "../history";
 import { type Deadline, deadlineOf, milestoneDays } from "../milestone";
 import type { Cadence, Project } from "../records";
+import type { Outlook } from "./plan";
+import { type CadenceChoice, latestOrdinaryBlock } from "./rate";
 import { LONG_DAY_MIN, suggestedMilestoneGoal } from "../stats/goal";
 
 const HABIT_DAYS = 3;

@@ -3,8 +3,7 @@ import { MINUTE, SECOND, toIso } from "../calendar";
 import type { Work } from "../records";
 import { afterFocus } from "./advance";
 import { recordOf } from "./blocks";
-import { type Control, touch, withoutBlocks } from "./controls";
-import { split } from "./split";
+import { type Control, split, touch, withoutBlocks } from "./controls";
 import {
   elapsedMs,
   focusedSecs,

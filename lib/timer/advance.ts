@@ -3,7 +3,7 @@ import type { Block } from "../records";
 import { continuationOf, liveBlock, recordOf } from "./blocks";
 import {
   type ActiveTimer,
-  type BlockPlan,
+  type BlockSetup,
   idleTimer,
   isActive,
   isInFocus,
@@ -21,7 +21,7 @@ const AUTO_START_WINDOW = 2 * HOUR;
 /** What the timer needs to know about the rest of the app. */
 export interface TimerContext {
   /** The block that follows a break by itself, or null when auto-start is off. */
-  autoStart: BlockPlan | null;
+  autoStart: BlockSetup | null;
   dayStartHour: number;
   findRecorded: (id: string) => Block | undefined;
 }
@@ -119,6 +119,6 @@ export function advance(
   return { timer: reanchored(timer, now), blocks, boundaries };
 }
 
-/** Every boundary that an untouched timer will reach: the plan of alerts. */
+/** Every boundary that an untouched timer will reach: the schedule of alerts. */
 export const boundariesAhead = (timer: Timer, context: TimerContext): Boundary[] =>
   advance(timer, Infinity, context).boundaries;

@@ -4,7 +4,7 @@ import { idAt } from "../lists";
 import type { Block } from "../records";
 import {
   type ActiveTimer,
-  type BlockPlan,
+  type BlockSetup,
   elapsedMs,
   focusedSecs,
   type LiveBlock,
@@ -17,14 +17,14 @@ const startingAt = (at: number): Pick<LiveBlock, "id" | "startedAt" | "day" | "t
   ...localTimeOf(at),
 });
 
-export const liveBlock = (plan: BlockPlan, at: number, unattended: boolean): LiveBlock => ({
+export const liveBlock = (setup: BlockSetup, at: number, unattended: boolean): LiveBlock => ({
   ...startingAt(at),
-  taskId: plan.taskId,
-  discipline: plan.discipline,
-  cadenceId: plan.cadence.id,
-  cadenceName: plan.cadence.name,
-  plannedFocusMin: plan.cadence.focusMin,
-  breakMin: plan.cadence.breakMin,
+  taskId: setup.taskId,
+  discipline: setup.discipline,
+  cadenceId: setup.cadence.id,
+  cadenceName: setup.cadence.name,
+  plannedFocusMin: setup.cadence.focusMin,
+  breakMin: setup.cadence.breakMin,
   unattended,
   partsSecs: 0,
 });

@@ -1,12 +1,12 @@
 // Start, Pause, Resume, Stop and Skip.
 import { HOUR, MINUTE, SECOND, toIso, workdayAt, workdayOf } from "../calendar";
 import { byId, freeInstant } from "../lists";
+import type { Block } from "../records";
 import { afterFocus, type Outcome, type TimerContext } from "./advance";
-import { isPlanMet, liveBlock, recordOf } from "./blocks";
-import { split } from "./split";
+import { continuationOf, isPlanMet, liveBlock, recordOf } from "./blocks";
 import {
   type ActiveTimer,
-  type BlockPlan,
+  type BlockSetup,
   elapsedMs,
   idleTimer,
   isActive,
@@ -30,19 +30,19 @@ export const touchedAt = (now: number): Pick<Run, "touchedAt" | "autoStartsSince
 });
 
 export const start =
-  (plan: BlockPlan | null): Control =>
+  (setup: BlockSetup | null): Control =>
   (timer, now, context) => {
-    if (!plan || isActive(timer)) return withoutBlocks(timer);
+    if (!setup || isActive(timer)) return withoutBlocks(timer);
     const startedAt = freeInstant(now, (id) => context.findRecorded(id) !== undefined);
     const run: Run = {
       ...timer,
       ...touchedAt(now),
-      taskId: plan.taskId,
-      discipline: plan.discipline,
-      block: liveBlock(plan, startedAt, false),
+      taskId: setup.taskId,
+      discipline: setup.discipline,
+      block: liveBlock(setup, startedAt, false),
       chain: "open",
     };
-    return withoutBlocks(runningTimer(run, "focus", now, plan.cadence.focusMin * MINUTE));
+    return withoutBlocks(runningTimer(run, "focus", now, setup.cadence.focusMin * MINUTE));
   };
 
 export const pause: Control = (timer, now) =>
@@ -59,6 +59,21 @@ export const pause: Control = (timer, now) =>
         }
       : timer,
   );
+
+/** Records the focus so far as a part, and carries on in a block that starts now. */
+export function split(
+  timer: ActiveTimer,
+  now: number,
+  context: TimerContext,
+): { timer: ActiveTimer; blocks: Block[] } {
+  const afterStart = Math.max(now, Date.parse(timer.block.startedAt) + 1);
+  const at = freeInstant(afterStart, (id) => context.findRecorded(id) !== undefined);
+  const part = { ...recordOf(timer, now, false), continuedAt: toIso(at) };
+  return {
+    timer: { ...timer, block: continuationOf(timer.block, at, part.focusSecs) },
+    blocks: part.focusSecs > 0 ? [part] : [],
+  };
+}
 
 const wasLeftForAnotherDay = (timer: ActiveTimer, now: number, context: TimerContext): boolean =>
   isInFocus(timer) &&

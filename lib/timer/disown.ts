@@ -7,7 +7,7 @@ import { idleTimer, isActive, isInFocus, type Timer } from "./state";
 export const canDiscard = (timer: Timer): boolean => isInFocus(timer) && timer.block.unattended;
 
 /** Whether the user has yet to say what becomes of the running block. */
-export const isQuestioned = (timer: Timer): boolean =>
+export const isConfirming = (timer: Timer): boolean =>
   isActive(timer) && timer.chain === "questioned" && canDiscard(timer);
 
 /** Ends the running block and records nothing. */

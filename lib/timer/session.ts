@@ -1,8 +1,9 @@
 // Joins the timer to the rest of the data: what the next block will be, and where blocks go.
 import { findCadence, SPRINT } from "../cadences";
+import { MINUTE } from "../calendar";
 import { hasRoomForBlocks } from "../capacity";
-import type { Data } from "../data";
-import { upsert, findById } from "../months";
+import { type Data, EMPTY_DATA } from "../data";
+import { findById, upsert } from "../months";
 import type { Cadence, Discipline, Task } from "../records";
 import {
   advance,
@@ -11,8 +12,8 @@ import {
   type Outcome,
   type TimerContext,
 } from "./advance";
-import type { Control } from "./controls";
-import { type BlockPlan, isActive } from "./state";
+import { type Control, start } from "./controls";
+import { type BlockSetup, isActive } from "./state";
 
 export const chosenCadence = ({ cadences, timer }: Data): Cadence =>
   findCadence(cadences, timer.cadenceId) ?? SPRINT;
@@ -26,7 +27,7 @@ export function chosenTask({ tasks, timer }: Data): Task | undefined {
 export const chosenDiscipline = (data: Data): Discipline | null =>
   chosenTask(data)?.discipline ?? data.timer.discipline;
 
-export function nextBlock(data: Data): BlockPlan | null {
+export function nextBlock(data: Data): BlockSetup | null {
   const discipline = chosenDiscipline(data);
   if (!discipline) return null;
   return { cadence: chosenCadence(data), taskId: chosenTask(data)?.id ?? null, discipline };
@@ -56,3 +57,16 @@ export const press = (data: Data, control: Control, now: number): Data =>
 
 export const plannedBoundaries = (data: Data): Boundary[] =>
   boundariesAhead(data.timer, timerContext(data));
+
+/** How far auto-start takes a cadence that is started and left alone, by the timer's own rules. */
+export function unattendedRun(cadence: Cadence): { blocks: number; minutes: number } {
+  const setup = { cadence, taskId: null, discipline: "Code" } as const;
+  const context: TimerContext = {
+    autoStart: setup,
+    dayStartHour: 0,
+    findRecorded: () => undefined,
+  };
+  const { timer } = start(setup)(EMPTY_DATA.timer, 0, context);
+  const { blocks, boundaries } = advance(timer, Infinity, context);
+  return { blocks: blocks.length, minutes: (boundaries.at(-1)?.at ?? 0) / MINUTE };
+}

@@ -93,7 +93,7 @@ export type RunningTimer = v.InferOutput<typeof runningSchema>;
 export type ActiveTimer = RunningTimer | v.InferOutput<typeof pausedSchema>;
 
 /** A choice that is complete enough to start a block from. */
-export interface BlockPlan extends Work {
+export interface BlockSetup extends Work {
   cadence: Cadence;
 }
 
@@ -133,7 +133,7 @@ export const focusedSecs = (timer: ActiveTimer, now: number): number =>
 
 export const plannedMs = ({ block }: ActiveTimer): number => block.plannedFocusMin * MINUTE;
 
-const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
+export const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
   cadenceId,
   taskId,
   discipline,

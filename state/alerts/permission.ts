@@ -4,7 +4,7 @@ import type { Store } from "../store";
 import { alertObstacle, areAlertsOff } from "./state";
 
 import { SECOND } from "@/lib/calendar";
-import { changeSettings } from "@/lib/edits/settings";
+import { changeSettings } from "@/lib/data";
 import type { Settings } from "@/lib/records";
 import { t } from "@/locales/i18n";
 import { logged } from "@/platform/log";

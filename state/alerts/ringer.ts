@@ -1,8 +1,7 @@
 // The bell while the app is in front, and the system's alert when that bell cannot be heard.
 import { createQueue } from "../queue";
-import type { Store } from "../store";
-import { setToast } from "../toasts";
-import { messageFor } from "./plan";
+import { setToast, type Store } from "../store";
+import { messageFor } from "./schedule";
 import { LEAD } from "./sync";
 
 import { SECOND } from "@/lib/calendar";

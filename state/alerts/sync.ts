@@ -1,5 +1,5 @@
-// Keeps the system's pending alerts equal to the plan.
-import { planAlerts, type PlannedAlert } from "./plan";
+// Keeps the system's pending alerts equal to the schedule.
+import { alertSchedule, type ScheduledAlert } from "./schedule";
 import { createQueue } from "../queue";
 import type { Store, StoreState } from "../store";
 
@@ -30,7 +30,7 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
   // What an earlier process left pending is unknown, whatever prompts the first sync.
   let isFirstSync = true;
 
-  async function schedule(alert: PlannedAlert, force: boolean): Promise<void> {
+  async function schedule(alert: ScheduledAlert, force: boolean): Promise<void> {
     const { at, tone, message } = alert;
     const fingerprint = JSON.stringify(alert);
     const old = held.get(message.id);
@@ -59,17 +59,17 @@ export function createAlertSync(alerts: AlertScheduler, store: Store): SyncAlert
       if (isTimerUnknown(state, held.size > 0)) return;
       const force = asked || isFirstSync;
       isFirstSync = false;
-      const plan = state.status === "otherTab" ? [] : planAlerts(state);
+      const wanted = state.status === "otherTab" ? [] : alertSchedule(state);
       const unused = (force ? ALERT_IDS : [...held.keys()]).filter(
-        (id) => !plan.some(({ message }) => message.id === id),
+        (id) => !wanted.some(({ message }) => message.id === id),
       );
       const results = await Promise.allSettled([
-        ...plan.map((alert) => schedule(alert, force)),
+        ...wanted.map((alert) => schedule(alert, force)),
         ...unused.map(cancel),
       ]);
       const failures = results.filter((result) => result.status === "rejected");
       failures.forEach(({ reason }) => logError("sync an alert", reason));
-      const alertsFailed = plan.length > 0 && failures.length > 0;
+      const alertsFailed = wanted.length > 0 && failures.length > 0;
       if (alertsFailed !== store.getState().alertsFailed) store.setState({ alertsFailed });
     });
 }

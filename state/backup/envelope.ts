@@ -2,11 +2,11 @@
 import * as v from "valibot";
 
 import { APP_ID, MOST_MEGABYTES, OPENING, type YieldToUi } from "./format";
-import { respelled } from "./instants";
+import { normalizeInstant } from "./instants";
 import { SCHEMA_VERSION } from "../storage/migrations";
 
 import { instant, integer } from "@/lib/records";
-import type { PickedFile } from "@/platform/backupTypes";
+import type { PickedFile } from "@/platform/files/backupTypes";
 import { logged } from "@/platform/log";
 
 export type FileProblem =
@@ -91,6 +91,6 @@ export async function openEnvelope(
   if (!v.is(ownSchema, json)) return "otherJson";
   if (typeof json.schemaVersion === "number" && json.schemaVersion > SCHEMA_VERSION) return "newer";
   if (isDeeperThan(MOST_LEVELS, json)) return "tooDeep";
-  const envelope = { ...json, savedAt: respelled(json.savedAt) };
+  const envelope = { ...json, savedAt: normalizeInstant(json.savedAt) };
   return v.is(envelopeSchema, envelope) ? envelope : "noHeader";
 }

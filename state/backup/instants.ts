@@ -8,7 +8,7 @@ const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 const isAsStored = (text: string): boolean => text[10] === "T" && text[23] === "Z";
 
 /** An instant in the one spelling that storage has. Anything else comes back as it is. */
-export function respelled(value: unknown): unknown {
+export function normalizeInstant(value: unknown): unknown {
   if (typeof value !== "string" || isAsStored(value) || !WITH_ZONE.test(value)) return value;
   const date = parseISO(value);
   return isValid(date) ? date.toISOString() : value;
@@ -20,6 +20,6 @@ export function respellInstants(json: object): void {
   for (const name in fields) {
     const value = fields[name];
     if (typeof value === "object" && value !== null) respellInstants(value);
-    else if (name.endsWith("At")) fields[name] = respelled(value);
+    else if (name.endsWith("At")) fields[name] = normalizeInstant(value);
   }
 }

@@ -1,9 +1,8 @@
 // What a restore would do, worked out without changing anything.
+import type { Key } from "../storage/keys";
+import { faultyKeys, type StoreState } from "../store";
 import type { YieldToUi } from "./format";
 import { recordSteps } from "./steps";
-import { faultyKeys } from "./wholeHistory";
-import type { Key } from "../storage/keys";
-import type { StoreState } from "../store";
 
 import { takesSettings } from "@/lib/backup/additions";
 import { type BackupContents, type Counts, noCounts } from "@/lib/backup/contents";
@@ -18,7 +17,7 @@ export interface Preview {
 
 /** A month that cannot be read here has blocks all the same. */
 export const isUnused = (state: StoreState): boolean =>
-  takesSettings(state.data) && !faultyKeys(state).some((key) => key.startsWith("blocks"));
+  takesSettings(state.data) && !faultyKeys(state.faults).some((key) => key.startsWith("blocks"));
 
 export async function previewRestore(
   state: StoreState,

@@ -7,7 +7,7 @@ import { respellInstants } from "./instants";
 import { readCollection } from "../storage/codec";
 import { type Collection, type Key, keyNamed, nameOf } from "../storage/keys";
 
-import { type Counts, portableChoice, portableSettings } from "@/lib/backup/contents";
+import { type Counts, portableSettings } from "@/lib/backup/contents";
 import { type Identified, oldestFirst } from "@/lib/lists";
 import { groupByMonth } from "@/lib/months";
 import {
@@ -19,8 +19,8 @@ import {
   type Settings,
   taskSchema,
 } from "@/lib/records";
-import { type Choice, idleTimer } from "@/lib/timer/state";
-import type { PickedFile } from "@/platform/backupTypes";
+import { type Choice, choiceOf, idleTimer } from "@/lib/timer/state";
+import type { PickedFile } from "@/platform/files/backupTypes";
 
 export interface ReadBackup extends Backup {
   /** The records that were invalid, or in the file twice. */
@@ -70,7 +70,7 @@ function readSettings({ settings, schemaVersion }: Envelope): Backup["settings"]
 function readChoice({ choice, schemaVersion }: Envelope): Backup["choice"] {
   const timer = idleTimer(Object(choice), "idle", null);
   const { value, invalidCount } = readCollection("timer", schemaVersion, timer);
-  return invalidCount === 0 && hasShortIds(timer) ? portableChoice(value as Choice) : null;
+  return invalidCount === 0 && hasShortIds(timer) ? choiceOf(value as Choice) : null;
 }
 
 const readMissing = ({ missing }: Envelope): Key[] =>

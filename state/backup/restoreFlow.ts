@@ -7,7 +7,7 @@ import { type ReadBackup, readBackup } from "./reader";
 import { restoreBackup, type RestoreResult } from "./restore";
 import { type BackupHost, wholeHistory } from "./wholeHistory";
 
-import type { BackupFiles, PickedFile } from "@/platform/backupTypes";
+import type { BackupFiles, PickedFile } from "@/platform/files/backupTypes";
 import { logged } from "@/platform/log";
 
 export type RestoreProblem = FileProblem | "projectsUnread";

@@ -1,12 +1,13 @@
-import { APP_ID } from "./format";
-import { type BackupHost, faultyKeys, wholeHistory } from "./wholeHistory";
-import { writeBackup } from "./writer";
 import type { Key } from "../storage/keys";
+import { faultyKeys } from "../store";
+import { APP_ID } from "./format";
+import { type BackupHost, wholeHistory } from "./wholeHistory";
+import { writeBackup } from "./writer";
 
 import { contentsOf } from "@/lib/backup/contents";
 import { dayOf, toIso } from "@/lib/calendar";
-import { changeSettings } from "@/lib/edits/settings";
-import type { BackupFiles } from "@/platform/backupTypes";
+import { changeSettings } from "@/lib/data";
+import type { BackupFiles } from "@/platform/files/backupTypes";
 import { logged } from "@/platform/log";
 
 /** `missing` is what could not be read here, and so is not in the file. */
@@ -23,7 +24,7 @@ export async function saveBackup(
 
   const now = Date.now();
   const savedAt = toIso(now);
-  const missing = faultyKeys(state);
+  const missing = faultyKeys(state.faults);
   const contents = contentsOf(state.data);
   // Settings that were never read are the defaults, which must not pass for the user's.
   const settings = missing.includes("settings") ? null : contents.settings;

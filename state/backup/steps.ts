@@ -12,9 +12,8 @@ import {
 } from "@/lib/backup/additions";
 import type { BackupContents, RecordKind } from "@/lib/backup/contents";
 import { findCadence } from "@/lib/cadences";
-import type { Data } from "@/lib/data";
+import { changeSettings, type Data } from "@/lib/data";
 import { choose } from "@/lib/edits/choice";
-import { changeSettings } from "@/lib/edits/settings";
 import type { Identified } from "@/lib/lists";
 import type { ByMonth } from "@/lib/months";
 import { isActive } from "@/lib/timer/state";

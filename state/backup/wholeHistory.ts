@@ -1,11 +1,8 @@
 import type { App } from "../app";
-import type { Key } from "../storage/keys";
 import type { StoreState } from "../store";
 
 /** The part of the app that saving and restoring work on. */
 export type BackupHost = Pick<App, "store" | "engine" | "lifecycle">;
-
-export const faultyKeys = ({ faults }: StoreState): Key[] => (Object.keys(faults) as Key[]).sort();
 
 /** Waits until every stored month has been tried. Null if the app has stopped running here. */
 export async function wholeHistory({ store, lifecycle }: BackupHost): Promise<StoreState | null> {

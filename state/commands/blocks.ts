@@ -1,8 +1,7 @@
 import type { Runner } from "./runner";
 import type { CommandResult } from "../engine/engine";
 
-import { deleteBlock, saveBlock } from "@/lib/edits/blocks";
-import { dismissPrompts, saveNote } from "@/lib/edits/notes";
+import { deleteBlock, dismissPrompts, saveBlock, saveNote } from "@/lib/edits/blocks";
 import type { BlockFields } from "@/lib/forms/block";
 
 export interface BlockCommands {

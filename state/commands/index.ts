@@ -1,16 +1,15 @@
 // What the user can do.
 import type { AlertPermission } from "../alerts/permission";
 import type { CommandResult, Engine } from "../engine/engine";
-import type { Store } from "../store";
-import { setToast, type Toast } from "../toasts";
+import { setToast, type Store, type Toast } from "../store";
 import { type BlockCommands, createBlockCommands } from "./blocks";
 import { createPlanningCommands, type PlanningCommands } from "./planning";
 import { createRunner, withinCapacity } from "./runner";
 import { createTimerCommands, type TimerCommands } from "./timer";
 
+import { changeSettings } from "@/lib/data";
+import { saveDraft } from "@/lib/drafts";
 import { cadenceUse, deleteCadence, saveCadence } from "@/lib/edits/cadences";
-import { saveDraft } from "@/lib/edits/drafts";
-import { changeSettings } from "@/lib/edits/settings";
 import type { CadenceFields } from "@/lib/forms/cadence";
 import type { Draft, Settings } from "@/lib/records";
 

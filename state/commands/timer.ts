@@ -1,7 +1,6 @@
 import type { AlertPermission } from "../alerts/permission";
 import type { CommandResult } from "../engine/engine";
-import type { Store } from "../store";
-import { setToast } from "../toasts";
+import { setToast, type Store } from "../store";
 import type { Runner } from "./runner";
 
 import { dayOf } from "@/lib/calendar";

@@ -4,8 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Ringer } from "../alerts/ringer";
 import type { SyncAlerts } from "../alerts/sync";
 import { createQueue } from "../queue";
-import type { Store } from "../store";
-import { setToast } from "../toasts";
+import { setToast, type Store } from "../store";
 import { type Commit, createStorageSync, type StorageSync } from "./storageSync";
 import { createTicker } from "./ticker";
 

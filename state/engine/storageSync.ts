@@ -8,8 +8,7 @@ import {
   type ReadResult,
   type WriteResult,
 } from "../storage/persistence";
-import type { Store, StoreState } from "../store";
-import { setToast } from "../toasts";
+import { setToast, type Store, type StoreState } from "../store";
 import { merge } from "./merge";
 
 import { type Data, EMPTY_DATA } from "@/lib/data";

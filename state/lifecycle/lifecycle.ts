@@ -2,11 +2,9 @@
 import { TEST_ALERT_ID } from "../alerts/permission";
 import type { Engine } from "../engine/engine";
 import { CORE_KEYS, type Key } from "../storage/keys";
-import { NOTHING_LOADED, type Store } from "../store";
-import { setToast } from "../toasts";
+import { NOTHING_LOADED, setToast, type Store } from "../store";
 import type { Foreground } from "./foreground";
-import { isEssentialUnread, monthsNeededAtLaunch } from "./launchKeys";
-import { loadMonths } from "./loadMonths";
+import { isEssentialUnread, loadMonths, monthsNeededAtLaunch } from "./loading";
 
 import { logError, logged } from "@/platform/log";
 import type { Device } from "@/platform/types";

@@ -12,7 +12,7 @@ import {
   valueAt,
   withValue,
 } from "./keys";
-import { planWrites, type Write } from "./writePlan";
+import { writeOrder, type Write } from "./writeOrder";
 
 import { type Data, EMPTY_DATA } from "@/lib/data";
 import { logError, logged } from "@/platform/log";
@@ -111,14 +111,14 @@ export function createPersistence(storage: KeyValueStorage, presumed = EMPTY_DAT
   async function write(data: Data): Promise<WriteResult> {
     const failed = new Set<Collection>();
     let isFull = false;
-    for (const planned of planWrites(unsavedKeys(data), onDisk, data)) {
-      const { key, needs } = planned;
+    for (const step of writeOrder(unsavedKeys(data), onDisk, data)) {
+      const { key, needs } = step;
       if (isClosed) break;
       if (statuses.has(key) || needs.some((collection) => failed.has(collection))) {
         failed.add(locate(key).collection);
         continue;
       }
-      await writeOne(planned).catch((cause) => {
+      await writeOne(step).catch((cause) => {
         logError(`save ${key}`, cause);
         failed.add(locate(key).collection);
         isFull ||= FULL.test(String(cause));

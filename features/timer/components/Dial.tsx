@@ -1,0 +1,130 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactNode, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Arc, ARC_WIDTH } from "./Arc";
+import { useFullSeconds, useSecondsLeft } from "../hooks/useSecondsLeft";
+
+import { AppText } from "@/components/ui/AppText";
+import { corners, gaps, palette } from "@/constants/theme";
+import { useProgressToday } from "@/features/stats/useGoal";
+import { chosenCadence } from "@/lib/timer/session";
+import { isActive, timedPhaseOf } from "@/lib/timer/state";
+import { countdownText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData } from "@/state/AppProvider";
+
+const SMALLEST = 164;
+const LARGEST = 288;
+const REST_OF_SCREEN = 550;
+
+/** The dial cannot grow with the system's text size, so its text grows only this far. */
+const DIAL_TEXT_CAP = 1.2;
+
+/** In a smaller dial the count would crowd out the cadence's name. */
+const ONE_LINE_SIZE = 216;
+
+function DialCaption({ size }: { size: number }): ReactNode {
+  const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
+  const { completed, goal } = useProgressToday();
+  const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
+  const isStacked = size < ONE_LINE_SIZE;
+  return (
+    <View style={[isStacked ? styles.stack : styles.line, { maxWidth: size * 0.7 }]}>
+      <AppText {...text} numberOfLines={1}>
+        {cadenceName}
+      </AppText>
+      <View style={styles.line}>
+        {!isStacked && (
+          <AppText {...text} aria-hidden>
+            ·
+          </AppText>
+        )}
+        <AppText {...text} testID="goal-count">{`${completed}/${goal}`}</AppText>
+        <AppText {...text}>{t("timer.goalToday")}</AppText>
+      </View>
+    </View>
+  );
+}
+
+function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
+  const seconds = useSecondsLeft();
+  const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
+  return (
+    <AppText
+      variant="title"
+      role="timer"
+      allowFontScaling={false}
+      testID="dial-time"
+      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
+    >
+      {countdownText(seconds)}
+    </AppText>
+  );
+}
+
+function Face({ size }: { size: number }): ReactNode {
+  const timer = useData((data) => data.timer);
+  const fullSeconds = useFullSeconds();
+  // The rest of a split block is no new start for the arc.
+  const runId = timer.block?.partsSecs ? undefined : timer.block?.id;
+  const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "break" : "accent";
+  const textColor = timer.phase === "paused" ? "quiet" : hue;
+  return (
+    <View testID="dial" style={[styles.face, { width: size, height: size }]}>
+      <LinearGradient colors={[palette[`${hue}Tint`], palette.card]} style={styles.disc} />
+      <Arc size={size} color={palette[textColor]} fullSeconds={fullSeconds} blockId={runId} />
+      <AppText
+        variant="overline"
+        color={textColor}
+        role="heading"
+        aria-level={1}
+        maxFontSizeMultiplier={DIAL_TEXT_CAP}
+        testID="dial-phase"
+      >
+        {t(`timer.phase.${timer.phase}`)}
+      </AppText>
+      <Digits size={size} fullSeconds={fullSeconds} />
+      <DialCaption size={size} />
+    </View>
+  );
+}
+
+/** Takes the height that the rest of the screen leaves, between the lines above and below it. */
+export function Dial({ above, below }: { above: ReactNode; below: ReactNode }): ReactNode {
+  // A close guess, so that the dial does not jump when the real measurement arrives.
+  const spareHeight = useWindowDimensions().height - REST_OF_SCREEN;
+  const [size, setSize] = useState(Math.min(Math.max(spareHeight, SMALLEST), LARGEST));
+
+  function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab measures zero.
+    if (layout.width > 0) setSize(Math.floor(Math.min(layout.width, layout.height)));
+  }
+
+  return (
+    <View style={styles.group}>
+      {above}
+      <View onLayout={fit} style={styles.room}>
+        <Face size={size} />
+      </View>
+      {below}
+    </View>
+  );
+}
+
+const DISC_INSET = ARC_WIDTH + gaps.smd;
+
+const styles = StyleSheet.create({
+  group: { flexGrow: 1, justifyContent: "center", gap: gaps.sm, paddingVertical: gaps.xs },
+  room: {
+    flexGrow: 1,
+    minHeight: SMALLEST,
+    maxHeight: LARGEST,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  stack: { alignItems: "center" },
+  line: { flexDirection: "row", gap: gaps.xs },
+  face: { position: "absolute", alignItems: "center", justifyContent: "center" },
+  disc: { position: "absolute", inset: DISC_INSET, borderRadius: corners.pill },
+});

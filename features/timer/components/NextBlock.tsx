@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { NextTaskPicker } from "../sheets/NextTaskPicker";
+
+import { AppText } from "@/components/ui/AppText";
+import { DisciplineChoice } from "@/components/ui/Disciplines";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { PillButton } from "@/components/ui/Pill";
+import { Touchable } from "@/components/ui/Touchable";
+import { gaps } from "@/constants/theme";
+import { CadencePicker } from "@/features/cadences/CadencePicker";
+import { chosenCadence, chosenTask } from "@/lib/timer/session";
+import { isActive } from "@/lib/timer/state";
+import { cadenceText, joinWithDot } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useCommands, useData } from "@/state/AppProvider";
+
+interface OpenerProps {
+  label: string;
+  value: string;
+  /** While a block runs, the next one is a side matter. */
+  isQuiet: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+function Opener({ label, value, isQuiet, ...touchable }: OpenerProps): ReactNode {
+  if (isQuiet) {
+    return (
+      <View style={styles.quietOpener}>
+        <PillButton
+          {...touchable}
+          label={value}
+          aria-label={joinWithDot(label, value)}
+          icon="chevron-down"
+        />
+      </View>
+    );
+  }
+  return (
+    <Touchable {...touchable} style={[layout.card, styles.opener]}>
+      <View style={layout.row}>
+        <AppText variant="tiny" color="quiet" numberOfLines={1} fills>
+          {label}
+        </AppText>
+        <Icon name="chevron-down" size={16} />
+      </View>
+      <AppText variant="strong" numberOfLines={1}>
+        {value}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The task, cadence and discipline of the next block. */
+export function NextBlock({ compact }: { compact: boolean }): ReactNode {
+  const commands = useCommands();
+  const [open, setOpen] = useState<"tasks" | "cadences" | null>(null);
+  const isQuiet = useData((data) => isActive(data.timer));
+  const task = useData(chosenTask);
+  const cadence = useData(chosenCadence);
+  const discipline = useData((data) => data.timer.discipline);
+
+  return (
+    <View style={layout.tightStack}>
+      <View style={[layout.row, styles.openers]}>
+        {isQuiet && (
+          <AppText variant="small" color="quiet" style={styles.next}>
+            {t("timer.next")}
+          </AppText>
+        )}
+        <Opener
+          label={t("common.task")}
+          value={task?.title ?? ((isQuiet && discipline) || t("tasks.none"))}
+          isQuiet={isQuiet}
+          onPress={() => setOpen("tasks")}
+          testID="open-tasks"
+        />
+        <Opener
+          label={t("common.cadence")}
+          value={isQuiet ? cadence.name : cadenceText(cadence)}
+          isQuiet={isQuiet}
+          onPress={() => setOpen("cadences")}
+          testID="open-cadences"
+        />
+      </View>
+      {!isQuiet && !task && (
+        <DisciplineChoice
+          centered
+          compact={compact}
+          value={discipline}
+          onChange={commands.chooseDiscipline}
+          testID="discipline"
+        />
+      )}
+      {open === "tasks" && <NextTaskPicker onClose={() => setOpen(null)} />}
+      {open === "cadences" && <CadencePicker onClose={() => setOpen(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  openers: { justifyContent: "center" },
+  opener: { flex: 1, paddingVertical: gaps.sm, paddingHorizontal: gaps.smd },
+  quietOpener: { maxWidth: "42%", flexShrink: 1 },
+  next: { flexShrink: 0 },
+});

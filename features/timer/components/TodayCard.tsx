@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { Touchable } from "@/components/ui/Touchable";
+import { corners, gaps, palette } from "@/constants/theme";
+import { useProgressToday } from "@/features/stats/useGoal";
+import { workdayOf } from "@/lib/calendar";
+import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
+import { focusedSecs, isInFocus } from "@/lib/timer/state";
+import { durationText } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useData, useSlowClock, useToday } from "@/state/AppProvider";
+
+/** It follows the running block by the minute, so keep it a leaf. */
+function FocusedTime(): ReactNode {
+  const today = useToday();
+  const history = useData(historyOf);
+  const recorded = useMemo(() => totalMinutes(blocksOn(history, today)), [history, today]);
+  const running = useData(({ timer, settings }) =>
+    isInFocus(timer) && workdayOf(timer.block, settings) === today ? timer : null,
+  );
+  const minutes = useSlowClock((now) =>
+    running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
+  );
+  return (
+    <AppText variant="strong" fills capped testID="today-minutes">
+      {t("timer.focused", { duration: durationText(recorded + minutes) })}
+    </AppText>
+  );
+}
+
+export function TodayCard(): ReactNode {
+  const today = useToday();
+  const { completed, goal } = useProgressToday();
+  return (
+    <Touchable
+      onPress={() => router.push(`/day/${today}`)}
+      testID="open-today"
+      style={[layout.card, styles.card]}
+    >
+      <View style={layout.row}>
+        <FocusedTime />
+        <AppText variant="label" color="accent" capped>
+          {t("common.today")}
+        </AppText>
+        <Icon name="chevron-right" color="accent" size={16} />
+      </View>
+      <View style={styles.goal}>
+        {Array.from({ length: goal }, (_, index) => (
+          <View key={index} style={[styles.segment, index < completed && styles.done]} />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10, gap: 6 },
+  goal: { flexDirection: "row", gap: gaps.xs },
+  segment: { flex: 1, height: 5, borderRadius: corners.pill, backgroundColor: palette.border },
+  done: { backgroundColor: palette.accent },
+});

@@ -1,0 +1,11 @@
+import { alertSoundOf } from "@/lib/records";
+import { t } from "@/locales/i18n";
+import { alertObstacle } from "@/state/alerts/state";
+import { useData, useStoreState } from "@/state/AppProvider";
+
+/** Says what keeps alerts from ringing, and what to turn on. Null when nothing does. */
+export function useAlertObstacle(): string | null {
+  const obstacle = useStoreState(alertObstacle);
+  const sound = useData(({ settings }) => alertSoundOf(settings.chimeTone, settings.chimeVolume));
+  return obstacle && t(`alerts.obstacle.${obstacle}`, { channel: t(`alerts.channels.${sound}`) });
+}

@@ -1,0 +1,103 @@
+import { type ReactNode, useRef } from "react";
+import { type TextInput, View } from "react-native";
+
+import { NoteExtras } from "./NoteExtras";
+import { useSecondsLeft } from "../hooks/useSecondsLeft";
+
+import { ErrorLine } from "@/components/forms/Labelled";
+import { TextBox } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { layout } from "@/components/ui/layout";
+import { Sheet } from "@/components/ui/Sheet";
+import { endTimeOf } from "@/lib/calendar";
+import { noteDraftId, noteForm } from "@/lib/forms/block";
+import { type Block, LIMITS } from "@/lib/records";
+import { lengthOf, oneLine } from "@/lib/text";
+import { countdownText, dayText, joinWithDot, workLabel } from "@/lib/wording";
+import { t } from "@/locales/i18n";
+import { useCalendarDay, useClockText, useCommands, useData } from "@/state/AppProvider";
+
+function TimerStatus(): ReactNode {
+  const phase = useData((data) => data.timer.phase);
+  const time = countdownText(useSecondsLeft());
+  return (
+    <AppText variant="label" color={phase === "break" ? "break" : "quiet"} fills>
+      {(phase === "break" || phase === "focus") && t(`note.running.${phase}`, { time })}
+    </AppText>
+  );
+}
+
+/** In the block's own time, as the Day log has it. */
+function BlockLine({ block }: { block: Block }): ReactNode {
+  const clockText = useClockText();
+  const isToday = useCalendarDay() === block.day;
+  const work = useData((data) => workLabel(data.tasks, block));
+  return (
+    <AppText variant="small" color="quiet" testID="note-block">
+      {joinWithDot(
+        !isToday && dayText(block.day, "EEE d MMM"),
+        `${clockText(block.time)}–${clockText(endTimeOf(block))}`,
+        work,
+      )}
+    </AppText>
+  );
+}
+
+interface Props {
+  block: Block;
+  waiting: readonly Block[];
+  isNewEnter: () => boolean;
+}
+
+export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
+  const commands = useCommands();
+  const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
+  const field = useRef<TextInput>(null);
+  const length = lengthOf(oneLine(form.typed.note));
+  const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
+
+  const buttons = (requestClose: () => void): ReactNode => (
+    <View style={layout.row}>
+      <ActionButton fills label={t("note.none")} onPress={requestClose} testID="note-dismiss" />
+      <ActionButton fills kind="main" label={t("common.save")} onPress={save} testID="note-save" />
+    </View>
+  );
+
+  return (
+    <Sheet
+      title={t("note.title")}
+      onClose={() => commands.dismissPrompts([block.id])}
+      form={{ isDirty: length > 0, discard: form.discard }}
+      footer={buttons}
+    >
+      <BlockLine block={block} />
+      <TextBox
+        {...form.text("note")}
+        label={t("note.label")}
+        placeholder={t("note.placeholder")}
+        autoFocus
+        ref={field}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={() => (isNewEnter() || length > 0) && save()}
+        testID="note-input"
+      />
+      <ErrorLine message={form.errors.note ?? form.problem} />
+      <View style={layout.row}>
+        <TimerStatus />
+        <AppText variant="small" color={length > LIMITS.note.max ? "danger" : "quiet"}>
+          {`${length}/${LIMITS.note.max}`}
+        </AppText>
+      </View>
+      <NoteExtras
+        block={block}
+        waiting={waiting}
+        hasNote={length > 0}
+        onDropped={form.discard}
+        onClaimed={() => field.current?.focus()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import type { BackupFiles, PickedFile } from "./backupTypes";
+import { download } from "./download";
+import { nextTask } from "../nextTask";
+
+const pickedFile = (file: File): PickedFile => ({
+  size: file.size,
+  read: async () => new Uint8Array(await file.arrayBuffer()),
+  release: () => undefined,
+});
+
+export const backupFiles: BackupFiles = {
+  confirmsSaving: false,
+
+  async save(name, text) {
+    download(`${name}.json`, "application/json", text);
+    return true;
+  },
+
+  pick: () =>
+    new Promise((resolve) => {
+      // It has no `accept`, so that a renamed file can be picked. Safari needs it in the page.
+      const input = document.body.appendChild(document.createElement("input"));
+      input.type = "file";
+      input.hidden = true;
+      input.onchange = input.oncancel = () => {
+        const file = input.files?.[0];
+        input.remove();
+        resolve(file ? pickedFile(file) : null);
+      };
+      input.click();
+    }),
+
+  yieldToUi: nextTask,
+};

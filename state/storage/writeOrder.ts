@@ -1,0 +1,60 @@
+// The writes that bring the storage up to the data, in an order that a kill cannot spoil.
+import {
+  type Collection,
+  inWriteOrder,
+  type Key,
+  listAt,
+  locate,
+  valueAt,
+  WRITE_ORDER,
+} from "./keys";
+
+import type { Data } from "@/lib/data";
+import { byId, type Identified } from "@/lib/lists";
+
+export interface Write {
+  key: Key;
+  value: unknown;
+  /** It is skipped unless every earlier write to these collections has succeeded. */
+  needs: readonly Collection[];
+}
+
+/** The records that are stored under `key` and now belong under one of the other `keys`. */
+function movingOut(key: Key, keys: readonly Key[], onDisk: Data, data: Data): Identified[] {
+  const { collection, month } = locate(key);
+  if (month === null || listAt(onDisk, key).length === 0) return [];
+  return keys
+    .filter((other) => other !== key && locate(other).collection === collection)
+    .flatMap((other) => listAt(data, other))
+    .filter(({ id }) => byId(listAt(onDisk, key), id));
+}
+
+const dropsRecord = (key: Key, onDisk: Data, data: Data): boolean =>
+  listAt(onDisk, key).some(({ id }) => !byId(listAt(data, key), id));
+
+/** Nothing is written ahead of the change that it follows from. */
+function prerequisitesOf(key: Key, onDisk: Data, data: Data): readonly Collection[] {
+  const { collection } = locate(key);
+  if (collection === "timer") return ["blocks"];
+  if (collection === "tasks" && dropsRecord("projects", onDisk, data)) return ["projects"];
+  return collection === "drafts" && dropsRecord(key, onDisk, data) ? WRITE_ORDER : [];
+}
+
+/**
+ * A record that moves is first changed where it is, then written to its new month, and only then
+ * taken from the old one. So it is always stored, and `refile` drops a second copy.
+ */
+export function writeOrder(keys: readonly Key[], onDisk: Data, data: Data): Write[] {
+  const [inPlace, writes, removals]: [Write[], Write[], Write[]] = [[], [], []];
+  for (const key of inWriteOrder(keys)) {
+    const value = valueAt(data, key);
+    const moving = movingOut(key, keys, onDisk, data);
+    if (moving.length === 0) {
+      writes.push({ key, value, needs: prerequisitesOf(key, onDisk, data) });
+    } else {
+      inPlace.push({ key, value: [...listAt(data, key), ...moving], needs: [] });
+      removals.push({ key, value, needs: [locate(key).collection] });
+    }
+  }
+  return [...inPlace, ...writes, ...removals];
+}
