@@ -5,7 +5,10 @@ import { launchOptions } from "./scripts/chromium";
 const PORT = Number(process.env.E2E_PORT ?? 8123);
 
 export default defineConfig({
-  testDir: "e2e",
+  projects: [
+    { name: "chromium", testDir: "e2e", testIgnore: "phone/**" },
+    { name: "phone", testDir: "e2e/phone" },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

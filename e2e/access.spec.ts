@@ -39,7 +39,7 @@ test.describe(() => {
       await expectNoViolations(app, path);
     }
     await app.page.evaluate(() =>
-      localStorage.setItem("focus-timer:projects", '{"schemaVersion":3}'),
+      localStorage.setItem("focus-timer:projects", '{"schemaVersion":99}'),
     );
     const replaced = app.page;
     await app.open();

@@ -118,7 +118,7 @@ test("with no share sheet, Export downloads the file", async ({ app }) => {
 });
 
 test("30 February, typed, gets a message and keeps the form", async ({ app }) => {
-  await app.open("/project/new");
+  await app.open("/project/new?from=timer");
   await app.fill({ "project-name": "Moth Lantern" });
   await app.id("milestone-date").pressSequentially("02302027");
   await app.press("save");

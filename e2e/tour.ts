@@ -58,6 +58,7 @@ export async function tour(app, visit) {
     await app.press(...presses);
     await visit(name);
   };
+  await app.id("advice").waitFor();
   await see("ready");
   await see("cadence picker", "open-cadences");
   await see("cadence form", "new-cadence", "save");

@@ -23,6 +23,12 @@ export interface Data {
   tasks: ByMonth<Task>;
 }
 
+/** The data after a record was saved, and that record's id. */
+export interface Edited {
+  data: Data;
+  id: string;
+}
+
 export const EMPTY_DATA: Data = {
   settings: DEFAULT_SETTINGS,
   cadences: [],

@@ -52,8 +52,11 @@ const indexMonths = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>) =>
 
 const NO_RECORDS: readonly never[] = [];
 
-const findInCreationMonth = <T extends Identified>(months: ByMonth<T>, id: string): T | undefined =>
-  byId<T>(months[monthOf(id)] ?? NO_RECORDS, id);
+function findInCreationMonth<T extends Identified>(months: ByMonth<T>, id: string): T | undefined {
+  // An id can come from a link, and "valueOf" is as long as a month's name.
+  const records = months[monthOf(id)];
+  return Array.isArray(records) ? byId<T>(records, id) : undefined;
+}
 
 export const findById = <T extends MonthlyRecord>(
   months: ByMonth<T>,

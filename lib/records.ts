@@ -1,3 +1,4 @@
+// What is stored. A new field is one line: give it a default, or make it optional.
 import * as v from "valibot";
 
 import { TIME_OF_DAY, TIME_PATTERN } from "./calendar";
@@ -84,6 +85,9 @@ const day = matching(new RegExp(`^${DATE}$`));
 export const instant = matching(new RegExp(String.raw`^${DATE}T${TIME_PATTERN}:[0-5]\d\.\d{3}Z$`));
 export const discipline = v.picklist(DISCIPLINES);
 
+const flag = (initially: boolean): v.OptionalSchema<v.BooleanSchema<undefined>, boolean> =>
+  v.optional(v.boolean(), initially);
+
 export const cadenceSchema = v.object({
   id: v.string(),
   name: text(LIMITS.cadenceName),
@@ -126,12 +130,12 @@ export const projectSchema = v.object({
   active: v.boolean(),
   createdAt: instant,
   /** The milestone dates for which the offer of the Milestone cadence was turned down. */
-  offerDismissedFor: v.array(day),
-  shipQuestionDismissedOn: v.nullable(day),
+  offerDismissedFor: v.optional(v.array(day), []),
+  shipQuestionDismissedOn: v.nullish(day, null),
   /** Oldest first. */
-  shipped: v.array(shippedSchema),
+  shipped: v.optional(v.array(shippedSchema), []),
   /** From shipping until another milestone is set. */
-  canUndoShipping: v.boolean(),
+  canUndoShipping: flag(false),
 });
 export type Project = v.InferOutput<typeof projectSchema>;
 
@@ -176,56 +180,56 @@ export const blockSchema = v.object({
   prompt: v.nullable(v.picklist(["note", "unattended"])),
   /** Only a part has this: the start of the block in which its work carried on. */
   continuedAt: v.optional(instant),
+  /** What the work carried on as, if it was a switch that made the part. */
+  switchedTo: v.optional(v.object({ taskId: v.nullable(v.string()), discipline })),
   /** Only a block that was entered by hand has this. */
   added: v.optional(v.literal(true)),
 });
 export type Block = v.InferOutput<typeof blockSchema>;
 
+/** Forms hold text, except in these fields. */
+const typedFields = v.objectWithRest(
+  {
+    taskId: v.nullish(v.string()),
+    projectId: v.nullish(v.string()),
+    discipline: v.nullish(discipline),
+    completed: v.optional(v.boolean()),
+    active: v.optional(v.boolean()),
+  },
+  v.string(),
+) as v.GenericSchema<Record<string, string | boolean | null>>;
+
 /** What was typed into a form and is not saved yet. Its id names the form. */
 export const draftSchema = v.object({
   id: v.string(),
-  fields: v.record(v.string(), v.union([v.string(), v.boolean(), v.null()])),
+  fields: typedFields,
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
 
 export const settingsSchema = v.object({
-  dailyGoal: integer(LIMITS.dailyGoal),
+  dailyGoal: v.optional(integer(LIMITS.dailyGoal), 8),
   /** The goal for days with a Milestone block, if the user has set one. */
-  milestoneGoal: v.nullable(integer(LIMITS.dailyGoal)),
-  dayStartHour: integer(LIMITS.dayStartHour),
-  keepAwake: v.boolean(),
-  chimeTone: v.picklist(TONES),
-  chimeVolume: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
-  autoStart: v.boolean(),
+  milestoneGoal: v.nullish(integer(LIMITS.dailyGoal), null),
+  dayStartHour: v.optional(integer(LIMITS.dayStartHour), 0),
+  keepAwake: flag(true),
+  chimeTone: v.optional(v.picklist(TONES), "mid"),
+  chimeVolume: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 0.8),
+  autoStart: flag(false),
   /** Android cannot tell "never asked" from "refused once", so the app remembers. */
-  alertsAsked: v.boolean(),
-  alertsBannerDismissed: v.boolean(),
-  easeOffDismissedOn: v.nullable(day),
-  milestoneGoalOffered: v.boolean(),
+  alertsAsked: flag(false),
+  alertsBannerDismissed: flag(false),
+  easeOffDismissedOn: v.nullish(day, null),
+  milestoneGoalOffered: flag(false),
   /** The id of the cadence that Milestone last replaced. */
-  cadenceBeforeMilestone: v.nullable(v.string()),
+  cadenceBeforeMilestone: v.nullish(v.string(), null),
   /** A milestone shipped while Milestone was chosen, and the user has yet to leave or keep it. */
-  easeOffAfterShipping: v.boolean(),
-  lastBackupAt: v.nullable(instant),
+  easeOffAfterShipping: flag(false),
+  lastBackupAt: v.nullish(instant, null),
   /** Their tasks are freed as their months load. A project that is only missing may come back. */
-  deletedProjectIds: v.array(v.string()),
+  deletedProjectIds: v.optional(v.array(v.string()), []),
+  /** When a block was started while the stored timer could not be read, which ends that timer. */
+  timerReplacedAt: v.nullish(instant, null),
 });
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = {
-  dailyGoal: 8,
-  milestoneGoal: null,
-  dayStartHour: 0,
-  keepAwake: true,
-  chimeTone: "mid",
-  chimeVolume: 0.8,
-  autoStart: false,
-  alertsAsked: false,
-  alertsBannerDismissed: false,
-  easeOffDismissedOn: null,
-  milestoneGoalOffered: false,
-  cadenceBeforeMilestone: null,
-  easeOffAfterShipping: false,
-  lastBackupAt: null,
-  deletedProjectIds: [],
-};
+export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});

@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { alerts, tray } from "./alerts/alerts";
 import { bell } from "./alerts/bell";
 import { uses24HourClock } from "./clockStyle";
+import { backupFiles } from "./files/backupFile";
 import { lockScreen } from "./lockScreen/lockScreen";
 import { confirmBeforeClosing, storage } from "./storage";
 import type { Device } from "./types";
@@ -14,6 +15,7 @@ export const device: Device = {
   alerts,
   tray,
   storage,
+  files: backupFiles,
   bell,
   lockScreen,
   uses24HourClock,

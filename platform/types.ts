@@ -1,3 +1,5 @@
+import type { BackupFiles } from "./files/backupTypes";
+
 import type { Tone } from "@/lib/records";
 
 export type Permission = "granted" | "denied" | "undetermined";
@@ -85,6 +87,7 @@ export interface Device {
   alerts: AlertScheduler;
   tray: AlertTray;
   storage: KeyValueStorage;
+  files: BackupFiles;
   bell: Bell;
   lockScreen: LockScreen;
   presence: Presence;

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useState } from "react";
-import { useStore } from "zustand";
+import { type StoreApi, useStore } from "zustand";
 
 import { type App, createApp } from "./app";
 import type { Commands } from "./commands";
@@ -11,10 +11,29 @@ import { clockText } from "@/lib/wording";
 import { device } from "@/platform/device";
 import { claimStorage, watchStorageOwner } from "@/platform/storage";
 
-const AppContext = createContext<App | null>(null);
+type ReadOnly<State> = Pick<StoreApi<State>, "getState" | "getInitialState" | "subscribe">;
+
+/** What screens get. They change the data only through its commands. */
+interface ScreenApp extends Omit<App, "store" | "engine"> {
+  store: ReadOnly<StoreState>;
+  clock: ReadOnly<number>;
+  slowClock: ReadOnly<number>;
+}
+
+const readOnly = <State,>({ setState: _setState, ...rest }: StoreApi<State>): ReadOnly<State> =>
+  rest;
+
+const forScreens = ({ store, engine, ...app }: App): ScreenApp => ({
+  ...app,
+  store: readOnly(store),
+  clock: readOnly(engine.clock),
+  slowClock: readOnly(engine.slowClock),
+});
+
+const AppContext = createContext<ScreenApp | null>(null);
 
 export function AppProvider({ children }: { children: ReactNode }): ReactNode {
-  const [app] = useState(() => createApp(device));
+  const [app] = useState(() => forScreens(createApp(device)));
   useEffect(() => {
     const { launch, yieldToOtherTab, close } = app.lifecycle;
     const stopWatching = watchStorageOwner((isOwner) => (isOwner ? launch() : yieldToOtherTab()));
@@ -28,7 +47,7 @@ export function AppProvider({ children }: { children: ReactNode }): ReactNode {
   return <AppContext value={app}>{children}</AppContext>;
 }
 
-export function useApp(): App {
+export function useApp(): ScreenApp {
   const app = use(AppContext);
   if (!app) throw new Error("useApp needs an AppProvider above it");
   return app;
@@ -52,7 +71,7 @@ export const useClock = <T,>(select: (now: number) => T): T => useStore(useApp()
 
 /** The same for what moves by the minute, which a second's tick then does not wake. */
 export const useSlowClock = <T,>(select: (now: number) => T): T =>
-  useStore(useApp().engine.slowClock, select);
+  useStore(useApp().slowClock, select);
 
 /** Writes an `HH:MM` time in the phone's style. */
 export function useClockText(): (time: string) => string {

@@ -1,8 +1,8 @@
-import type { StoreApi } from "zustand/vanilla";
-
 import { type AlertPermission, createAlertPermission } from "./alerts/permission";
 import { createRinger, type Ringer } from "./alerts/ringer";
 import { createSystemSync } from "./alerts/systemSync";
+import { createRestoreFlow, type RestoreFlow } from "./backup/restoreFlow";
+import { type BackupResult, saveBackup } from "./backup/save";
 import { type Commands, createCommands } from "./commands";
 import { createEngine, type Engine } from "./engine/engine";
 import { createForeground } from "./lifecycle/foreground";
@@ -14,12 +14,12 @@ import type { Device } from "@/platform/types";
 /** The whole app without its screens. */
 export interface App {
   store: Store;
-  clock: StoreApi<number>;
   engine: Engine;
   commands: Commands;
   permission: AlertPermission;
   ringer: Ringer;
   lifecycle: Lifecycle;
+  backups: { flow: RestoreFlow; save: (isAbandoned: () => boolean) => Promise<BackupResult> };
 }
 
 export function createApp(device: Device): App {
@@ -29,13 +29,18 @@ export function createApp(device: Device): App {
   const permission = createAlertPermission(device, store, engine);
   const commands = createCommands(store, engine, permission);
   const foreground = createForeground(device, store, engine, permission, commands);
+  const lifecycle = createLifecycle(device, store, engine, foreground);
+  const host = { store, engine, lifecycle };
   return {
     store,
-    clock: engine.clock,
     engine,
     commands,
     permission,
     ringer,
-    lifecycle: createLifecycle(device, store, engine, foreground),
+    lifecycle,
+    backups: {
+      flow: createRestoreFlow(host, device.files),
+      save: (isAbandoned) => saveBackup(host, device.files, isAbandoned),
+    },
   };
 }

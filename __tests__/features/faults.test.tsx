@@ -1,8 +1,11 @@
-import { history } from "../support/factories";
+import { screen as routerScreen } from "expo-router/testing-library";
+
+import { byMonth, finishedBlock, history, openTask, projectDue } from "../support/factories";
 import { phone } from "../support/phone";
 import { seed } from "../support/process";
 import {
   dial,
+  get,
   has,
   openApp,
   press,
@@ -12,12 +15,15 @@ import {
   textOf,
   wait,
 } from "../support/screens";
-import { TODAY } from "../support/time";
+import { at, TODAY } from "../support/time";
 
 import * as wording from "@/lib/wording";
 
 test("unreadable settings stop the launch, by name, until Retry", async () => {
-  phone.disk.set("focus-timer:settings", '{"schemaVersion":1,"data":{"dailyGoal":3}}');
+  phone.disk.set(
+    "focus-timer:settings",
+    '{"schemaVersion":1,"data":{"dailyGoal":3,"chimeTone":"?"}}',
+  );
   phone.unreadable.set("focus-timer:settings", 1);
   await openApp();
   expect(screen.getByText(/^Could not read your settings\./)).toBeOnTheScreen();
@@ -27,7 +33,7 @@ test("unreadable settings stop the launch, by name, until Retry", async () => {
 });
 
 test("a newer version's data is explained, and the app can go on without it", async () => {
-  phone.disk.set("focus-timer:projects", '{"schemaVersion":3}');
+  phone.disk.set("focus-timer:projects", '{"schemaVersion":99}');
   await openApp();
   await press("continue");
   expect(dial()).toBe("Ready 25:00");
@@ -116,4 +122,43 @@ test("a backup of a damaged month is claimed only once it is written", async () 
   phone.isDiskFull = false;
   await press("discipline-Code");
   expect(textOf("storage-repaired")).toContain("and so is a backup of the original");
+});
+
+test.each([{ note: null }, { note: true }])(
+  "the stored draft %j is damage, not a crash",
+  async (fields) => {
+    const block = finishedBlock(at("08:00"), { prompt: "note" });
+    seed({ blocks: byMonth([block]), drafts: [{ id: `note:${block.id}`, fields }] });
+    await openApp();
+    expect(get("note-input").props.value).toBe("");
+    expect(textOf("storage-repaired")).toContain("your unsaved drafts");
+  },
+);
+
+test.each(["/task/valueOf", "/block/valueOf", "/plan/valueOf", "/project/__proto__"])(
+  "%s is not found",
+  async (link) => {
+    await openApp(link);
+    expect(screen.getByText("Not found")).toBeOnTheScreen();
+  },
+);
+
+describe("a form that is opened by a link or a reload closes to the screen that it belongs to", () => {
+  const project = projectDue("2027-01-20");
+  const task = openTask(1, { projectId: project.id });
+  const block = finishedBlock(at("10:00", "2027-01-04"));
+  test.each([
+    [`/task/${task.id}`, "/tasks"],
+    [`/task/${task.id}?plan=${project.id}`, `/plan/${project.id}`],
+    [`/block/${block.id}`, "/day/2027-01-04"],
+    [`/project/${project.id}`, "/projects"],
+    [`/project/${project.id}?from=plan`, `/plan/${project.id}`],
+  ])("%s", async (link, home) => {
+    seed({ projects: [project], tasks: byMonth([task]), blocks: byMonth([block]) });
+    for (const button of ["save", "close"]) {
+      await openApp(link);
+      await press(button);
+      expect(routerScreen).toHavePathname(home);
+    }
+  });
 });

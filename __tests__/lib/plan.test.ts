@@ -105,6 +105,7 @@ test("the small hours of a late day belong to it, but the due day comes by the c
 
 test("a task that moves to another project is no longer put off", () => {
   const putOff = setPutOff(crunch(), C.id, true);
-  const saved = (projectId) => findById(saveTask(putOff, C.id, { ...C, projectId }, 0).tasks, C.id);
+  const saved = (projectId) =>
+    findById(saveTask(putOff, C.id, { ...C, projectId }, 0).data.tasks, C.id);
   expect([saved(PROJECT.id).putOffFrom, saved(null).putOffFrom]).toEqual([0, undefined]);
 });

@@ -17,7 +17,7 @@ const withDate = (data, milestoneDate) =>
     PROJECT.id,
     { name: "Moth", milestoneName: null, milestoneDate, active: true },
     0,
-  );
+  ).data;
 const putOffIn = (data) => planOf(data, data.projects[0], at("09:00")).putOff.length;
 
 test("shipping keeps the milestone, with a recap of the project's own work", () => {

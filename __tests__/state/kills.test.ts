@@ -116,7 +116,7 @@ async function perform(app, name, value) {
     return { passTime: (timer) => tickUntil(timer, until + 1000) };
   }
   if (name === "pocket" || name === "clockBack") {
-    const lastShownAt = app.clock.getState();
+    const lastShownAt = app.engine.clock.getState();
     await setAppState("background");
     if (name === "pocket") await wait(value);
     else jest.setSystemTime(Date.now() - value);

@@ -1,6 +1,7 @@
 import { Buffer } from "node:buffer";
 
 import { Platform } from "react-native";
+import * as v from "valibot";
 
 import { byMonth, finishedBlock, history, openTask, projectDue } from "../support/factories";
 import { phone } from "../support/phone";
@@ -22,10 +23,12 @@ import { at, TODAY } from "../support/time";
 import { SPRINT } from "@/lib/cadences";
 import { HOUR, MINUTE } from "@/lib/calendar";
 import { EMPTY_DATA } from "@/lib/data";
+import { blockSchema } from "@/lib/records";
 import { device } from "@/platform/device";
 import { selectHistory } from "@/state/selectors";
-import { CORE_KEYS, nameOf, valueAt } from "@/state/storage/keys";
+import { changedKeys, CORE_KEYS, nameOf, valueAt } from "@/state/storage/keys";
 import { createPersistence } from "@/state/storage/persistence";
+import { writeOrder } from "@/state/storage/writeOrder";
 
 const twoOf = (make) => [make(0), make(1)];
 const DECEMBER = at("09:00", "2026-12-01");
@@ -139,7 +142,7 @@ describe.each(KEYS)("%s", (key) => {
     "always %s, it is never written and the timer still runs",
     async (fault) => {
       const text = damage(key, (whole) =>
-        fault === "newer" ? '{"schemaVersion":3,"shape":"unknown"}' : whole,
+        fault === "newer" ? '{"schemaVersion":99,"shape":"unknown"}' : whole,
       );
       if (fault === "unreadable") phone.unreadable.set(nameOf(key), Infinity);
       const app = await launch();
@@ -315,7 +318,8 @@ test("a month that is full refuses more, ends its running block, and can be trim
   expect(app.commands.saveNote(app.blocks().at(-1).id, note)).toBe("full");
   expect(Buffer.byteLength(phone.disk.get(nameOf("blocks:2027-01")))).toBeLessThan(1_000_000);
   blocks.slice(0, 5).forEach(({ id }) => app.commands.deleteBlock(id));
-  expect(app.commands.saveNote(app.blocks().at(-1).id, note)).toBeNull();
+  const { id } = app.blocks().at(-1);
+  expect(app.commands.saveNote(id, note)).toEqual({ id });
 });
 
 test(`30,000 blocks save and load within ${Platform.OS}'s limits; launch and a save touch one month`, async () => {
@@ -328,12 +332,78 @@ test(`30,000 blocks save and load within ${Platform.OS}'s limits; launch and a s
   const app = await launch({ withHistory: false });
   expect([app.state().status, Object.keys(app.data().blocks)]).toEqual(["ready", ["2027-01"]]);
   await app.lifecycle.loadHistory();
-  expect(JSON.stringify(app.blocks())).toBe(JSON.stringify(Object.values(data.blocks).flat()));
+  const parsed = Object.values(data.blocks)
+    .flat()
+    .map((block) => v.parse(blockSchema, block));
+  expect(JSON.stringify(app.blocks())).toBe(JSON.stringify(parsed));
 
   phone.writes = [];
   app.commands.saveNote(app.blocks()[0].id, "Ten years ago");
   await settle();
   expect(phone.writes).toEqual([nameOf(keys[0])]);
+});
+
+test("a record that lacks a newer field gets its default, and is not damage", async () => {
+  const { shipped: _shipped, canUndoShipping: _canUndo, ...older } = projectDue(TODAY);
+  seed({ projects: [older], settings: { dailyGoal: 3 } });
+  const app = await launch();
+  expect([app.state().repaired, app.data().projects, app.data().settings]).toEqual([
+    [],
+    [projectDue(TODAY)],
+    { ...EMPTY_DATA.settings, dailyGoal: 3 },
+  ]);
+});
+
+test("blocks that 1.0.0 filed by their UTC month move with work that grows linearly", async () => {
+  async function idsRead(count) {
+    const { blocks } = history(count, TODAY);
+    let reads = 0;
+    const counted = (block) =>
+      Object.defineProperty({ ...block }, "id", { get: () => (reads++, block.id) });
+    const lists = Object.values(blocks).map((month) => month.map(counted));
+    const months = Object.keys(blocks);
+    const filed = (listOf) => ({
+      ...EMPTY_DATA,
+      blocks: Object.fromEntries(months.map((month, n) => [month, listOf(n)])),
+    });
+    const onDisk = filed((n) => [
+      ...lists[n].slice(n > 0 ? 1 : 0),
+      ...(lists[n + 1]?.slice(0, 1) ?? []),
+    ]);
+    const data = filed((n) => lists[n]);
+    const writes = writeOrder(changedKeys(onDisk, data), onDisk, data);
+    expect(writes).toHaveLength(2 * months.length - 1);
+    return reads;
+  }
+  expect(await idsRead(10_000)).toBeLessThan(11 * (await idsRead(1000)));
+});
+
+describe.each([
+  ["Retry", async (app) => (await app.lifecycle.retry(), app)],
+  ["the next launch", () => launch()],
+])("a timer that was unreadable until %s", (_, readAgain) => {
+  test.each(["09:20", "09:50"])(
+    "ends where the block that replaced it began, at %s",
+    async (time) => {
+      await startBlock({ cadence: "milestone" });
+      await kill();
+      await waitUntil(at("09:10"));
+      phone.unreadable.set(nameOf("timer"), 1);
+      const without = await launch();
+      await without.lifecycle.continueWithout();
+      without.commands.chooseDiscipline("Art");
+      without.commands.start();
+      await waitUntil(at(time));
+      const app = await readAgain(without);
+      await waitUntil(at("11:00"));
+      const minutesOn = (discipline) =>
+        app
+          .blocks()
+          .flatMap((block) => (block.discipline === discipline ? block.focusSecs / 60 : []));
+      expect([minutesOn("Debug"), app.data().settings.timerReplacedAt]).toEqual([[10], null]);
+      if (time === "09:50") expect(minutesOn("Art")).toEqual([25]);
+    },
+  );
 });
 
 describe("Delete all data", () => {

@@ -157,6 +157,7 @@ export function blockOnly(from, name, value) {
   if (added?.kind === "stopped") halt(timer);
   if (added?.kind === "part") {
     timer.partsSecs += added.secs;
+    if (name === "switchNow") Object.assign(timer, { chosen: value, discipline: value });
     timer.startedAt = Math.max(timer.now, timer.startedAt);
   }
   if (added?.kind === "finished") {

@@ -1,35 +1,37 @@
-import { useNavigation } from "expo-router";
+import { type Href, router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { ErrorLine, RestoredLine } from "./Labelled";
+import { SaveAndClose } from "./TextField";
 import type { FormStatus } from "./useForm";
 import { ActionButton } from "../ui/ActionButton";
 import { DiscardQuestion } from "../ui/ConfirmButtons";
 import { ConfirmSheet, type Question } from "../ui/ConfirmSheet";
 import { layout } from "../ui/layout";
 import { useModalLock } from "../ui/ModalLock";
-import { goBack, ModalPage } from "../ui/Page";
+import { ModalPage } from "../ui/Page";
 
 import { t } from "@/locales/i18n";
+import type { Saved } from "@/state/engine/engine";
 
 interface Props {
   title: string;
   form: FormStatus;
-  /** Returns whether it saved, which closes the page. */
-  onSave: () => boolean;
-  /** A second way to save, beside Save. It too returns whether the page should close. */
-  shortcut?: { label: string; testID: string; onSave: () => boolean };
+  /** The screen that it belongs to, also after a reload. That screen shows what was `saved`. */
+  home: (saved?: Saved) => Href;
+  /** Returns what it saved, which closes the page. */
+  onSave: () => Saved | null;
+  /** A second way to save, beside Save. */
+  shortcut?: { label: string; testID: string; onSave: () => Saved | null };
   deletion?: Question & { onDelete: () => void; testID?: string };
-  /** Gets Save itself, for a field's Enter key. */
-  saveRef?: Ref<() => void>;
   children: ReactNode;
 }
 
 /** A screen that edits one record, and asks before it drops typed text or deletes. */
 export function FormPage(props: Props): ReactNode {
-  const { title, form, onSave, shortcut, deletion, saveRef, children } = props;
+  const { title, form, home, onSave, shortcut, deletion, children } = props;
   const navigation = useNavigation();
   const [asking, setAsking] = useState<"discard" | "delete" | null>(null);
   const isFinished = useRef(false);
@@ -40,18 +42,19 @@ export function FormPage(props: Props): ReactNode {
     else setAsking("discard");
   });
 
-  function finish(): void {
+  function finish(saved?: Saved): void {
     isFinished.current = true;
     form.discard();
     setAsking(null);
-    goBack();
+    router.dismissTo(home(saved));
   }
 
-  function saveBy(save: () => boolean): void {
-    if (!isFinished.current && save()) finish();
+  function saveBy(save: () => Saved | null): void {
+    const saved = !isFinished.current && save();
+    if (saved) finish(saved);
   }
 
-  useImperativeHandle(saveRef, () => () => saveBy(onSave));
+  const saveAndClose = (): void => saveBy(onSave);
 
   const buttons = (
     <>
@@ -69,18 +72,22 @@ export function FormPage(props: Props): ReactNode {
           fills
           kind="main"
           label={t("common.save")}
-          onPress={() => saveBy(onSave)}
+          onPress={saveAndClose}
           testID="save"
         />
       </View>
     </>
   );
-  const question = <DiscardQuestion onDiscard={finish} onKeep={() => setAsking(null)} />;
+  const question = <DiscardQuestion onDiscard={() => finish()} onKeep={() => setAsking(null)} />;
 
   return (
-    <ModalPage title={title} footer={asking === "discard" ? question : buttons}>
+    <ModalPage
+      title={title}
+      onClose={() => router.dismissTo(home())}
+      footer={asking === "discard" ? question : buttons}
+    >
       <RestoredLine form={form} />
-      {children}
+      <SaveAndClose value={saveAndClose}>{children}</SaveAndClose>
       {deletion && (
         <ActionButton
           bare

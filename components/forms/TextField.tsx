@@ -1,4 +1,5 @@
 import {
+  createContext,
   type ReactNode,
   type Ref,
   use,
@@ -32,6 +33,9 @@ function useTypingLock(): (hasFocus: boolean) => void {
     else release.current = setTimeout(setLocked, TAP_MS, false);
   };
 }
+
+/** The Save button of the page that holds a field. */
+export const SaveAndClose = createContext<() => void>(() => undefined);
 
 export interface TextBoxProps extends TextInputProps {
   label: string;
@@ -96,10 +100,16 @@ export function TextBox({
   );
 }
 
-export function TextField({ hint, ...box }: TextBoxProps & { hint?: string }): ReactNode {
+interface FieldProps extends TextBoxProps {
+  hint?: string;
+  savesOnEnter?: boolean;
+}
+
+export function TextField({ hint, savesOnEnter, ...box }: FieldProps): ReactNode {
+  const saveAndClose = use(SaveAndClose);
   return (
     <Labelled label={box.label} error={box.error} hint={hint}>
-      <TextBox {...box} />
+      <TextBox onSubmitEditing={savesOnEnter ? saveAndClose : undefined} {...box} />
     </Labelled>
   );
 }

@@ -6,7 +6,7 @@ import { byId } from "@/lib/lists";
 import type { Draft } from "@/lib/records";
 import { t } from "@/locales/i18n";
 import { useApp } from "@/state/AppProvider";
-import type { CommandResult } from "@/state/engine/engine";
+import type { CommandError, CommandResult } from "@/state/engine/engine";
 
 /** What the frame around a form needs to know. */
 export interface FormStatus {
@@ -34,7 +34,8 @@ export interface FormState<Typed, Fields> extends FormStatus {
     onChangeText: (text: string) => void;
     error?: string;
   };
-  submit: (save: (fields: Fields) => CommandResult) => boolean;
+  /** Gives what `save` gave, or null if nothing was saved. */
+  submit: <Done extends object>(save: (fields: Fields) => Done | CommandError) => Done | null;
   /** Starts again from these values, as after "Save and add another". */
   reset: (typed: Typed) => void;
 }
@@ -116,11 +117,11 @@ export function useForm<Typed extends Draft["fields"], Fields>(
     reset: (next) => setProgress(begin(next)),
     submit(save) {
       const result = fields ? save(fields) : null;
-      const isSaved = fields !== null && result === null;
-      setProgress((last) => ({ ...last, wasTried: !isSaved, error: result }));
-      if (isSaved) keepDraft(null);
+      const [done, refusal] = typeof result === "string" ? [null, result] : [result, null];
+      setProgress((last) => ({ ...last, wasTried: !done, error: refusal }));
+      if (done) keepDraft(null);
       else failedSubmits.setState((count) => count + 1);
-      return isSaved;
+      return done;
     },
   };
 }

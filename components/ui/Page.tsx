@@ -46,13 +46,14 @@ export const goBack = (): void => (router.canGoBack() ? router.back() : router.r
 
 /** The frame of a screen that covers the tabs. */
 export function ModalPage({
+  onClose = goBack,
   closeID = "close",
   ...page
-}: Omit<Props, "action"> & { closeID?: string }): ReactNode {
+}: Omit<Props, "action"> & { onClose?: () => void; closeID?: string }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const close = (
     <View style={styles.close}>
-      <IconAction icon="x" label={t("common.close")} onPress={goBack} testID={closeID} />
+      <IconAction icon="x" label={t("common.close")} onPress={onClose} testID={closeID} />
     </View>
   );
   return (

@@ -55,3 +55,20 @@ export function useReveal(cause: unknown): RefObject<View | null> {
   }, [cause, request]);
   return target;
 }
+
+const FIRST_ROWS = 12;
+
+/** The rows that a section list must render at first for one of them to scroll into view. */
+export function rowsToReach<Item>(
+  sections: readonly { data: readonly Item[] }[],
+  isWanted: (item: Item) => boolean,
+): number {
+  let rows = 0;
+  for (const { data } of sections) {
+    const index = data.findIndex(isWanted);
+    // The list counts each section's header and footer as rows too.
+    if (index >= 0) return Math.max(FIRST_ROWS, rows + index + 2);
+    rows += data.length + 2;
+  }
+  return FIRST_ROWS;
+}

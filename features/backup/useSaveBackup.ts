@@ -1,21 +1,20 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useModalLock } from "@/components/ui/ModalLock";
-import { backupFiles } from "@/platform/files/backupFile";
 import { useApp } from "@/state/AppProvider";
-import { saveBackup, type SaveResult } from "@/state/backup/save";
+import type { BackupResult } from "@/state/backup/save";
 
 export interface BackupSaving {
   isSaving: boolean;
   /** Cancelling needs no comment, so it leaves this null. */
-  result: Exclude<SaveResult, "cancelled"> | null;
+  result: Exclude<BackupResult, "cancelled"> | null;
   save: () => void;
   dismiss: () => void;
 }
 
 export function useSaveBackup(): BackupSaving {
   const app = useApp();
-  const [status, setStatus] = useState<SaveResult | "saving" | null>(null);
+  const [status, setStatus] = useState<BackupResult | "saving" | null>(null);
   const isSaving = status === "saving";
   // iOS would drop a note sheet that came up under the folder picker.
   useModalLock(isSaving);
@@ -34,7 +33,7 @@ export function useSaveBackup(): BackupSaving {
     save() {
       if (isSaving) return;
       setStatus("saving");
-      void saveBackup(app, backupFiles, () => !isMounted.current).then(setStatus);
+      void app.backups.save(() => !isMounted.current).then(setStatus);
     },
   };
 }

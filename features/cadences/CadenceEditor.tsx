@@ -17,7 +17,7 @@ import { useCommands, useData } from "@/state/AppProvider";
 interface Props {
   /** Null starts a new cadence. */
   cadence: Cadence | null;
-  onSaved: (name: string) => void;
+  onSaved: (id: string) => void;
   onClose: () => void;
 }
 
@@ -39,11 +39,8 @@ export function CadenceEditor({ cadence, onSaved, onClose }: Props): ReactNode {
   );
 
   function save(): void {
-    form.submit((fields) => {
-      const error = commands.saveCadence(id, fields);
-      if (!error) onSaved(fields.name);
-      return error;
-    });
+    const saved = form.submit((fields) => commands.saveCadence(id, fields));
+    if (saved) onSaved(saved.id);
   }
 
   function confirmDeletion(): void {

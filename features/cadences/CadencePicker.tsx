@@ -20,8 +20,8 @@ import { useCommands, useData } from "@/state/AppProvider";
 const FIRST_ROWS = 14;
 
 interface ListProps {
-  /** The name of the cadence that was just saved. */
-  savedName: string | null;
+  /** The cadence that was just saved. */
+  savedId: string | null;
   onEdit: (cadence: Cadence | null) => void;
   onClose: () => void;
 }
@@ -34,7 +34,7 @@ function Legend({ children }: { children: string }): ReactNode {
   );
 }
 
-function CadenceList({ savedName, onEdit, onClose }: ListProps): ReactNode {
+function CadenceList({ savedId, onEdit, onClose }: ListProps): ReactNode {
   const commands = useCommands();
   const custom = useData((data) => data.cadences);
   const chosen = useData(chosenCadence);
@@ -68,7 +68,7 @@ function CadenceList({ savedName, onEdit, onClose }: ListProps): ReactNode {
             <CadenceRow
               cadence={item}
               isChosen={item === chosen}
-              isFresh={item.name === savedName}
+              isFresh={item.id === savedId}
               onEdit={() => onEdit(item)}
               onChoose={() => choose(item)}
             />
@@ -79,7 +79,7 @@ function CadenceList({ savedName, onEdit, onClose }: ListProps): ReactNode {
         }
         initialNumToRender={Math.max(
           FIRST_ROWS,
-          1 + cadences.findIndex(({ name }) => name === savedName),
+          1 + cadences.findIndex(({ id }) => id === savedId),
         )}
         windowSize={5}
         renderScrollComponent={renderScrollArea}
@@ -91,10 +91,10 @@ function CadenceList({ savedName, onEdit, onClose }: ListProps): ReactNode {
 
 export function CadencePicker({ onClose }: { onClose: () => void }): ReactNode {
   const [editing, setEditing] = useState<{ cadence: Cadence | null } | null>(null);
-  const [savedName, setSavedName] = useState<string | null>(null);
+  const [savedId, setSavedId] = useState<string | null>(null);
 
-  function showList(name: string | null): void {
-    setSavedName(name);
+  function showList(id: string | null): void {
+    setSavedId(id);
     setEditing(null);
   }
 
@@ -104,7 +104,7 @@ export function CadencePicker({ onClose }: { onClose: () => void }): ReactNode {
         <CadenceEditor {...editing} onSaved={showList} onClose={() => showList(null)} />
       ) : (
         <CadenceList
-          savedName={savedName}
+          savedId={savedId}
           onEdit={(cadence) => setEditing({ cadence })}
           onClose={onClose}
         />

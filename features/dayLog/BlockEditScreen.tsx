@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type Href, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
 
-import { savedBlock } from "./savedBlock";
 import { SpanFields } from "./SpanFields";
 import { TaskField } from "./TaskField";
 
@@ -15,9 +14,9 @@ import { useLastDefined } from "@/components/states/useLastDefined";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { PillChoice } from "@/components/ui/Pill";
 import { startOfMissedBlock } from "@/lib/blockSpan";
-import { type Day, isDay, MINUTE, startOfMinute } from "@/lib/calendar";
+import { type Day, isDay, MINUTE, startOfMinute, workdayOf } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
-import { type BlockFields, blockForm, type TypedBlock } from "@/lib/forms/block";
+import { blockForm, type TypedBlock } from "@/lib/forms/block";
 import { minutesOf } from "@/lib/history";
 import { findById } from "@/lib/months";
 import type { Block } from "@/lib/records";
@@ -31,7 +30,7 @@ import {
   useStoreState,
   useToday,
 } from "@/state/AppProvider";
-import type { CommandResult } from "@/state/engine/engine";
+import type { Saved } from "@/state/engine/engine";
 import { selectReadableHistory } from "@/state/selectors";
 
 function typedOf(block: Block): TypedBlock {
@@ -64,25 +63,23 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
     isNew: !block,
   });
   const { typed, errors } = form;
-  const saveAndClose = useRef<() => void>(null);
-  const submit = (): void => saveAndClose.current?.();
   const outcomes = [
     { value: "finished", label: t("block.finished") },
     { value: "stopped", label: t(block?.continuedAt ? "block.part" : "block.stopped") },
   ];
 
-  function save(fields: BlockFields): CommandResult {
-    const error = commands.saveBlock(block?.id ?? null, fields);
-    if (!error) savedBlock.setState({ start: { day: fields.day, time: fields.time } });
-    return error;
+  function home(saved?: Saved): Href {
+    const { blocks, settings } = store.getState().data;
+    const shown = findById(blocks, saved?.id ?? null) ?? block;
+    return `/day/${shown ? workdayOf(shown, settings) : day}?saved=${saved?.id ?? ""}`;
   }
 
   return (
     <FormPage
       title={t(block ? "block.edit" : "block.add")}
       form={form}
-      saveRef={saveAndClose}
-      onSave={() => form.submit(save)}
+      home={home}
+      onSave={() => form.submit((fields) => commands.saveBlock(block?.id ?? null, fields))}
       deletion={
         block && {
           title: t("block.delete"),
@@ -109,7 +106,7 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
           testID="block-discipline"
         />
       </Labelled>
-      <SpanFields form={form} block={block} day={day} now={endOfMinute} onSubmit={submit} />
+      <SpanFields form={form} block={block} day={day} now={endOfMinute} />
       <Labelled hint={t("block.outcomeHint")}>
         <PillChoice
           label={t("block.outcome")}
@@ -119,12 +116,7 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
           testID="block"
         />
       </Labelled>
-      <TextField
-        {...form.text("note")}
-        label={t("note.label")}
-        onSubmitEditing={submit}
-        testID="block-note"
-      />
+      <TextField {...form.text("note")} label={t("note.label")} savesOnEnter testID="block-note" />
     </FormPage>
   );
 }

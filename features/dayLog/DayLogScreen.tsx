@@ -5,7 +5,6 @@ import { View } from "react-native";
 
 import { DaySelector } from "./DaySelector";
 import { LogList } from "./LogList";
-import { savedBlock } from "./savedBlock";
 import { useNoteEditing } from "./useNoteEditing";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
@@ -14,8 +13,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { layout } from "@/components/ui/layout";
 import { useModalLock } from "@/components/ui/ModalLock";
 import { ModalPage } from "@/components/ui/Page";
-import { useScreenEvent } from "@/components/ui/useScreenEvent";
-import { type Day, isDay, type LocalTime, workdayOf } from "@/lib/calendar";
+import { type Day, isDay } from "@/lib/calendar";
 import { devlog } from "@/lib/devlog";
 import { blocksOn } from "@/lib/history";
 import { t } from "@/locales/i18n";
@@ -62,28 +60,19 @@ function DayButtons({ day, hasBlocks }: { day: Day; hasBlocks: boolean }): React
   );
 }
 
-function DayLog({ day }: { day: Day }): ReactNode {
-  const { store } = useApp();
+function DayLog({ day, savedId }: { day: Day; savedId?: string }): ReactNode {
   const navigation = useNavigation();
-  const [saved, setSaved] = useState<LocalTime | null>(null);
   const loadable = useStoreState((state) => selectHistoryOfDay(state, day));
   const blocks = isLoaded(loadable) ? blocksOn(loadable, day) : [];
+  const saved = blocks.find(({ id }) => id === savedId);
   const editing = useNoteEditing(blocks);
 
   // The day is the route's, so that a reload or a browser's Forward returns to it.
-  function show(to: Day, savedStart: LocalTime | null): void {
-    setSaved(savedStart);
-    router.setParams({ day: to });
-  }
+  const show = (to: Day): void => router.setParams({ day: to, saved: undefined });
 
   useModalLock(editing.blockId !== null);
   usePreventRemove(editing.blockId !== null, ({ data }) => {
     if (editing.finish()) navigation.dispatch(data.action);
-  });
-  useScreenEvent("focus", () => {
-    const { start } = savedBlock.getState();
-    savedBlock.setState({ start: null });
-    if (start) show(workdayOf(start, store.getState().data.settings), start);
   });
 
   const noteButtons = (
@@ -107,11 +96,14 @@ function DayLog({ day }: { day: Day }): ReactNode {
       }
       holdsList
     >
-      <DaySelector day={day} onChange={(to) => editing.finish() && show(to, null)} />
+      <DaySelector day={day} onChange={(to) => editing.finish() && show(to)} />
       <HistoryGate value={loadable}>
         {(history) => (
           // A list of its own for each day and each save, which starts from the top.
-          <LogList key={`${day} ${saved?.time}`} {...{ day, blocks, history, editing, saved }} />
+          <LogList
+            key={`${day} ${saved?.startedAt}`}
+            {...{ day, blocks, history, editing, saved }}
+          />
         )}
       </HistoryGate>
     </ModalPage>
@@ -119,6 +111,6 @@ function DayLog({ day }: { day: Day }): ReactNode {
 }
 
 export function DayLogScreen(): ReactNode {
-  const { day } = useLocalSearchParams<{ day: string }>();
-  return isDay(day) ? <DayLog day={day} /> : <NotFound what="day" />;
+  const { day, saved } = useLocalSearchParams<{ day: string; saved?: string }>();
+  return isDay(day) ? <DayLog day={day} savedId={saved} /> : <NotFound what="day" />;
 }

@@ -11,7 +11,7 @@ import { AppText } from "@/components/ui/AppText";
 import { positionOf } from "@/components/ui/GroupedRow";
 import { renderScrollArea } from "@/components/ui/ScrollArea";
 import { gaps } from "@/constants/theme";
-import type { Day, LocalTime } from "@/lib/calendar";
+import type { Day } from "@/lib/calendar";
 import { countCompleted, type History, totalMinutes } from "@/lib/history";
 import type { Block } from "@/lib/records";
 import { dayText, durationText, joinWithDot, taskTitle } from "@/lib/wording";
@@ -25,8 +25,8 @@ interface Props {
   blocks: readonly Block[];
   history: History;
   editing: NoteEditing;
-  /** The start of a block that was just saved, which is scrolled into view. */
-  saved: LocalTime | null;
+  /** A block that was just saved, which is scrolled into view. */
+  saved: Block | undefined;
 }
 
 function Summary({ day, blocks }: Pick<Props, "day" | "blocks">): ReactNode {
@@ -45,8 +45,7 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
   const clockText = useClockText();
   const isFuture = day > useToday();
   const { blockId, field, begin, finish } = editing;
-  const isFresh = (block: Block): boolean => block.day === saved?.day && block.time === saved.time;
-  const lastNeeded = blocks.findLastIndex((block) => isFresh(block) || block.id === blockId);
+  const lastNeeded = blocks.findLastIndex((block) => block === saved || block.id === blockId);
   return (
     <FlatList
       data={blocks}
@@ -56,7 +55,7 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
           block={block}
           time={clockText(block.time)}
           title={taskTitle(history.tasks, block.taskId)}
-          isFresh={isFresh(block)}
+          isFresh={block === saved}
           noteField={
             block.id === blockId && <NoteField block={block} onSubmit={finish} ref={field} />
           }

@@ -29,7 +29,7 @@ export function NoteField({ block, onSubmit, ref }: Props): ReactNode {
   const commands = useCommands();
   const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
   useImperativeHandle(ref, () => ({
-    save: () => form.submit(({ note }) => commands.saveNote(block.id, note)),
+    save: () => !!form.submit(({ note }) => commands.saveNote(block.id, note)),
     discard: form.discard,
   }));
   const height = Math.max(fieldStyles.box.minHeight, 24 * useWindowDimensions().fontScale);

@@ -22,7 +22,6 @@ interface Props {
   block: Block | undefined;
   day: Day;
   now: number;
-  onSubmit: () => void;
 }
 
 /** What is allowed, but may not be what the user expects. */
@@ -47,7 +46,7 @@ function SpanRemarks({
 }
 
 /** When a block started, and how long it was. */
-export function SpanFields({ form, block, day, now, onSubmit }: Props): ReactNode {
+export function SpanFields({ form, block, day, now }: Props): ReactNode {
   const { store } = useApp();
   const { typed, errors, fields } = form;
   // Until its start is set, a new block keeps ending now, whatever its length.
@@ -94,7 +93,7 @@ export function SpanFields({ form, block, day, now, onSubmit }: Props): ReactNod
             label={t("block.minutes")}
             hint={t("common.range", LIMITS.blockMin)}
             inputMode="numeric"
-            onSubmitEditing={onSubmit}
+            savesOnEnter
             testID="block-minutes"
           />
         </View>

@@ -45,14 +45,14 @@ function WhichProject({ onClose }: { onClose: () => void }): ReactNode {
       onPick={({ id, milestoneDate }) => {
         commands.activateProject(id);
         onClose();
-        if (!milestoneDate) router.push(`/project/${id}`);
+        if (!milestoneDate) router.push(`/project/${id}?from=timer`);
       }}
       other={{
         label: t("projects.new"),
         testID: "add-project",
         onPress: () => {
           onClose();
-          router.push("/project/new");
+          router.push("/project/new?from=timer");
         },
       }}
       onClose={onClose}
@@ -70,9 +70,9 @@ export function MilestoneBanner(): ReactNode {
   const calmColor = deadline ? "text" : "quiet";
 
   function open(): void {
-    if (project) openProject(project);
+    if (project) openProject(project, "timer");
     else if (hasProjects) setChoosing(true);
-    else router.push("/project/new");
+    else router.push("/project/new?from=timer");
   }
 
   return (

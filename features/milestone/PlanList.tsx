@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useEffect } from "react";
 import { SectionList, StyleSheet } from "react-native";
 
 import { PlanRow } from "./PlanRow";
@@ -6,9 +7,8 @@ import { VerdictCard } from "./VerdictCard";
 
 import { ActionButton } from "@/components/ui/ActionButton";
 import { GroupTitle, positionOf } from "@/components/ui/GroupedRow";
-import { renderScrollArea } from "@/components/ui/ScrollArea";
+import { renderScrollArea, rowsToReach } from "@/components/ui/ScrollArea";
 import { gaps } from "@/constants/theme";
-import { rowsToReach, useAddedTask } from "@/features/tasks/addedTask";
 import type { Plan } from "@/lib/plan/plan";
 import { openTasks } from "@/lib/taskGroups";
 import { t } from "@/locales/i18n";
@@ -39,7 +39,9 @@ interface Props {
 }
 
 export function PlanList({ projectId, plan, onVerdictHidden }: Props): ReactNode {
-  const freshId = useAddedTask(() => onVerdictHidden(false));
+  const freshId = useLocalSearchParams<{ added?: string }>().added || undefined;
+  // The list begins again from the top.
+  useEffect(() => onVerdictHidden(false), [freshId, onVerdictHidden]);
   const sections = (["included", "putOff"] as const)
     .map((key) => ({ key, data: plan[key] }))
     .filter(({ data }) => data.length > 0);

@@ -27,7 +27,7 @@ export function PlanRow({ task, minutesLeft, isOverrun, isPutOff, ...row }: Prop
   return (
     <GroupedRow {...row} testID={isPutOff ? "plan-put-off" : "plan-task"} style={layout.row}>
       <Touchable
-        onPress={() => router.push(`/task/${task.id}`)}
+        onPress={() => router.push(`/task/${task.id}?plan=${task.projectId}`)}
         testID="plan-open-task"
         style={styles.words}
       >

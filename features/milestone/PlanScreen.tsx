@@ -50,7 +50,7 @@ function DueLine({ project, deadline }: Props): ReactNode {
 function EditLink({ projectId }: { projectId: string }): ReactNode {
   return (
     <Touchable
-      onPress={() => router.push(`/project/${projectId}`)}
+      onPress={() => router.push(`/project/${projectId}?from=plan`)}
       aria-label={t("projects.edit")}
       testID="edit-project"
       style={styles.edit}
@@ -104,7 +104,7 @@ function Actions({ projectId, plan, onShip }: ActionProps): ReactNode {
           kind={isEmpty && !isDue ? "main" : "plain"}
           icon="plus"
           label={t("tasks.add")}
-          onPress={() => router.push(`/task/new?project=${projectId}`)}
+          onPress={() => router.push(`/task/new?plan=${projectId}`)}
           testID="plan-add-task"
         />
       )}
@@ -154,7 +154,7 @@ export function PlanScreen(): ReactNode {
   const deadline = deadlineOf(project, useCalendarDay());
   const hadMilestone = useLastDefined(deadline?.date) !== undefined;
   // Project edit, on top of this screen, can clear the date or delete the project.
-  useScreenEvent("focus", () => hadMilestone && !deadline && goBack());
+  useScreenEvent("focus", () => (hadMilestone || project) && !deadline && goBack());
   if (project && deadline) return <MilestonePlan project={project} deadline={deadline} />;
   return hadMilestone ? null : <NotFound what="page" />;
 }

@@ -78,7 +78,7 @@ function NextSteps({ project }: { project: Project }): ReactNode {
       <ActionButton
         kind="main"
         label={t("shipping.next")}
-        onPress={() => router.dismissTo(`/project/${project.id}`)}
+        onPress={() => router.dismissTo(`/project/${project.id}?from=timer`)}
         testID="next-milestone"
       />
     </>

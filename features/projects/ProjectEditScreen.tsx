@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useMemo, useRef } from "react";
+import { type Href, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
 
 import { ShippedList } from "./ShippedList";
@@ -24,6 +24,7 @@ import { useCalendarDay, useCommands, useData } from "@/state/AppProvider";
 
 function ProjectForm({ project }: { project?: Project }): ReactNode {
   const commands = useCommands();
+  const { from } = useLocalSearchParams<{ from?: string }>();
   const projects = useData((data) => data.projects);
   const today = useCalendarDay();
   const active = activeProject(projects);
@@ -40,13 +41,16 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
   const setDate = form.set("milestoneDate");
   const replaced = active && active.id !== project?.id ? active : undefined;
 
-  const saveAndClose = useRef<() => void>(null);
+  function home(): Href {
+    if (project && from === "plan") return `/plan/${project.id}`;
+    return from === "timer" ? "/" : "/projects";
+  }
 
   return (
     <FormPage
       title={t(project ? "projects.edit" : "projects.new")}
       form={form}
-      saveRef={saveAndClose}
+      home={home}
       onSave={() => form.submit((fields) => commands.saveProject(project?.id ?? null, fields))}
       deletion={
         project && {
@@ -59,7 +63,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       <TextField
         {...form.text("name")}
         label={t("projects.name")}
-        onSubmitEditing={() => saveAndClose.current?.()}
+        savesOnEnter
         testID="project-name"
       />
       <TextField

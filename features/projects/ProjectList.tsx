@@ -17,8 +17,8 @@ import { t } from "@/locales/i18n";
 import { useCalendarDay, useData } from "@/state/AppProvider";
 
 /** Its plan, or while it has no milestone the form that sets one. */
-export const openProject = ({ id, milestoneDate }: Project): void =>
-  router.push(milestoneDate ? `/plan/${id}` : `/project/${id}`);
+export const openProject = ({ id, milestoneDate }: Project, from: "timer" | "projects"): void =>
+  router.push(milestoneDate ? `/plan/${id}` : `/project/${id}?from=${from}`);
 
 interface RowProps {
   project: Project;

@@ -19,9 +19,15 @@ export function ProjectsScreen(): ReactNode {
     />
   );
   return (
-    <ModalPage title={t("projects.title")} footer={add} closeID="back" holdsList>
+    <ModalPage
+      title={t("projects.title")}
+      footer={add}
+      onClose={() => router.dismissTo("/tasks")}
+      closeID="back"
+      holdsList
+    >
       <ProjectList
-        onPress={openProject}
+        onPress={(project) => openProject(project, "projects")}
         empty={
           <Placeholder icon="flag" title={t("projects.empty")} detail={t("projects.emptyDetail")} />
         }

@@ -18,7 +18,7 @@ function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useForm(eraseForm, { word: "" });
 
   function erase(): void {
-    if (!form.submit(() => null)) return;
+    if (!form.submit((confirmed) => confirmed)) return;
     void lifecycle.eraseAll();
     onClose();
   }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useMemo, useRef } from "react";
+import { type ReactNode, useMemo } from "react";
 
 import { NewTaskForm } from "./NewTaskForm";
 import { TaskFormFields } from "./TaskFormFields";
@@ -11,7 +11,7 @@ import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { AppText } from "@/components/ui/AppText";
-import { type TaskInput, taskForm, type TypedTask } from "@/lib/forms/task";
+import { taskForm, type TaskInput, type TypedTask } from "@/lib/forms/task";
 import { historyOf } from "@/lib/history";
 import { byId } from "@/lib/lists";
 import { isPutOff } from "@/lib/milestone";
@@ -21,6 +21,7 @@ import { recentlyDone } from "@/lib/stats/multiplier";
 import { durationText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands, useData, useStoreState, useToday } from "@/state/AppProvider";
+import type { Saved } from "@/state/engine/engine";
 import { selectReadableHistory } from "@/state/selectors";
 
 function StatusLine({ task }: { task: Task }): ReactNode {
@@ -40,13 +41,13 @@ function StatusLine({ task }: { task: Task }): ReactNode {
 
 function TaskForm({ task }: { task: Task }): ReactNode {
   const commands = useCommands();
+  const { plan } = useLocalSearchParams<{ plan?: string }>();
   const { title, projectId, discipline, estimateBlocks } = task;
   const form = useForm<TypedTask, TaskInput>(
     taskForm,
     { title, projectId, discipline, estimateBlocks: String(estimateBlocks) },
     `task:${task.id}`,
   );
-  const saveAndClose = useRef<() => void>(null);
   const history = useData(historyOf);
   const today = useToday();
   const isInMultiplier = useMemo(
@@ -54,7 +55,7 @@ function TaskForm({ task }: { task: Task }): ReactNode {
     [task, history, today],
   );
 
-  const saveAs = (status: Task["status"]): boolean =>
+  const saveAs = (status: Task["status"]): Saved | null =>
     form.submit((input) => commands.saveTask(task.id, { ...input, status }));
   const flip = task.status === "done" ? "reopen" : "complete";
 
@@ -63,7 +64,7 @@ function TaskForm({ task }: { task: Task }): ReactNode {
       title={t("tasks.edit")}
       form={form}
       onSave={() => saveAs(task.status)}
-      saveRef={saveAndClose}
+      home={() => (plan ? `/plan/${plan}` : "/tasks")}
       shortcut={{
         label: t(`tasks.${flip}`),
         testID: flip,
@@ -76,7 +77,7 @@ function TaskForm({ task }: { task: Task }): ReactNode {
       }}
     >
       <StatusLine task={task} />
-      <TaskFormFields form={form} onEnter={() => saveAndClose.current?.()} />
+      <TaskFormFields form={form} />
     </FormPage>
   );
 }

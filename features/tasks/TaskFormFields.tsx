@@ -1,10 +1,10 @@
-import { type ReactNode, type RefObject, useMemo, useRef } from "react";
+import { type ReactNode, type RefObject, use, useMemo, useRef } from "react";
 import type { TextInput } from "react-native";
 
 import { ProjectField } from "./ProjectField";
 
 import { Labelled } from "@/components/forms/Labelled";
-import { TextField } from "@/components/forms/TextField";
+import { SaveAndClose, TextField } from "@/components/forms/TextField";
 import type { FormState } from "@/components/forms/useForm";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { readForm } from "@/lib/forms/fields";
@@ -37,13 +37,16 @@ interface Props {
   /** Given for a new task, whose title takes the focus. */
   titleRef?: RefObject<TextInput | null>;
   titleHint?: string;
-  onEnter: () => void;
+  /** Instead of saving and closing. */
+  onEnter?: () => void;
 }
 
 /** Enter keeps the keyboard up, for the next field or the next task. */
 const KEEPS_FOCUS = { submitBehavior: "submit", blurOnSubmit: false } as const;
 
 export function TaskFormFields({ form, titleRef, titleHint, onEnter }: Props): ReactNode {
+  const saveAndClose = use(SaveAndClose);
+  const enter = onEnter ?? saveAndClose;
   const estimate = useRef<TextInput>(null);
   const estimateHint = useEstimateHint(form.typed.estimateBlocks);
   const lacksEstimate = form.typed.estimateBlocks === "";
@@ -57,7 +60,7 @@ export function TaskFormFields({ form, titleRef, titleHint, onEnter }: Props): R
         label={t("tasks.title")}
         hint={titleHint}
         returnKeyType={titleRef ? "next" : "done"}
-        onSubmitEditing={() => (lacksEstimate ? estimate.current?.focus() : onEnter())}
+        onSubmitEditing={() => (lacksEstimate ? estimate.current?.focus() : enter())}
         testID="task-title"
       />
       <TextField
@@ -67,7 +70,7 @@ export function TaskFormFields({ form, titleRef, titleHint, onEnter }: Props): R
         label={t("tasks.estimate")}
         hint={estimateHint}
         inputMode="numeric"
-        onSubmitEditing={onEnter}
+        onSubmitEditing={enter}
         testID="task-estimate"
       />
       <Labelled label={t("common.discipline")} error={form.errors.discipline}>

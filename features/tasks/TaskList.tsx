@@ -1,11 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { SectionList, StyleSheet } from "react-native";
 
-import { rowsToReach } from "./addedTask";
 import { type TaskActions, TaskRow } from "./TaskRow";
 
 import { GroupTitle, positionOf } from "@/components/ui/GroupedRow";
-import { renderScrollArea } from "@/components/ui/ScrollArea";
+import { renderScrollArea, rowsToReach } from "@/components/ui/ScrollArea";
 import { gaps } from "@/constants/theme";
 import { isPutOff } from "@/lib/milestone";
 import type { Project } from "@/lib/records";

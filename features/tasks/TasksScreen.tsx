@@ -1,8 +1,7 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { useAddedTask } from "./addedTask";
 import { TaskList } from "./TaskList";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
@@ -51,7 +50,12 @@ export function TasksScreen(): ReactNode {
   const history = useStoreState(selectReadableHistory);
   const hasTasks = useData((data) => !isEmpty(data.tasks));
   const shown = hasTasks ? filter : "all";
-  const freshId = useAddedTask(() => setFilter("open"));
+  const { added } = useLocalSearchParams<{ added?: string }>();
+  const [freshId, setFreshId] = useState(added);
+  if (added && added !== freshId) {
+    setFreshId(added);
+    setFilter("open");
+  }
   const [ticked, setTicked] = useState<Task | null>(null);
 
   function tick(task: Task): void {

@@ -1,6 +1,6 @@
 // Correcting the record in the Day log.
 import { type Span, spanOf } from "../blockSpan";
-import type { Data } from "../data";
+import type { Data, Edited } from "../data";
 import { saveDraft } from "../drafts";
 import { type BlockFields, noteDraftId } from "../forms/block";
 import { identityAt } from "../lists";
@@ -17,7 +17,7 @@ function newBlock(data: Data, now: number): Omit<Block, keyof Span | keyof Block
   return { id, cadenceId, cadenceName, plannedFocusMin, prompt: null, added: true };
 }
 
-export function saveBlock(data: Data, id: string | null, fields: BlockFields, now: number): Data {
+export function saveBlock(data: Data, id: string | null, fields: BlockFields, now: number): Edited {
   const old = findById(data.blocks, id);
   const { continuedAt, ...identity } = old ?? newBlock(data, now);
   const { minutes: _minutes, ...changes } = fields;
@@ -28,7 +28,7 @@ export function saveBlock(data: Data, id: string | null, fields: BlockFields, no
     prompt: null,
     ...(continuedAt && !fields.completed && { continuedAt }),
   };
-  return { ...data, blocks: upsert(data.blocks, block) };
+  return { data: { ...data, blocks: upsert(data.blocks, block) }, id: block.id };
 }
 
 export const deleteBlock = (data: Data, id: string): Data => ({

@@ -1,5 +1,5 @@
 import { SPRINT } from "../cadences";
-import type { Data } from "../data";
+import type { Data, Edited } from "../data";
 import { choose } from "./choice";
 import type { CadenceFields } from "../forms/cadence";
 import { byId, identityAt, withoutRecord, withRecord } from "../lists";
@@ -10,9 +10,10 @@ export function saveCadence(
   id: string | null,
   fields: CadenceFields,
   now: number,
-): Data {
+): Edited {
   const old = byId(data.cadences, id) ?? identityAt(now, (free) => byId(data.cadences, free));
-  return { ...data, cadences: withRecord(data.cadences, { ...old, ...fields, builtIn: false }) };
+  const cadences = withRecord(data.cadences, { ...old, ...fields, builtIn: false });
+  return { data: { ...data, cadences }, id: old.id };
 }
 
 /** What keeps a cadence from being deleted: the running block has it, or the next one will. */

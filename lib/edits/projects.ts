@@ -1,31 +1,30 @@
-import { changeSettings, type Data } from "../data";
+import * as v from "valibot";
+
+import { changeSettings, type Data, type Edited } from "../data";
 import type { ProjectFields } from "../forms/project";
 import { byId, identityAt, withoutRecord, withRecord } from "../lists";
-import type { Project } from "../records";
+import { type Project, projectSchema } from "../records";
 
 export function saveProject(
   data: Data,
   id: string | null,
   fields: ProjectFields,
   now: number,
-): Data {
-  const old = byId(data.projects, id) ?? {
-    ...identityAt(now, (free) => byId(data.projects, free)),
-    offerDismissedFor: [],
-    shipQuestionDismissedOn: null,
-    shipped: [],
-    canUndoShipping: false,
-  };
+): Edited {
+  const old =
+    byId(data.projects, id) ??
+    v.parse(projectSchema, { ...identityAt(now, (free) => byId(data.projects, free)), ...fields });
   const others = data.projects.map((project) =>
     fields.active && project.active ? { ...project, active: false } : project,
   );
   const canUndoShipping = old.canUndoShipping && fields.milestoneDate === null;
-  return { ...data, projects: withRecord(others, { ...old, ...fields, canUndoShipping }) };
+  const projects = withRecord(others, { ...old, ...fields, canUndoShipping });
+  return { data: { ...data, projects }, id: old.id };
 }
 
 export function activateProject(data: Data, id: string, now: number): Data {
   const project = byId(data.projects, id);
-  return project ? saveProject(data, id, { ...project, active: true }, now) : data;
+  return project ? saveProject(data, id, { ...project, active: true }, now).data : data;
 }
 
 export function updateProject(

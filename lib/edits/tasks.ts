@@ -1,33 +1,32 @@
 import { toIso } from "../calendar";
-import type { Data } from "../data";
+import type { Data, Edited } from "../data";
 import type { TaskFields } from "../forms/task";
 import { byId, identityAt } from "../lists";
 import { findById, mapRecords, remove, upsert } from "../months";
 import type { Task } from "../records";
 import { choose, chooseTask } from "./choice";
 
-const newTask = (data: Data, now: number): Pick<Task, "id" | "createdAt"> =>
-  identityAt(now, (free) => findById(data.tasks, free));
-
 const broughtBack = ({ putOffFrom: _putOffFrom, ...task }: Task): Task => task;
 
-export function saveTask(data: Data, id: string | null, fields: TaskFields, now: number): Data {
+export function saveTask(data: Data, id: string | null, fields: TaskFields, now: number): Edited {
   const old = findById(data.tasks, id);
-  const identity = old ?? newTask(data, now);
+  const identity = old ?? identityAt(now, (free) => findById(data.tasks, free));
   const completedAt = fields.status === "done" ? (old?.completedAt ?? toIso(now)) : null;
   const task = { ...identity, ...fields, completedAt };
   const hasMoved = old?.projectId !== task.projectId;
   const saved = { ...data, tasks: upsert(data.tasks, hasMoved ? broughtBack(task) : task) };
   // The chosen task's latest discipline outlives the task.
   const { taskId, discipline } = data.timer;
-  return taskId === identity.id && discipline !== fields.discipline
-    ? choose(saved, { discipline: fields.discipline })
-    : saved;
+  const isChoiceStale = taskId === task.id && discipline !== task.discipline;
+  return {
+    data: isChoiceStale ? choose(saved, { discipline: task.discipline }) : saved,
+    id: task.id,
+  };
 }
 
 export function setTaskStatus(data: Data, id: string, status: Task["status"], now: number): Data {
   const task = findById(data.tasks, id);
-  return task ? saveTask(data, id, { ...task, status }, now) : data;
+  return task ? saveTask(data, id, { ...task, status }, now).data : data;
 }
 
 /** Undoes a tick. A task that is done again keeps the day on which it first was. */
@@ -53,9 +52,9 @@ export const adoptLooseTasks = (data: Data, projectId: string): Data => ({
   ),
 });
 
-export function addChosenTask(data: Data, fields: TaskFields, now: number): Data {
-  const { id } = newTask(data, now);
-  return chooseTask(saveTask(data, null, fields, now), id);
+export function addChosenTask(data: Data, fields: TaskFields, now: number): Edited {
+  const { data: saved, id } = saveTask(data, null, fields, now);
+  return { data: chooseTask(saved, id), id };
 }
 
 export const deleteTask = (data: Data, id: string): Data => ({

@@ -56,5 +56,8 @@ export const switchWork =
       scope === "fromNow" && canSplit(from, now)
         ? split(from, now, context)
         : { timer: from, blocks: [] };
-    return { timer: { ...timer, ...work, block: { ...timer.block, ...work } }, blocks };
+    return {
+      timer: { ...timer, ...work, block: { ...timer.block, ...work } },
+      blocks: blocks.map((part) => ({ ...part, switchedTo: work })),
+    };
   };

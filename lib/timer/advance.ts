@@ -67,7 +67,8 @@ export const afterFocus = (run: Run, at: number, context: TimerContext): Timer =
 function resumeAfterRecorded(record: Block, timer: ActiveTimer, context: TimerContext): Timer {
   if (record.continuedAt) {
     const block = continuationOf(timer.block, Date.parse(record.continuedAt), record.focusSecs);
-    if (block.id > record.id) return { ...timer, block };
+    const work = record.switchedTo;
+    if (block.id > record.id) return { ...timer, ...work, block: { ...block, ...work } };
   }
   if (!record.completed) return idleTimer(timer, "idle", null);
   // A record never ends before it starts, so after the clock is set back its end may be too late.

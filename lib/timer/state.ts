@@ -33,7 +33,7 @@ const liveBlockSchema = v.object({
   /** Auto-started, so nobody may have been there. */
   unattended: v.boolean(),
   /** The seconds of this focus phase that are already recorded as parts. */
-  partsSecs: integer({ min: 0, max: LONGEST_FOCUS / SECOND }),
+  partsSecs: v.optional(integer({ min: 0, max: LONGEST_FOCUS / SECOND }), 0),
 });
 export type LiveBlock = v.InferOutput<typeof liveBlockSchema>;
 
@@ -53,7 +53,7 @@ const activeEntries = {
    * Disowning a block ends the chain of auto-starts. It is "questioned" until the user has said
    * what becomes of an auto-started block that was running then.
    */
-  chain: v.picklist(["open", "questioned", "ended"]),
+  chain: v.optional(v.picklist(["open", "questioned", "ended"]), "open"),
 };
 
 const idleSchema = v.object({
@@ -61,7 +61,7 @@ const idleSchema = v.object({
   phase: v.picklist(["idle", "breakDone"]),
   block: v.null(),
   /** The block that ran last, which the user may say went on after its bell. */
-  lastBlock: v.nullable(liveBlockSchema),
+  lastBlock: v.nullish(liveBlockSchema, null),
   phaseStartedAt: v.null(),
   phaseEndsAt: v.null(),
   pausedRemainingSecs: v.null(),

@@ -11,14 +11,14 @@ import type { BackupFiles } from "@/platform/files/backupTypes";
 import { logged } from "@/platform/log";
 
 /** `missing` is what could not be read here, and so is not in the file. */
-export type SaveResult = { missing: readonly Key[] } | "cancelled" | "failed";
+export type BackupResult = { missing: readonly Key[] } | "cancelled" | "failed";
 
 /** Saves the data in memory, so changes that the storage has refused are in the file too. */
 export async function saveBackup(
   app: BackupHost,
   files: BackupFiles,
   isAbandoned: () => boolean = () => false,
-): Promise<SaveResult> {
+): Promise<BackupResult> {
   const state = await wholeHistory(app);
   if (!state) return "cancelled";
 

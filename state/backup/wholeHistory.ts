@@ -1,8 +1,13 @@
-import type { App } from "../app";
-import type { StoreState } from "../store";
+import type { Engine } from "../engine/engine";
+import type { Lifecycle } from "../lifecycle/lifecycle";
+import type { Store, StoreState } from "../store";
 
 /** The part of the app that saving and restoring work on. */
-export type BackupHost = Pick<App, "store" | "engine" | "lifecycle">;
+export interface BackupHost {
+  store: Store;
+  engine: Engine;
+  lifecycle: Lifecycle;
+}
 
 /** Waits until every stored month has been tried. Null if the app has stopped running here. */
 export async function wholeHistory({ store, lifecycle }: BackupHost): Promise<StoreState | null> {

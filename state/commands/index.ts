@@ -1,21 +1,26 @@
 // What the user can do.
 import type { AlertPermission } from "../alerts/permission";
-import type { CommandResult, Engine } from "../engine/engine";
+import type { CommandResult, Engine, SaveResult } from "../engine/engine";
 import { setToast, type Store, type Toast } from "../store";
-import { type BlockCommands, createBlockCommands } from "./blocks";
 import { createPlanningCommands, type PlanningCommands } from "./planning";
 import { createRunner, withinCapacity } from "./runner";
 import { createTimerCommands, type TimerCommands } from "./timer";
 
 import { changeSettings } from "@/lib/data";
 import { saveDraft } from "@/lib/drafts";
+import { deleteBlock, dismissPrompts, saveBlock, saveNote } from "@/lib/edits/blocks";
 import { cadenceUse, deleteCadence, saveCadence } from "@/lib/edits/cadences";
+import type { BlockFields } from "@/lib/forms/block";
 import type { CadenceFields } from "@/lib/forms/cadence";
 import type { Draft, Settings } from "@/lib/records";
 
-export interface Commands extends TimerCommands, BlockCommands, PlanningCommands {
-  /** A null id makes a new cadence. */
-  saveCadence: (id: string | null, fields: CadenceFields) => CommandResult;
+export interface Commands extends TimerCommands, PlanningCommands {
+  saveNote: (blockId: string, note: string) => SaveResult;
+  dismissPrompts: (blockIds: readonly string[]) => CommandResult;
+  /** A null id makes a new record. */
+  saveBlock: (id: string | null, fields: BlockFields) => SaveResult;
+  deleteBlock: (id: string) => CommandResult;
+  saveCadence: (id: string | null, fields: CadenceFields) => SaveResult;
   deleteCadence: (id: string) => CommandResult;
   changeSettings: (changes: Partial<Settings>) => CommandResult;
   /** Keeps what is typed in a form, or with null forgets it. It is not a touch. */
@@ -30,13 +35,16 @@ export function createCommands(
   permission: AlertPermission,
 ): Commands {
   const runner = createRunner(engine);
-  const { run, add } = runner;
+  const { run, save } = runner;
   return {
     ...createTimerCommands(runner, store, permission),
-    ...createBlockCommands(runner),
     ...createPlanningCommands(runner),
 
-    saveCadence: (id, fields) => add((data, now) => saveCadence(data, id, fields, now)),
+    saveNote: (id, note) => save((data) => ({ data: saveNote(data, id, note), id })),
+    dismissPrompts: (ids) => run((data) => dismissPrompts(data, ids)),
+    saveBlock: (id, fields) => save((data, now) => saveBlock(data, id, fields, now)),
+    deleteBlock: (id) => run((data) => deleteBlock(data, id)),
+    saveCadence: (id, fields) => save((data, now) => saveCadence(data, id, fields, now)),
     deleteCadence: (id) => run((data) => cadenceUse(data, id) ?? deleteCadence(data, id)),
     changeSettings: (changes) => run((data) => changeSettings(data, changes)),
     saveDraft: (id, fields) =>

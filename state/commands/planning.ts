@@ -1,5 +1,5 @@
 import type { Runner } from "./runner";
-import type { CommandResult } from "../engine/engine";
+import type { CommandResult, SaveResult } from "../engine/engine";
 
 import { dayOf } from "@/lib/calendar";
 import { activateProject, deleteProject, saveProject } from "@/lib/edits/projects";
@@ -20,11 +20,11 @@ import type { Task } from "@/lib/records";
 
 /** A null id makes a new record. */
 export interface PlanningCommands {
-  saveProject: (id: string | null, fields: ProjectFields) => CommandResult;
+  saveProject: (id: string | null, fields: ProjectFields) => SaveResult;
   activateProject: (id: string) => CommandResult;
   deleteProject: (id: string) => CommandResult;
-  saveTask: (id: string | null, fields: TaskFields) => CommandResult;
-  addChosenTask: (fields: TaskFields) => CommandResult;
+  saveTask: (id: string | null, fields: TaskFields) => SaveResult;
+  addChosenTask: (fields: TaskFields) => SaveResult;
   setTaskStatus: (id: string, status: Task["status"]) => CommandResult;
   restoreTaskStatus: (before: Task) => CommandResult;
   deleteTask: (id: string) => CommandResult;
@@ -36,18 +36,23 @@ export interface PlanningCommands {
   dismissAdvice: (advice: Advice) => CommandResult;
 }
 
-export const createPlanningCommands = ({ run, add }: Runner): PlanningCommands => ({
-  saveProject: (id, fields) => add((data, now) => saveProject(data, id, fields, now)),
+export const createPlanningCommands = ({
+  run,
+  runWithinCapacity,
+  save,
+}: Runner): PlanningCommands => ({
+  saveProject: (id, fields) => save((data, now) => saveProject(data, id, fields, now)),
   activateProject: (id) => run((data, { now }) => activateProject(data, id, now)),
   deleteProject: (id) => run((data) => deleteProject(data, id)),
-  saveTask: (id, fields) => add((data, now) => saveTask(data, id, fields, now)),
-  addChosenTask: (fields) => add((data, now) => addChosenTask(data, fields, now)),
-  setTaskStatus: (id, status) => add((data, now) => setTaskStatus(data, id, status, now)),
+  saveTask: (id, fields) => save((data, now) => saveTask(data, id, fields, now)),
+  addChosenTask: (fields) => save((data, now) => addChosenTask(data, fields, now)),
+  setTaskStatus: (id, status) =>
+    runWithinCapacity((data, now) => setTaskStatus(data, id, status, now)),
   restoreTaskStatus: (before) => run((data) => restoreTaskStatus(data, before)),
   deleteTask: (id) => run((data) => deleteTask(data, id)),
   setPutOff: (id, isPutOff) => run((data) => setPutOff(data, id, isPutOff)),
-  adoptLooseTasks: (projectId) => add((data) => adoptLooseTasks(data, projectId)),
-  ship: (projectId) => add((data, now) => ship(data, projectId, now)),
+  adoptLooseTasks: (projectId) => runWithinCapacity((data) => adoptLooseTasks(data, projectId)),
+  ship: (projectId) => runWithinCapacity((data, now) => ship(data, projectId, now)),
   undoShipping: (projectId) => run((data) => undoShipping(data, projectId)),
   dismissAdvice: (advice) => run((data, { now }) => dismissAdvice(data, advice, dayOf(now))),
 });

@@ -3,8 +3,9 @@ import type { CommandResult } from "../engine/engine";
 import { setToast, type Store } from "../store";
 import type { Runner } from "./runner";
 
-import { dayOf } from "@/lib/calendar";
+import { dayOf, toIso } from "@/lib/calendar";
 import { hasRoomForBlocks } from "@/lib/capacity";
+import { changeSettings } from "@/lib/data";
 import { choose, chooseCadence, chooseTask } from "@/lib/edits/choice";
 import { setTaskStatus } from "@/lib/edits/tasks";
 import type { Discipline, Work } from "@/lib/records";
@@ -35,7 +36,7 @@ export interface TimerCommands {
 }
 
 export function createTimerCommands(
-  { run, add }: Runner,
+  { run, runWithinCapacity }: Runner,
   store: Store,
   permission: AlertPermission,
 ): TimerCommands {
@@ -48,11 +49,12 @@ export function createTimerCommands(
 
   return {
     start() {
-      const error = run((data, { now }) =>
-        hasRoomForBlocks(data.blocks, dayOf(now))
-          ? press(data, start(nextBlock(data)), now)
-          : "full",
-      );
+      const error = run((data, { now }) => {
+        if (!hasRoomForBlocks(data.blocks, dayOf(now))) return "full";
+        const started = press(data, start(nextBlock(data)), now);
+        const replacesTimer = store.getState().faults.timer && !data.settings.timerReplacedAt;
+        return replacesTimer ? changeSettings(started, { timerReplacedAt: toIso(now) }) : started;
+      });
       setToast(store, "full", error === "full");
       if (!error) permission.requestOnce();
       return error;
@@ -67,7 +69,7 @@ export function createTimerCommands(
     keepBlock: control(keep),
 
     switchWork(work, scope, doneTaskId) {
-      const error = add((data, now) => {
+      const error = runWithinCapacity((data, now) => {
         const switched = press(data, switchWork(work, scope), now);
         return doneTaskId ? setTaskStatus(switched, doneTaskId, "done", now) : switched;
       });

@@ -26,6 +26,12 @@ export type CommandError = "notReady" | "full" | "cadenceInUse" | "cadenceChosen
 /** Null when the change was made. */
 export type CommandResult = CommandError | null;
 
+/** What a command that saves a record gives back. */
+export interface Saved {
+  id: string;
+}
+export type SaveResult = Saved | CommandError;
+
 export interface CommandContext {
   now: number;
   /** Whether a phase ended between the last frame and this command. */

@@ -1,7 +1,7 @@
 // Joins a stored value with the changes that were made without knowing it, losing neither.
 import { type Key, locate, valueAt, withValue } from "../storage/keys";
 
-import type { Data } from "@/lib/data";
+import { changeSettings, type Data } from "@/lib/data";
 import { byId, type Identified, oldestFirst } from "@/lib/lists";
 import type { Block, Settings } from "@/lib/records";
 import { stop } from "@/lib/timer/controls";
@@ -17,6 +17,10 @@ function mergeSettings(data: Data, stored: Settings, previous: Settings): Data {
   return { ...data, settings: { ...stored, ...Object.fromEntries(changed) } };
 }
 
+/** Records what a timer did up to the moment at which another took over. */
+const stoppedAt = (data: Data, handover: number): Data =>
+  press(catchUp(data, handover).data, stop, handover);
+
 /** If the timers have different blocks, the older is recorded as far as the start of the newer. */
 function mergeTimer(data: Data, stored: Timer, previous: Timer): Data {
   const own = data.timer;
@@ -24,9 +28,20 @@ function mergeTimer(data: Data, stored: Timer, previous: Timer): Data {
     return data;
   if (!isActive(own)) return { ...data, timer: stored };
   const [older, newer] = stored.block.id < own.block.id ? [stored, own] : [own, stored];
-  const handover = Date.parse(newer.block.startedAt);
-  const { data: caughtUp } = catchUp({ ...data, timer: older }, handover);
-  return { ...press(caughtUp, stop, handover), timer: newer };
+  const handover = Date.parse(data.settings.timerReplacedAt ?? newer.block.startedAt);
+  return { ...stoppedAt({ ...data, timer: older }, handover), timer: newer };
+}
+
+/** Once the stored timer has been read, in this launch or a later one. */
+export function endReplacedTimer(data: Data): Data {
+  const {
+    timer,
+    settings: { timerReplacedAt },
+  } = data;
+  if (timerReplacedAt === null) return data;
+  const wasReplaced = isActive(timer) && timer.touchedAt < timerReplacedAt;
+  const ended = wasReplaced ? stoppedAt(data, Date.parse(timerReplacedAt)) : data;
+  return changeSettings(ended, { timerReplacedAt: null });
 }
 
 /** Both sides ended one block. The record wins, unless it is a catch-up that nobody has answered. */

@@ -9,7 +9,7 @@ import {
   type WriteResult,
 } from "../storage/persistence";
 import { setToast, type Store, type StoreState } from "../store";
-import { merge } from "./merge";
+import { endReplacedTimer, merge } from "./merge";
 
 import { type Data, EMPTY_DATA } from "@/lib/data";
 import type { Device } from "@/platform/types";
@@ -61,7 +61,8 @@ export function createStorageSync(device: Device, store: Store, commit: Commit):
     const { key } = result;
     if (result.fault) return store.setState({ faults: { ...faults, [key]: result.fault } });
     const { [key]: earlierFault, ...otherFaults } = faults;
-    commit(merge(data, key, result.value, result.previous), {
+    const merged = merge(data, key, result.value, result.previous);
+    commit(latest.statusOf("timer") ? merged : endReplacedTimer(merged), {
       ...(earlierFault && { faults: otherFaults }),
       ...(result.isDamaged && {
         repaired: [...repaired, key],

@@ -57,13 +57,14 @@ function completeObjects(text: string): unknown[] {
 }
 
 function readSettings(data: unknown): Decoded {
-  const stored: Record<string, unknown> = Object(data);
+  if (!v.is(v.looseObject({}), data) || Array.isArray(data))
+    return { value: DEFAULT_SETTINGS, invalidCount: 1 };
   const entries = Object.entries(settingsSchema.entries);
   const valid = entries
-    .filter(([name, schema]) => v.is(schema, stored[name]))
-    .map(([name]) => [name, stored[name]]);
+    .filter(([name, schema]) => v.is(schema, data[name]))
+    .map(([name]) => [name, data[name]]);
   return {
-    value: { ...DEFAULT_SETTINGS, ...Object.fromEntries(valid) },
+    value: v.parse(settingsSchema, Object.fromEntries(valid)),
     invalidCount: entries.length - valid.length,
   };
 }
@@ -72,17 +73,16 @@ function readSettings(data: unknown): Decoded {
 export function readCollection(collection: Collection, version: number, data: unknown): Decoded {
   if (collection === "settings") return readSettings(migrate(collection, version, data));
   if (collection === "timer") {
-    const timer = migrate(collection, version, data);
-    const isValid = v.is(timerSchema, timer);
-    return { value: isValid ? timer : EMPTY_DATA.timer, invalidCount: isValid ? 0 : 1 };
+    const { success, output } = v.safeParse(timerSchema, migrate(collection, version, data));
+    return { value: success ? output : EMPTY_DATA.timer, invalidCount: success ? 0 : 1 };
   }
   if (!Array.isArray(data)) return { value: [], invalidCount: 1 };
 
-  const schema: v.GenericSchema<Identified> = RECORD_SCHEMAS[collection];
+  const schema: v.GenericSchema<unknown, Identified> = RECORD_SCHEMAS[collection];
   const valid = new Map<string, Identified>();
   for (const stored of data) {
-    const record = migrate(collection, version, stored);
-    if (v.is(schema, record) && !valid.has(record.id)) valid.set(record.id, record);
+    const { success, output } = v.safeParse(schema, migrate(collection, version, stored));
+    if (success && !valid.has(output.id)) valid.set(output.id, output);
   }
   return { value: [...valid.values()], invalidCount: data.length - valid.size };
 }

@@ -12,40 +12,21 @@ const isObject = (value: unknown): value is Stored => typeof value === "object" 
 
 function timerFromSchema1(timer: Stored): Stored {
   const { block, phase, pausedPhase } = timer;
-  if (!isObject(block)) return { lastBlock: null, ...timer };
+  if (!isObject(block)) return timer;
   const minutes = (pausedPhase ?? phase) === "focus" ? block.plannedFocusMin : block.breakMin;
   return {
     phaseLengthMs: Number(minutes) * MINUTE,
-    chain: "open",
     ...timer,
-    block: { partsSecs: 0, ...block },
     // Pausing was a touch, and the last touch is all that schema 1 kept.
     ...(phase === "paused" && { phaseStartedAt: timer.touchedAt }),
   };
 }
 
-/** The first leads from schema 1 to 2, and so on. A released one is never changed. */
-const MIGRATIONS: readonly Migration[] = [
-  {
-    timer: timerFromSchema1,
-    settings: (settings) => ({
-      milestoneGoal: null,
-      dayStartHour: 0,
-      lastBackupAt: null,
-      deletedProjectIds: [],
-      milestoneGoalOffered: false,
-      cadenceBeforeMilestone: null,
-      easeOffAfterShipping: false,
-      ...settings,
-    }),
-    projects: (project) => ({
-      shipQuestionDismissedOn: null,
-      shipped: [],
-      canUndoShipping: false,
-      ...project,
-    }),
-  },
-];
+/**
+ * The first leads from schema 1 to 2, and so on. Only a change of meaning needs a step in one: a
+ * new field has its schema's default.
+ */
+const MIGRATIONS: readonly Migration[] = [{ timer: timerFromSchema1 }, {}];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

@@ -10,7 +10,9 @@ import {
 } from "./keys";
 
 import type { Data } from "@/lib/data";
-import { byId, type Identified } from "@/lib/lists";
+import { tally } from "@/lib/history";
+import { byId, type Identified, indexById } from "@/lib/lists";
+import { findById, type MonthlyRecord } from "@/lib/months";
 
 export interface Write {
   key: Key;
@@ -19,14 +21,14 @@ export interface Write {
   needs: readonly Collection[];
 }
 
-/** The records that are stored under `key` and now belong under one of the other `keys`. */
-function movingOut(key: Key, keys: readonly Key[], onDisk: Data, data: Data): Identified[] {
+/** The records that are stored under `key` and now belong in another month. */
+function movingOut(key: Key, onDisk: Data, data: Data): Identified[] {
   const { collection, month } = locate(key);
-  if (month === null || listAt(onDisk, key).length === 0) return [];
-  return keys
-    .filter((other) => other !== key && locate(other).collection === collection)
-    .flatMap((other) => listAt(data, other))
-    .filter(({ id }) => byId(listAt(onDisk, key), id));
+  if (month === null) return [];
+  const staying = indexById(listAt(data, key));
+  return listAt(onDisk, key)
+    .filter(({ id }) => !staying.has(id))
+    .flatMap(({ id }) => findById<MonthlyRecord>(data[collection], id) ?? []);
 }
 
 const dropsRecord = (key: Key, onDisk: Data, data: Data): boolean =>
@@ -46,9 +48,12 @@ function prerequisitesOf(key: Key, onDisk: Data, data: Data): readonly Collectio
  */
 export function writeOrder(keys: readonly Key[], onDisk: Data, data: Data): Write[] {
   const [inPlace, writes, removals]: [Write[], Write[], Write[]] = [[], [], []];
+  const collections = new Map<Collection, number>();
+  for (const key of keys) tally(collections, locate(key).collection, 1);
+  const changesMonths = (key: Key): boolean => collections.get(locate(key).collection) !== 1;
   for (const key of inWriteOrder(keys)) {
     const value = valueAt(data, key);
-    const moving = movingOut(key, keys, onDisk, data);
+    const moving = changesMonths(key) ? movingOut(key, onDisk, data) : [];
     if (moving.length === 0) {
       writes.push({ key, value, needs: prerequisitesOf(key, onDisk, data) });
     } else {

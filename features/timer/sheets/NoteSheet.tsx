@@ -18,6 +18,7 @@ import { lengthOf, oneLine } from "@/lib/text";
 import { countdownText, dayText, joinWithDot, workLabel } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCalendarDay, useClockText, useCommands, useData } from "@/state/AppProvider";
+import type { Saved } from "@/state/engine/engine";
 
 function TimerStatus(): ReactNode {
   const phase = useData((data) => data.timer.phase);
@@ -56,7 +57,7 @@ export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
   const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
   const field = useRef<TextInput>(null);
   const length = lengthOf(oneLine(form.typed.note));
-  const save = (): boolean => form.submit(({ note }) => commands.saveNote(block.id, note));
+  const save = (): Saved | null => form.submit(({ note }) => commands.saveNote(block.id, note));
 
   const buttons = (requestClose: () => void): ReactNode => (
     <View style={layout.row}>
