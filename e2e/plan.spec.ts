@@ -3,7 +3,7 @@ import { at, expect, test } from "./app";
 
 import { byMonth, openTask, projectDue } from "@/__tests__/support/factories";
 
-const project = projectDue("2027-01-08");
+const project = projectDue("2027-01-08", { week: Array(7).fill(360) });
 const backlog = (count, changes = {}) =>
   byMonth(
     Array.from({ length: count }, (_, n) =>
@@ -34,9 +34,9 @@ test("far down the plan, a new task is in view and so is what Later does", async
   await app.page.keyboard.type("Credits\n1");
   await app.press("task-discipline-Art", "save");
   await expect(rowOf(app, "plan-task", "Credits")).toBeInViewport({ ratio: 1 });
-  await expect(app.id("verdict-line")).toHaveText("Too much · 13 h 25 min over");
+  await expect(app.id("verdict-line")).toHaveText("Too much · 13 h 30 min short");
   await app.id("plan-later").press("Enter");
-  await expect(app.id("verdict-line")).toHaveText("Too much · 13 h over");
+  await expect(app.id("verdict-line")).toHaveText("Too much · 13 h short");
 });
 
 test("on the smallest phone, Task edit shows what is wrong", async ({ app }) => {

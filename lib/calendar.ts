@@ -54,6 +54,9 @@ export const dayNumber = (day: Day): number =>
   Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8))) /
   (24 * HOUR);
 
+/** From 0 for Monday. */
+export const weekdayOf = (day: Day): number => (dayNumber(day) + 3) % 7;
+
 /** A reading of the local calendar and clock, as a block stores it. */
 export interface LocalTime {
   day: Day;

@@ -23,6 +23,9 @@ export interface Data {
   tasks: ByMonth<Task>;
 }
 
+/** What the figures come from. Drafts, which change with every key, are left out. */
+export type Records = Omit<Data, "drafts">;
+
 /** The data after a record was saved, and that record's id. */
 export interface Edited {
   data: Data;

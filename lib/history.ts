@@ -15,7 +15,7 @@ const sharedHistory = memoizeWeak((blocks: ByMonth<Block>) =>
 );
 
 /** The same object until one of its parts changes, so that a screen can depend on it. */
-export const historyOf = ({ blocks, tasks, settings }: Data): History =>
+export const historyOf = ({ blocks, tasks, settings }: History): History =>
   sharedHistory(blocks)(tasks)(settings);
 
 export interface Totals {

@@ -25,6 +25,9 @@ export function identityAt(
   return { id: idAt(instant), createdAt: toIso(instant) };
 }
 
+export const sum = (values: readonly number[]): number =>
+  values.reduce((total, value) => total + value, 0);
+
 export const oldestFirst = (a: Identified, b: Identified): number => (a.id < b.id ? -1 : 1);
 
 export const indexById = memoizeWeak(

@@ -11,3 +11,15 @@ export function memoizeWeak<Input extends object, Result>(
     return result;
   };
 }
+
+/** Remembers the latest result, for as long as the arguments are the same. */
+export function memoizeLast<Args extends unknown[], Result>(
+  compute: (...args: Args) => Result,
+): (...args: Args) => Result {
+  let last: { args: Args; result: Result } | undefined;
+  return (...args) => {
+    if (!last?.args.every((arg, index) => arg === args[index]))
+      last = { args, result: compute(...args) };
+    return last.result;
+  };
+}

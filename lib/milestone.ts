@@ -31,7 +31,7 @@ export function deadlineOf(project: Project | undefined, today: Day): Deadline |
 
 /** Whether a task waits until after the current milestone of its project. */
 export const isPutOff = (task: Task, project: Project | null | undefined): boolean =>
-  task.status === "open" && !!project?.milestoneDate && task.putOffFrom === project.shipped.length;
+  task.status === "open" && !!project?.milestoneDate && task.putOffFrom === project.milestoneNumber;
 
 export const isMilestoneWork = (block: Block): boolean =>
   block.cadenceId === MILESTONE.id && wasWorked(block);

@@ -49,6 +49,9 @@ export const LIMITS = {
   note: { min: 0, max: 140 },
   dailyGoal: { min: 1, max: 24 },
   dayStartHour: { min: 0, max: 6 },
+  /** In hours. */
+  weekday: { min: 0, max: 16 },
+  taskLeft: { min: 0, max: 999 },
   /** However a block was extended or corrected. */
   blockMin: { min: 1, max: 300 },
 } as const satisfies Record<string, Limit>;
@@ -101,8 +104,8 @@ export type Cadence = v.InferOutput<typeof cadenceSchema>;
 const count = integer({ min: 0, max: Number.MAX_SAFE_INTEGER });
 
 const recapSchema = v.object({
-  /** "noTask" if no block was on a task of the project, so that those with no task were counted. */
-  basis: v.picklist(["tasks", "noTask"]),
+  /** Which blocks it counts: those on the project's tasks, those with no task, or both. */
+  basis: v.picklist(["tasks", "noTask", "both"]),
   minutes: count,
   blocks: count,
   tasksDone: count,
@@ -122,6 +125,9 @@ const shippedSchema = v.object({
 });
 export type ShippedMilestone = v.InferOutput<typeof shippedSchema>;
 
+/** The minutes that a project gets on each weekday, from Monday. */
+const week = v.pipe(v.array(integer({ min: 0, max: LIMITS.weekday.max * 60 })), v.length(7));
+
 export const projectSchema = v.object({
   id: v.string(),
   name: text(LIMITS.projectName),
@@ -131,12 +137,18 @@ export const projectSchema = v.object({
   createdAt: instant,
   /** The milestone dates for which the offer of the Milestone cadence was turned down. */
   offerDismissedFor: v.optional(v.array(day), []),
+  putOffDismissedFor: v.optional(v.array(day), []),
   shipQuestionDismissedOn: v.nullish(day, null),
   /** Oldest first. */
   shipped: v.optional(v.array(shippedSchema), []),
   /** From shipping until another milestone is set. */
   canUndoShipping: flag(false),
+  /** Rises when a milestone ends, by shipping or by being cleared. */
+  milestoneNumber: v.optional(count, 0),
+  /** Null while it is learnt from the history. */
+  week: v.nullish(week, null),
 });
+export type Week = readonly number[];
 export type Project = v.InferOutput<typeof projectSchema>;
 
 export const taskSchema = v.object({
@@ -149,12 +161,19 @@ export const taskSchema = v.object({
   completedAt: v.nullable(instant),
   createdAt: instant,
   /**
-   * Only a task that was put off has this: how many milestones its project had shipped by then.
-   * Shipping the next one brings the task back, and undoing that puts it off again, unwritten.
+   * Only a task that was put off has this: its project's `milestoneNumber` then. So the task
+   * comes back when that milestone ends, and an undo puts it off again, unwritten.
    */
   putOffFrom: v.optional(count),
+  /** How much work the user said was left, and when. */
+  left: v.optional(v.object({ minutes: count, saidAt: instant })),
 });
 export type Task = v.InferOutput<typeof taskSchema>;
+
+export const MOST_PAUSES = 12;
+
+/** A block's longer pauses, in order: the seconds of focus before each, and its own seconds. */
+export const pausesSchema = v.pipe(v.array(v.tuple([count, count])), v.maxLength(MOST_PAUSES));
 
 /** What is fixed about a block from the moment that it starts. */
 export const blockStartEntries = {
@@ -174,6 +193,7 @@ export const blockSchema = v.object({
   ...blockStartEntries,
   endedAt: instant,
   focusSecs: integer({ min: 0, max: LIMITS.blockMin.max * 60 }),
+  pauses: v.optional(pausesSchema),
   completed: v.boolean(),
   note: text(LIMITS.note),
   /** The unanswered note prompt; "unattended" if the block was auto-started. */
@@ -224,6 +244,8 @@ export const settingsSchema = v.object({
   cadenceBeforeMilestone: v.nullish(v.string(), null),
   /** A milestone shipped while Milestone was chosen, and the user has yet to leave or keep it. */
   easeOffAfterShipping: flag(false),
+  /** The week that was typed last, with which a new project starts. */
+  latestWeek: v.nullish(week, null),
   lastBackupAt: v.nullish(instant, null),
   /** Their tasks are freed as their months load. A project that is only missing may come back. */
   deletedProjectIds: v.optional(v.array(v.string()), []),

@@ -1,8 +1,10 @@
-import { crunch, inDays, PROJECT } from "../support/crunch";
-import { byMonth, openTask } from "../support/factories";
-import { onDisk, seed } from "../support/process";
+import { A, B, C, crunch, inDays, PROJECT, taskOf, worked } from "../support/crunch";
+import { byMonth, openTask, projectDue } from "../support/factories";
+import { onDisk, pendingAlerts, seed } from "../support/process";
 import {
   awayUntil,
+  chooseTask,
+  closeApp,
   dial,
   get,
   has,
@@ -14,13 +16,15 @@ import {
   textOf,
   type,
   wait,
+  workBlock,
 } from "../support/screens";
 import { at } from "../support/time";
 
 import { MINUTE } from "@/lib/calendar";
-import * as workload from "@/lib/plan/workload";
+import { setPutOff } from "@/lib/edits/tasks";
+import * as history from "@/lib/history";
 
-const figures = () => ["plan-verdict", "plan-left", "plan-need", "plan-pace"].map(textOf);
+const figures = () => ["plan-verdict", "plan-left", "plan-time", "plan-done-by"].map(textOf);
 const putOffLargest = () => press(screen.getAllByTestId("plan-later")[0]);
 
 async function openPlan(data = crunch()) {
@@ -31,12 +35,14 @@ async function openPlan(data = crunch()) {
 
 test("the verdict changes with Later, on the plan and on the banner, and is kept", async () => {
   await openPlan();
-  expect(figures()).toEqual(["Tight", "9 h 54 min", "3 h 18 min", "2 h 30 min"]);
-  expect(textOf("plan-task")).toBe("Steam Deck buildBuild · 19 min left · over estimateLater");
+  expect(figures()).toEqual(["Tight", "9 h", "7 h 30 min", "Sat 9"]);
+  expect(textOf("plan-task")).toBe(
+    "Steam Deck buildOver estimate · 20 min left? Say how muchLater",
+  );
   await putOffLargest();
-  expect(figures()).toEqual(["On track", "3 h 39 min", "1 h 13 min", "2 h 30 min"]);
+  expect(figures()).toEqual(["On track", "3 h 30 min", "7 h 30 min", "Thu 7"]);
   expect([textOf("plan-put-off"), has("use-milestone")]).toEqual([
-    "CryptLevel · 6 h 15 min leftBring back",
+    "CryptLevel · 5 h 30 min leftBring back",
     false,
   ]);
 
@@ -50,7 +56,7 @@ test("a tight plan offers Milestone, and switches only when asked", async () => 
   await openPlan();
   await press("close");
   expect([textOf("advice"), dial()]).toEqual([
-    "It fits with 3 Milestone blocks a day. Use Milestone 90/20",
+    "About 1 h 30 min short. 2 more Milestone blocks cover it. Use Milestone 90/20",
     "Ready 25:00",
   ]);
   await pressAll("tab-tasks", "open-projects", "project-row", "use-milestone");
@@ -60,21 +66,23 @@ test("a tight plan offers Milestone, and switches only when asked", async () => 
 test("too much leads to the plan, and Milestone is offered nowhere", async () => {
   seed(crunch({ dueIn: 1 }));
   await openApp();
-  expect(textOf("advice")).toBe("3 h 54 min of work will not fit before the due day. Put some off");
+  expect(textOf("advice")).toBe(
+    "About 6 h 30 min of work will not fit before the due day. Put some off",
+  );
   await press("advice-action");
   expect([textOf("plan-verdict"), has("use-milestone")]).toEqual(["Too much", false]);
 });
 
 test("the verdict follows the clock, and no tick measures the history again", async () => {
-  jest.setSystemTime(at("20:19"));
+  jest.setSystemTime(at("19:51"));
   await openPlan(crunch({ dueIn: 1 }));
   await putOffLargest();
   await pressAll("close", "discipline-Code", "start");
   expect(textOf("banner-verdict")).toBe("Tight");
-  const measure = jest.spyOn(workload, "workloadOf");
+  const measure = jest.spyOn(history, "blocksAfter");
   await wait(3 * MINUTE);
   expect([textOf("banner-verdict"), measure.mock.calls.length]).toEqual(["Too much", 0]);
-  await awayUntil(at("20:45"));
+  await awayUntil(at("20:20"));
   expect(measure).toHaveBeenCalled();
 });
 
@@ -87,15 +95,112 @@ test("an empty plan says what to add, and adds it to its own project", async () 
   await type("task-title", "Credits");
   await type("task-estimate", "6");
   await pressAll("task-discipline-Art", "save");
-  expect(figures()).toEqual(["No pace yet", "2 h 30 min", "50 min", "—"]);
+  expect([textOf("plan-verdict"), textOf("plan-left"), has("plan-time")]).toEqual([
+    "What is your week like?",
+    "2 h 30 min",
+    false,
+  ]);
   await press("plan-open-task");
   expect(get("task-title").props.value).toBe("Credits");
 });
 
-test("an empty plan can take the tasks that have no project", async () => {
-  await openPlan({ projects: [PROJECT], tasks: byMonth([openTask(1), openTask(2)]) });
+test("any plan names the tasks that have no project, and can take them", async () => {
+  await openPlan(
+    crunch({ tasks: [openTask(11, { title: "Credits" }), openTask(12, { title: "Trailer" })] }),
+  );
+  expect(textOf("loose-tasks")).toBe(
+    "2 open tasks have no project, so they are not counted: Credits, Trailer",
+  );
   await press("adopt-tasks");
-  expect(screen.getAllByTestId("plan-task")).toHaveLength(2);
+  expect([
+    screen.getAllByTestId("plan-task").length,
+    has("loose-tasks"),
+    has("plan-add-task"),
+  ]).toEqual([5, false, true]);
+});
+
+test("a new user has a verdict as soon as they have saved a week", async () => {
+  await openPlan({ projects: [PROJECT], tasks: byMonth([taskOf(1, { estimateBlocks: 20 })]) });
+  await press("edit-week");
+  expect([0, 4, 5].map((weekday) => get(`week-${weekday}`).props.value)).toEqual(["4", "4", "0"]);
+  await type("week-2", "17");
+  await type("week-3", "1,5");
+  await pressAll("week-4-up", "save");
+  expect(screen.getByText("Must be from 0 to 16 hours.")).toBeOnTheScreen();
+  await type("week-2", "1:20");
+  await press("save");
+  expect(figures()).toEqual(["Tight", "8 h 30 min", "7 h 30 min", "Mon 11"]);
+  expect(textOf("plan-week")).toBe("Mon4Tue4Wed1:20Thu1.5Fri4.5Sat–Sun–");
+});
+
+test("a week that is not kept is pointed out, with the offer of the learnt one", async () => {
+  await openPlan(crunch({ blocks: [worked(A, 7, 60)] }));
+  expect(textOf("short-week")).toBe(
+    "The last 7 days had 8 h 30 min, and this week counts on 17 h 30 min.",
+  );
+  await press("go-by-history");
+  expect([textOf("plan-time"), has("short-week"), onDisk("projects")[0].week]).toEqual([
+    "1 h",
+    false,
+    null,
+  ]);
+  await press("edit-week");
+  expect(get("week-2").props.value).toBe("1");
+});
+
+test("a task that is over its estimate asks what is left, which then counts down", async () => {
+  await openPlan();
+  await press("plan-open-task");
+  expect(screen.getByText("That comes to about 1 h 10 min.")).toBeOnTheScreen();
+  await type("task-left", "2");
+  await press("save");
+  expect(textOf("plan-task")).toBe("Steam Deck buildBuild · 2 h leftLater");
+  await press("close");
+  await chooseTask("Steam Deck build");
+  await workBlock();
+  await pressAll("milestone-banner", "plan-open-task");
+  expect(get("task-left").props.value).toBe("1:35");
+  await type("task-left", "");
+  await press("save");
+  expect(textOf("plan-task")).toContain("Say how much");
+});
+
+test("today's share counts down on the Timer, and is there only with a verdict", async () => {
+  seed(crunch());
+  await openApp();
+  await chooseTask("Crypt");
+  await press("start");
+  expect(textOf("today-share")).toBe(" · 3 h to go");
+  await wait(20 * MINUTE);
+  expect(textOf("today-minutes")).toBe("20 min focused · 2 h 30 min to go");
+  await closeApp();
+  seed({ projects: [PROJECT] });
+  await openApp();
+  expect(has("today-share")).toBe(false);
+});
+
+test("after Task done, the break offers the project's next task", async () => {
+  seed(setPutOff(crunch(), B.id, true));
+  await openApp();
+  await chooseTask("Save and load");
+  await press("start");
+  await awayUntil(at("09:26"));
+  await pressAll("note-task-done", "note-save");
+  expect(textOf("advice")).toBe("Next up: Crypt. Pick it");
+  await press("advice-action");
+  expect([has("advice"), onDisk("timer").taskId]).toEqual([false, C.id]);
+});
+
+test("a Milestone block's alert names the deadline of its own project", async () => {
+  const jam = projectDue(inDays(1), { id: "jam", milestoneName: "Jam entry", active: false });
+  seed({
+    projects: [PROJECT, jam],
+    tasks: byMonth([openTask(1, { title: "Title screen", projectId: jam.id })]),
+  });
+  await openApp();
+  await chooseTask("Title screen");
+  await pressAll("open-cadences", "cadence-Milestone", "start");
+  expect(pendingAlerts()[0].body).toBe("Break until 10:50 · Jam entry — 1 day left");
 });
 
 test("right-to-left names are fenced off from the words around them", async () => {
@@ -148,5 +253,7 @@ describe("Shipped", () => {
     expect(screen.getAllByTestId("plan-task")).toHaveLength(3);
     await pressAll("edit-project", "shipped-row");
     expect([has("recap"), has("undo-ship")]).toEqual([true, false]);
+    await pressAll("close", "delete");
+    expect(screen.getByText(/The recap of its shipped milestone goes for good/)).toBeOnTheScreen();
   });
 });

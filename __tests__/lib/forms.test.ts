@@ -97,6 +97,7 @@ test("a task reports every wrong field at once", () => {
     projectId: null,
     discipline: null,
     estimateBlocks: "41",
+    minutesLeft: "",
   };
   expect(readForm(taskForm, typed).errors).toEqual({
     title: "This cannot be empty.",

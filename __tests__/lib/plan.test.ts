@@ -1,106 +1,227 @@
-import { A, B, C, crunch, inDays, PROJECT, taskOf, worked } from "../support/crunch";
+import { A, C, crunch, inDays, PROJECT, taskOf, worked } from "../support/crunch";
 import { byMonth, dataOf } from "../support/factories";
 import { at, setTimeZone, ZONES } from "../support/time";
 
-import { chooseCadence } from "@/lib/edits/choice";
+import { toIso } from "@/lib/calendar";
+import { chooseCadence, chooseTask } from "@/lib/edits/choice";
+import { saveProject, saveWeek } from "@/lib/edits/projects";
 import { saveTask, setPutOff } from "@/lib/edits/tasks";
+import { readForm } from "@/lib/forms/fields";
+import { weekForm } from "@/lib/forms/project";
 import { findById } from "@/lib/months";
-import { planOf, verdictOf } from "@/lib/plan/plan";
-import { basisText, minutesText, needText, outlookSentence } from "@/lib/plan/wording";
+import { outlookOf, planOf } from "@/lib/plan/plan";
+import { basisText, forecastText, outlookSentence } from "@/lib/plan/wording";
+import { start } from "@/lib/timer/controls";
+import { nextBlock, press } from "@/lib/timer/session";
 
 const plan = (data, now = at("09:00")) => planOf(data, data.projects[0], now);
-const bare = (tasks, blocks = []) =>
-  dataOf({ projects: [PROJECT], tasks: byMonth(tasks), blocks: byMonth(blocks) });
+const bare = (tasks, blocks = [], project = {}) =>
+  dataOf({
+    projects: [{ ...PROJECT, ...project }],
+    tasks: byMonth(tasks),
+    blocks: byMonth(blocks),
+  });
+const say = (data, task, minutesLeft, now) =>
+  saveTask(data, task.id, { ...task, minutesLeft }, now).data;
 
-test.each(ZONES)("in %s, 9 h 54 min in 3 days at a pace of 2 h 30 min is tight", (zone) => {
-  setTimeZone(zone);
-  const tight = plan(crunch());
-  expect(tight.rate).toEqual({ minutes: 37.5, samples: 3 });
-  expect(
-    tight.included.map(({ task, minutesLeft, isOverrun }) => [task, minutesLeft, isOverrun]),
-  ).toEqual([
-    [C, 375, false],
-    [A, 200, false],
-    [B, 18.75, true],
-  ]);
-  expect([minutesText(tight.minutesLeft), needText(tight), tight.pace]).toEqual([
-    "9 h 54 min",
-    "3 h 18 min",
-    { minutes: 150, days: 3 },
-  ]);
-  expect(outlookSentence(tight)).toBe(
-    "It needs longer days: 3 Milestone blocks a day. At your pace, leave 2 h 24 min for later.",
-  );
+describe.each(ZONES)("in %s, a week of 5, 1.5, 5, 1.5, 5, 5 and 0 hours", (zone) => {
+  const [a, b, c] = [8, 6, 6].map((estimateBlocks, n) => taskOf(n, { estimateBlocks }));
+  const saturday = () => at("09:00", "2027-02-20");
 
-  const trimmed = plan(setPutOff(crunch(), C.id, true));
-  expect([verdictOf(trimmed), needText(trimmed)]).toEqual(["onTrack", "1 h 13 min"]);
-});
-
-describe("with fewer than three timed and finished tasks, the rate is a first guess", () => {
-  const guess = (data) => plan(data).rate;
-
-  test("from the latest cadence other than Milestone", () => {
-    const blocks = [
-      worked(A, 70, 15, { cadenceId: "bug-hunt" }),
-      worked(A, 40, 50, { cadenceId: "deep-code" }),
-      worked(A, 2, 0.2, { cadenceId: "playtest", completed: false }),
-      worked(A, 1, 90, { cadenceId: "milestone" }),
-      worked(A, -1, 45, { cadenceId: "asset-grind" }),
+  function example() {
+    setTimeZone(zone);
+    const completedAt = toIso(at("12:00", "2027-02-10"));
+    const done = [3, 4, 5].map((n) => taskOf(n, { status: "done", completedAt }));
+    const spent = [
+      [done[0], 300],
+      [done[1], 250],
+      [done[2], 250],
+      [a, 125],
+      [b, 225],
+      [b, 225],
     ];
-    expect(guess(bare([A], blocks))).toEqual({ minutes: 50, samples: null });
-    expect(basisText(plan(bare([A], blocks)))).toMatch(/^A first guess: 50 min a block/);
+    const blocks = spent.map(([task, minutes], n) =>
+      worked(task, -30 - n, minutes, { cadenceId: "deep-code" }),
+    );
+    return bare([a, b, c, ...done], blocks, {
+      milestoneDate: "2027-02-24",
+      week: [300, 90, 300, 90, 300, 300, 0],
+    });
+  }
+
+  test("is 185 minutes short of 875 on the Saturday before a Wednesday", () => {
+    const tight = plan(example(), saturday());
+    expect(tight.rate).toEqual({ minutes: 62.5, samples: 3 });
+    expect(
+      tight.included.map(({ task, minutesLeft, isOverrun }) => [task, minutesLeft, isOverrun]),
+    ).toEqual([
+      [a, 375, false],
+      [c, 375, false],
+      [b, 125, true],
+    ]);
+    expect(tight.forecast).toMatchObject({
+      verdict: "tight",
+      time: 690,
+      shortfall: 185,
+      doneBy: "2027-02-24",
+    });
+    expect(Math.round(tight.forecast.toGo)).toBe(380);
+    expect(outlookSentence(tight)).toBe(
+      "About 3 h short. 3 more Milestone blocks cover it, or put some work off.",
+    );
   });
 
-  test("even a deleted one, or else from the chosen cadence", () => {
-    const block = worked(A, 1, 40, { cadenceId: "deleted", plannedFocusMin: 40 });
-    expect(guess(bare([A], [block])).minutes).toBe(40);
-    expect(guess(chooseCadence(bare([A]), "asset-grind")).minutes).toBe(45);
+  test("is too much once a task has 4 hours left, and on track with another put off", () => {
+    const said = plan(say(example(), b, 240, saturday()), saturday());
+    expect(said.forecast).toMatchObject({ verdict: "tooMuch", shortfall: 300 });
+    expect(outlookSentence(said)).toBe("About 5 h short. Put some work off, or move the date.");
+    const trimmed = plan(setPutOff(example(), c.id, true), saturday());
+    expect(trimmed.forecast).toMatchObject({ verdict: "onTrack", shortfall: -190 });
   });
 });
 
-test("pace needs three days, counts days off, and looks back fourteen", () => {
-  const pace = (...blocks) => plan(bare([A], blocks)).pace;
-  expect(pace(worked(A, 2, 100), worked(A, 0, 100), worked(null, 9, 100))).toBeNull();
-  expect(pace(worked(A, 5, 100), worked(A, 0, 100))).toEqual({ minutes: 20, days: 5 });
-  expect(pace(worked(A, 15, 100), worked(A, 1, 140))).toEqual({ minutes: 10, days: 14 });
-  expect(pace(worked(A, 200, 100))).toEqual({ minutes: 0, days: 14 });
+describe("the usual block", () => {
+  const rate = (data) => plan(data).rate.minutes;
+  const other = taskOf(9, { projectId: null });
+
+  test("is the project's most used cadence other than Milestone, or else any work's", () => {
+    const own = [
+      worked(A, 91, 300, { cadenceId: "playtest" }),
+      worked(A, 40, 100, { cadenceId: "deep-code" }),
+      worked(A, 2, 15, { cadenceId: "bug-hunt" }),
+      worked(A, 1, 270, { cadenceId: "milestone" }),
+      worked(A, -1, 200, { cadenceId: "playtest" }),
+    ];
+    const elsewhere = worked(other, 3, 300, { cadenceId: "asset-grind" });
+    expect([
+      rate(bare([A, other], [...own, elsewhere])),
+      rate(bare([A, other], [elsewhere])),
+    ]).toEqual([50, 45]);
+    expect(basisText(plan(bare([A], own)))).toMatch(/^A first guess: 50 min a block/);
+  });
+
+  test("may be a deleted cadence, or else is the chosen one, which Milestone does not replace", () => {
+    expect(rate(bare([A], [worked(A, 1, 40, { cadenceId: "deleted", plannedFocusMin: 40 })]))).toBe(
+      40,
+    );
+    const fresh = bare([4, 3, 3].map((estimateBlocks, n) => taskOf(n, { estimateBlocks })));
+    const workLeft = (...ids) => plan(ids.reduce(chooseCadence, fresh)).minutesLeft;
+    expect([workLeft(), workLeft("milestone"), workLeft("asset-grind", "milestone")]).toEqual([
+      250, 250, 450,
+    ]);
+  });
 });
 
-test("today offers no more than is left of it", () => {
-  expect(plan(crunch(), at("23:00")).need).toBe((593.75 - 60) / 2);
-  const lastEvening = plan(crunch({ dueIn: 1 }), at("23:00"));
-  expect([needText(lastEvening), lastEvening.outlook]).toEqual([
-    "9 h 54 min",
-    { kind: "tooMuch", excess: 593.75 - 60 },
+test("hours left count down with the time after they were said, to 10 minutes", () => {
+  const said = (...blocks) => {
+    const data = say(bare([A], [worked(A, 1, 200), ...blocks]), A, 120, at("10:30"));
+    const [{ minutesLeft, isOverrun }] = plan(data, at("20:00")).included;
+    return [minutesLeft, isOverrun];
+  };
+  expect(said()).toEqual([120, false]);
+  expect(said(worked(A, 0, 50))).toEqual([100, false]);
+  expect(said(worked(A, 0, 50), worked(A, 0, 200, { time: "12:00" }))).toEqual([10, true]);
+});
+
+test("a week is learnt from 7 days on, by weekday, over 8 weeks at most", () => {
+  const week = (...blocks) => plan(bare([A], blocks)).week;
+  expect(week(worked(A, 6, 100), worked(A, 0, 100), worked(null, 9, 100))).toBeNull();
+  expect(week(worked(A, 8, 100), worked(A, 1, 50), worked(A, 7, 30))).toEqual([
+    0, 75, 30, 0, 0, 0, 0,
   ]);
+  expect(week(worked(A, 57, 100), worked(A, 2, 240))).toEqual([30, 0, 0, 0, 0, 0, 0]);
+  expect(week(worked(A, 200, 100))).toBeNull();
 });
 
-test("too much asks to put work off, and suggests no longer days", () => {
-  expect(outlookSentence(plan(crunch({ dueIn: 1 })))).toBe(
-    "The work will not fit before the due day. Leave at least 3 h 54 min for later, or move the date.",
-  );
+test("a typed week is doubted after 7 days with under three quarters of it, and passed on", () => {
+  const week = [400, 0, 0, 0, 0, 0, 0];
+  const shortWeek = (minutes, project) =>
+    plan(bare([A], [worked(A, 2, minutes)], { week, ...project })).shortWeek;
+  const young = { createdAt: toIso(at("09:00", inDays(-3))) };
+  expect([shortWeek(299), shortWeek(300), shortWeek(10, young)]).toEqual([299, null, null]);
+
+  const { data } = saveWeek(bare([]), PROJECT.id, week);
+  const fields = { name: "Jam", milestoneName: null, milestoneDate: null, active: false };
+  expect(saveProject(data, null, fields, at("09:00")).data.projects[1].week).toEqual(week);
 });
 
-test("a Milestone goal of over six hours makes a longer day acceptable", () => {
-  const verdict = (milestoneGoal) =>
-    verdictOf(plan(crunch({ dueIn: 0, settings: { milestoneGoal } })));
-  expect([null, 6, 7].map(verdict)).toEqual(["tooMuch", "tooMuch", "tight"]);
-});
-
-test("with no pace only too much is said; with no task, or overdue, nothing is", () => {
-  const huge = [1, 2, 3, 4, 5].map((n) => taskOf(n, { estimateBlocks: 40 }));
-  const plans = [bare([A]), bare(huge), bare([]), crunch({ dueIn: -1 })].map((data) => plan(data));
-  expect(plans.map(verdictOf)).toEqual([null, "tooMuch", null, null]);
-  expect(plans.map(needText)).toEqual(["1 h 7 min", "Over 24 h", "0 min", "—"]);
+test("today offers four fifths of its clock at most, and the due day is as long as any", () => {
+  expect(plan(crunch({ dueIn: 1 }), at("23:00")).forecast.time).toBe(48);
+  const dueOnADayOff = bare([A], [worked(A, 0, 60, { time: "07:00" })], {
+    milestoneDate: inDays(0),
+    week: [300, 0, 0, 0, 0, 0, 0],
+  });
+  expect(plan(dueOnADayOff).forecast.time).toBe(240);
 });
 
 test("the small hours of a late day belong to it, but the due day comes by the calendar", () => {
-  const late = (dueIn) => crunch({ dueIn, settings: { dayStartHour: 4 } });
-  const night = at("01:00", inDays(1));
-  expect(plan(late(2), night).need).toBe(593.75 - 180);
-  expect(plan(late(1), night).need).toBe(593.75 - 180);
-  expect(plan(late(0), night).outlook.kind).toBe("overdue");
-  expect(plan(late(0), at("23:00")).outlook.excess).toBe(593.75 - 60);
+  const late = (dueIn) =>
+    plan(crunch({ dueIn, settings: { dayStartHour: 4 } }), at("03:00", inDays(1)));
+  expect([late(2).forecast.time, late(1).forecast.time, outlookOf(late(0))]).toEqual([
+    48 + 150,
+    150,
+    "overdue",
+  ]);
+});
+
+test("the running block counts as far as it has come, so a day that is kept moves nothing", () => {
+  const chosen = chooseTask(chooseCadence(crunch(), "milestone"), C.id);
+  const running = press(chosen, start(nextBlock(chosen)), at("09:00"));
+  const [before, during] = ["09:00", "10:00"].map((time) => plan(running, at(time)).forecast);
+  expect([before.shortfall - during.shortfall, before.toGo - during.toGo].map(Math.round)).toEqual([
+    0, 60,
+  ]);
+});
+
+test("there is no verdict without a week or a task, or once overdue", () => {
+  const plans = [bare([A]), bare([]), setPutOff(bare([A]), A.id, true), crunch({ dueIn: -1 })].map(
+    (data) => plan(data),
+  );
+  expect(plans.map(outlookOf)).toEqual(["noWeek", "noTasks", "allPutOff", "overdue"]);
+  expect(plan(bare([A], [], { week: Array(7).fill(0) })).forecast).toMatchObject({
+    verdict: "tooMuch",
+    doneBy: null,
+    toGo: 0,
+  });
+});
+
+test("a tenth to spare is only just", () => {
+  const sentence = (minutes) =>
+    outlookSentence(plan(bare([A], [], { week: [0, 0, minutes, 0, 0, 0, 0] })));
+  expect([sentence(222), sentence(223)]).toEqual([
+    "The work fits, but only just.",
+    "The work fits, with about 20 min to spare.",
+  ]);
+});
+
+test("figures are shown to 10 minutes, then to half an hour, and never as none", () => {
+  expect([0, 1, 114, 134, 135].map(forecastText)).toEqual([
+    "0 min",
+    "10 min",
+    "1 h 50 min",
+    "2 h",
+    "2 h 30 min",
+  ]);
+});
+
+test("hours are read as people type them", () => {
+  const read = (text) => readForm(weekForm, { 0: text });
+  for (const text of [
+    "1.5",
+    "1,5",
+    "1:30",
+    " 01.50 ",
+    "1h30",
+    "1 h 30 min",
+    "1.5 hours",
+    "90 min",
+    "１.５",
+  ])
+    expect([text, read(text).fields]).toEqual([text, { 0: 90 }]);
+  expect(["", ".5", "2.", "16"].map((text) => read(text).fields[0])).toEqual([0, 30, 120, 960]);
+  for (const text of ["1:5", "1:60", "1,500", "-1", "lots"])
+    expect(read(text).errors[0]).toMatch(/^Enter hours/);
+  expect(read("16.5").errors[0]).toBe("Must be from 0 to 16 hours.");
 });
 
 test("a task that moves to another project is no longer put off", () => {

@@ -3,11 +3,15 @@ import { byMonth, dataOf } from "../support/factories";
 import { at, TODAY } from "../support/time";
 
 import { toIso } from "@/lib/calendar";
+import { saveDraft } from "@/lib/drafts";
+import { chooseCadence, chooseTask } from "@/lib/edits/choice";
 import { saveProject } from "@/lib/edits/projects";
 import { ship, undoShipping } from "@/lib/edits/shipping";
 import { setPutOff, setTaskStatus } from "@/lib/edits/tasks";
 import { planOf } from "@/lib/plan/plan";
 import { shippedText } from "@/lib/plan/wording";
+import { start } from "@/lib/timer/controls";
+import { nextBlock, press } from "@/lib/timer/session";
 
 const shipAt = (data, now = at("09:00")) => ship(data, PROJECT.id, now);
 const lastShipped = (data) => data.projects[0].shipped.at(-1);
@@ -20,7 +24,7 @@ const withDate = (data, milestoneDate) =>
   ).data;
 const putOffIn = (data) => planOf(data, data.projects[0], at("09:00")).putOff.length;
 
-test("shipping keeps the milestone, with a recap of the project's own work", () => {
+test("shipping keeps the milestone, with a recap of the project's work and that with no task", () => {
   const stopped = worked(C, 0, 10, { time: "08:00", completed: false });
   const data = shipAt(crunch({ blocks: [stopped, worked(null, 5, 60), worked(A, -1, 60)] }));
   expect(data.projects[0]).toMatchObject({ milestoneName: null, milestoneDate: null });
@@ -30,9 +34,9 @@ test("shipping keeps the milestone, with a recap of the project's own work", () 
     shippedOn: TODAY,
     shippedAt: toIso(at("09:00")),
     recap: {
-      basis: "tasks",
-      minutes: 460,
-      blocks: 4,
+      basis: "both",
+      minutes: 520,
+      blocks: 5,
       tasksDone: 2,
       milestoneDays: 1,
       disciplines: [
@@ -45,17 +49,47 @@ test("shipping keeps the milestone, with a recap of the project's own work", () 
   expect(shipAt(data)).toBe(data);
 });
 
-test("the next recap starts where the last ended, with the block that ran through it", () => {
+test("a block is in the recap in whose time it began, however long it becomes", () => {
   const blocks = [worked(A, 0, 50, { time: "08:30" }), worked(A, -30, 25)];
   const next = withDate(shipAt(crunch({ blocks })), inDays(40));
   const finished = setTaskStatus(next, A.id, "done", at("12:00", inDays(30)));
-  const { recap } = lastShipped(shipAt(finished, at("09:00", inDays(41))));
-  expect(recap).toMatchObject({ minutes: 75, blocks: 2, tasksDone: 1, milestoneDays: 0 });
+  const { shipped } = shipAt(finished, at("09:00", inDays(41))).projects[0];
+  expect(shipped.map(({ recap }) => recap)).toMatchObject([
+    { minutes: 500 },
+    { minutes: 25, blocks: 1, tasksDone: 1, milestoneDays: 0 },
+  ]);
 });
 
-test("someone who uses no tasks gets a recap of their blocks", () => {
-  const data = dataOf({ projects: [PROJECT], blocks: byMonth([worked(null, 1, 50)]) });
-  expect(lastShipped(shipAt(data)).recap).toMatchObject({ basis: "noTask", minutes: 50 });
+test("blocks with no task, or a deleted one, count for the active project alone", () => {
+  const long = [1, 2, 3, 4].map((daysAgo) => worked(null, daysAgo, 90, { cadenceId: "milestone" }));
+  const blocks = byMonth([...long, worked(A, 0, 0.05, { time: "08:00" }), worked(C, 5, 40)]);
+  const minutes = (changes) =>
+    lastShipped(
+      shipAt(dataOf({ projects: [{ ...PROJECT, ...changes }], tasks: byMonth([A]), blocks })),
+    ).recap.minutes;
+  const createdAt = toIso(at("00:00", inDays(-4)));
+  expect([minutes({}), minutes({ active: false }), minutes({ createdAt })]).toEqual([400, 0, 360]);
+});
+
+test("the running block counts as far as it has come", () => {
+  const chosen = chooseTask(chooseCadence(crunch(), "milestone"), C.id);
+  const running = press(chosen, start(nextBlock(chosen)), at("09:00"));
+  expect(lastShipped(shipAt(running, at("10:20"))).recap).toMatchObject({
+    minutes: 530,
+    blocks: 4,
+  });
+});
+
+test("a task stays put off when the date moves, and is back once the milestone is cleared", () => {
+  const putOff = setPutOff(crunch(), C.id, true);
+  const dates = [[inDays(9)], [null, inDays(9)]];
+  expect(dates.map((each) => putOffIn(each.reduce(withDate, putOff)))).toEqual([1, 0]);
+});
+
+test("shipping drops the unsaved milestone from Project edit, and keeps an unsaved name", () => {
+  const fields = { name: "Moth", milestoneName: "Alpha", milestoneDate: inDays(5) };
+  const { drafts } = shipAt(saveDraft(crunch(), `project:${PROJECT.id}`, fields));
+  expect(drafts.map((draft) => draft.fields)).toEqual([{ name: "Moth" }]);
 });
 
 test("tasks put off come back, and an undo restores everything", () => {

@@ -1,4 +1,4 @@
-// A project three days before its milestone: 37.5 minutes a block, and 9 h 54 min of work left.
+// A project three days before its milestone: about 9 h of work, and 2 h 30 min a day.
 import { byMonth, dataOf, finishedBlock, openTask, projectDue } from "./factories";
 import { at, TODAY } from "./time";
 
@@ -30,11 +30,10 @@ const FINISHED = [
   done(6, { projectId: null }),
 ];
 
-/** Its pace is 450 minutes in 3 days. */
 export const crunch = ({ dueIn = 3, tasks = [], blocks = [], settings = {} } = {}) =>
   dataOf(
     {
-      projects: [{ ...PROJECT, milestoneDate: inDays(dueIn) }],
+      projects: [{ ...PROJECT, milestoneDate: inDays(dueIn), week: Array(7).fill(150) }],
       tasks: byMonth([A, B, C, ...FINISHED, ...tasks]),
       blocks: byMonth([
         worked(FINISHED[2], 4, 190),

@@ -79,6 +79,9 @@ export const projectDue = (milestoneDate: Day, changes: Partial<Project> = {}): 
   shipQuestionDismissedOn: null,
   shipped: [],
   canUndoShipping: false,
+  putOffDismissedFor: [],
+  milestoneNumber: 0,
+  week: null,
   ...changes,
 });
 

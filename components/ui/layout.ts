@@ -7,6 +7,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: gaps.sm },
   wrap: { flexDirection: "row", flexWrap: "wrap", columnGap: gaps.sm },
+  apart: { alignItems: "center", justifyContent: "space-between" },
   stack: { gap: gaps.sm },
   tightStack: { gap: gaps.xs },
   column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },

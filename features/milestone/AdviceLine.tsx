@@ -1,22 +1,19 @@
 import { router } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { ShipQuestion } from "./ShipQuestion";
-import { useCadenceChoice, usePlan } from "./usePlan";
+import { useRecords } from "./usePlan";
 
 import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { MILESTONE } from "@/lib/cadences";
-import type { History } from "@/lib/history";
-import { activeProject } from "@/lib/milestone";
 import { type Advice, adviceFor } from "@/lib/plan/advice";
-import { minutesText } from "@/lib/plan/wording";
-import { isActive } from "@/lib/timer/state";
+import { forecastText, shortfallText } from "@/lib/plan/wording";
+import { isolate } from "@/lib/text";
 import { cadenceText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCalendarDay, useCommands, useData, useStoreState, useToday } from "@/state/AppProvider";
+import { useCommands, useSlowClock } from "@/state/AppProvider";
 import type { Commands } from "@/state/commands";
-import { isLoaded, selectHistory } from "@/state/selectors";
 
 interface Offer {
   icon: IconName;
@@ -34,11 +31,18 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
         label: t("advice.markShipped"),
         onPress: askToShip,
       };
+    case "nextTask":
+      return {
+        icon: "arrow-right",
+        text: t("advice.nextTask", { title: isolate(advice.task.title) }),
+        label: t("advice.takeTask"),
+        onPress: () => commands.chooseTask(advice.task.id),
+      };
     case "putOff":
       return {
         icon: "scissors",
         text: t(advice.deadline.daysLeft > 0 ? "advice.putOff" : "advice.putOffToday", {
-          duration: minutesText(advice.excess),
+          duration: forecastText(advice.forecast.shortfall),
         }),
         label: t("advice.openPlan"),
         onPress: () => router.push(`/plan/${advice.project.id}`),
@@ -46,11 +50,7 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
     case "takeMilestone":
       return {
         icon: "zap",
-        text: advice.blocksADay
-          ? t(advice.deadline.daysLeft > 1 ? "advice.tight" : "advice.tightToday", {
-              count: advice.blocksADay,
-            })
-          : t("advice.takeMilestone"),
+        text: advice.forecast ? `${shortfallText(advice.forecast)}.` : t("advice.takeMilestone"),
         label: t("advice.use", { cadence: cadenceText(MILESTONE) }),
         onPress: () => commands.chooseCadence(MILESTONE.id),
       };
@@ -79,18 +79,13 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
   }
 }
 
-function CurrentAdvice({ history }: { history: History }): ReactNode {
+/** Between blocks, the next step. It needs the whole history to be true. */
+export function AdviceLine(): ReactNode {
   const commands = useCommands();
-  const project = useData((data) => activeProject(data.projects));
-  const outlook = usePlan(project)?.outlook ?? null;
-  const cadences = useCadenceChoice();
-  const today = useToday();
-  const calendarDay = useCalendarDay();
+  const records = useRecords();
+  const now = useSlowClock((time) => time);
   const [isAsking, setAsking] = useState(false);
-  const advice = useMemo(
-    () => adviceFor({ history, cadences, project, outlook, today, calendarDay }),
-    [history, cadences, project, outlook, today, calendarDay],
-  );
+  const advice = records && adviceFor(records, now);
   if (!advice) return null;
 
   const { label, onPress, ...words } = offerOf(advice, commands, () => setAsking(true));
@@ -109,12 +104,4 @@ function CurrentAdvice({ history }: { history: History }): ReactNode {
       )}
     </>
   );
-}
-
-/** Between blocks, the next step around a deadline. It needs the whole history to be true. */
-export function AdviceLine(): ReactNode {
-  const history = useStoreState((state) =>
-    isActive(state.data.timer) ? null : selectHistory(state),
-  );
-  return history && isLoaded(history) ? <CurrentAdvice history={history} /> : null;
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePlan } from "./usePlan";
-import { OUTLOOK_COLORS } from "./VerdictCard";
+import { VERDICT_COLORS } from "./VerdictCard";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -12,17 +12,15 @@ import { Touchable } from "@/components/ui/Touchable";
 import { corners, gaps, palette } from "@/constants/theme";
 import { openProject, ProjectPicker } from "@/features/projects/ProjectList";
 import { activeProject, deadlineOf } from "@/lib/milestone";
-import { verdictOf } from "@/lib/plan/plan";
 import type { Project } from "@/lib/records";
 import { deadlineText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCalendarDay, useCommands, useData, useStoreState } from "@/state/AppProvider";
+import { useCalendarDay, useCommands, useData } from "@/state/AppProvider";
 
 function VerdictTag({ project }: { project: Project }): ReactNode {
-  const plan = usePlan(project);
-  const verdict = plan && verdictOf(plan);
+  const verdict = usePlan(project, (plan) => plan.forecast?.verdict);
   if (!verdict) return null;
-  const color = OUTLOOK_COLORS[verdict];
+  const color = VERDICT_COLORS[verdict];
   return (
     <AppText
       variant="tiny"
@@ -63,7 +61,6 @@ function WhichProject({ onClose }: { onClose: () => void }): ReactNode {
 export function MilestoneBanner(): ReactNode {
   const project = useData((data) => activeProject(data.projects));
   const hasProjects = useData((data) => data.projects.length > 0);
-  const isHistoryLoaded = useStoreState((state) => state.historyLoaded);
   const [isChoosing, setChoosing] = useState(false);
   const deadline = deadlineOf(project, useCalendarDay());
   const isClose = deadline?.isClose ?? false;
@@ -96,7 +93,7 @@ export function MilestoneBanner(): ReactNode {
           >
             {deadline ? deadlineText(deadline) : t("deadline.prompt")}
           </AppText>
-          {project && deadline && isHistoryLoaded && <VerdictTag project={project} />}
+          {project && deadline && <VerdictTag project={project} />}
         </View>
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={16} />

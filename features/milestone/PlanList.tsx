@@ -1,44 +1,64 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect } from "react";
-import { SectionList, StyleSheet } from "react-native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { SectionList, StyleSheet, View } from "react-native";
 
 import { PlanRow } from "./PlanRow";
 import { VerdictCard } from "./VerdictCard";
+import { YourWeek } from "./YourWeek";
 
 import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
 import { GroupTitle, positionOf } from "@/components/ui/GroupedRow";
+import { layout } from "@/components/ui/layout";
+import { Panel } from "@/components/ui/Panel";
 import { renderScrollArea, rowsToReach } from "@/components/ui/ScrollArea";
 import { gaps } from "@/constants/theme";
 import type { Plan } from "@/lib/plan/plan";
+import type { Project } from "@/lib/records";
 import { openTasks } from "@/lib/taskGroups";
+import { isolate } from "@/lib/text";
 import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 
 /** How far the list scrolls before the verdict's word is out of sight. */
 const VERDICT_HEIGHT = 40;
 
+const MOST_NAMED = 3;
+
 /** Tasks are often written down before there is a project to put them in. */
-function AdoptButton({ projectId }: { projectId: string }): ReactNode {
+function LooseTasks({ projectId }: { projectId: string }): ReactNode {
   const commands = useCommands();
-  const count = openTasks(useData((data) => data.tasks)).filter((task) => !task.projectId).length;
+  const loose = openTasks(useData((data) => data.tasks)).filter((task) => !task.projectId);
+  const { length: count } = loose;
   if (count === 0) return null;
+  const titles = loose.slice(0, MOST_NAMED).map(({ title }) => isolate(title));
   return (
-    <ActionButton
-      compact
-      label={t("plan.adopt", { count })}
-      onPress={() => commands.adoptLooseTasks(projectId)}
-      testID="adopt-tasks"
-    />
+    <Panel>
+      <AppText variant="small" color="soft" numberOfLines={4} testID="loose-tasks">
+        {t("plan.loose", {
+          count,
+          titles: [...titles, ...(count > MOST_NAMED ? ["…"] : [])].join(", "),
+        })}
+      </AppText>
+      <ActionButton
+        compact
+        label={t("plan.adopt", { count })}
+        onPress={() => commands.adoptLooseTasks(projectId)}
+        testID="adopt-tasks"
+      />
+    </Panel>
   );
 }
 
 interface Props {
-  projectId: string;
+  project: Project;
   plan: Plan;
+  footer: ReactElement | null;
+  onEditWeek: () => void;
   onVerdictHidden: (isHidden: boolean) => void;
 }
 
-export function PlanList({ projectId, plan, onVerdictHidden }: Props): ReactNode {
+export function PlanList({ project, plan, footer, onEditWeek, onVerdictHidden }: Props): ReactNode {
   const freshId = useLocalSearchParams<{ added?: string }>().added || undefined;
   // The list begins again from the top.
   useEffect(() => onVerdictHidden(false), [freshId, onVerdictHidden]);
@@ -60,10 +80,13 @@ export function PlanList({ projectId, plan, onVerdictHidden }: Props): ReactNode
       )}
       renderSectionHeader={({ section }) => <GroupTitle>{t(`plan.${section.key}`)}</GroupTitle>}
       ListHeaderComponent={
-        <VerdictCard plan={plan}>
-          {sections.length === 0 && <AdoptButton projectId={projectId} />}
-        </VerdictCard>
+        <View style={layout.stack}>
+          <VerdictCard plan={plan} />
+          <YourWeek project={project} plan={plan} onEdit={onEditWeek} />
+          <LooseTasks projectId={project.id} />
+        </View>
       }
+      ListFooterComponent={footer}
       initialNumToRender={rowsToReach(sections, ({ task }) => task.id === freshId)}
       onScroll={({ nativeEvent }) => onVerdictHidden(nativeEvent.contentOffset.y > VERDICT_HEIGHT)}
       renderScrollComponent={renderScrollArea}

@@ -9,7 +9,7 @@ import { layout } from "@/components/ui/layout";
 import { PillButton } from "@/components/ui/Pill";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
-import { minutesText } from "@/lib/plan/wording";
+import { forecastText } from "@/lib/plan/wording";
 import type { PlannedTask } from "@/lib/plan/workload";
 import { isolate } from "@/lib/text";
 import { joinWithDot } from "@/lib/wording";
@@ -24,23 +24,32 @@ interface Props extends PlannedTask, RowPosition {
 export function PlanRow({ task, minutesLeft, isOverrun, isPutOff, ...row }: Props): ReactNode {
   const commands = useCommands();
   const action = t(isPutOff ? "plan.bringBack" : "plan.later");
+  const duration = forecastText(minutesLeft);
+  const asksWhatIsLeft = isOverrun && !isPutOff;
+  const query = `plan=${task.projectId}${asksWhatIsLeft ? "&ask=left" : ""}`;
   return (
     <GroupedRow {...row} testID={isPutOff ? "plan-put-off" : "plan-task"} style={layout.row}>
       <Touchable
-        onPress={() => router.push(`/task/${task.id}?plan=${task.projectId}`)}
+        onPress={() => router.push(`/task/${task.id}?${query}`)}
         testID="plan-open-task"
         style={styles.words}
       >
         <AppText variant="strong" color={isPutOff ? "soft" : "text"} numberOfLines={2}>
           {task.title}
         </AppText>
-        <DisciplineLine
-          discipline={task.discipline}
-          details={[
-            t("plan.taskLeft", { duration: minutesText(minutesLeft) }),
-            isOverrun && t("tasks.overrun"),
-          ]}
-        />
+        {asksWhatIsLeft ? (
+          <AppText variant="small" color="quiet">
+            {t("plan.overrun", { duration })}{" "}
+            <AppText variant="label" color="accent">
+              {t("plan.sayHowMuch")}
+            </AppText>
+          </AppText>
+        ) : (
+          <DisciplineLine
+            discipline={task.discipline}
+            details={[t("plan.taskLeft", { duration })]}
+          />
+        )}
       </Touchable>
       <PillButton
         label={action}

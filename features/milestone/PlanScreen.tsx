@@ -6,6 +6,7 @@ import { PlanList } from "./PlanList";
 import { ShipQuestion } from "./ShipQuestion";
 import { usePlan } from "./usePlan";
 import { VerdictLine } from "./VerdictCard";
+import { WeekEditor } from "./WeekEditor";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
@@ -14,7 +15,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { goBack, ModalPage } from "@/components/ui/Page";
-import { Touchable } from "@/components/ui/Touchable";
+import { TextLink } from "@/components/ui/TextLink";
 import { useScreenEvent } from "@/components/ui/useScreenEvent";
 import { gaps } from "@/constants/theme";
 import { MILESTONE } from "@/lib/cadences";
@@ -47,81 +48,84 @@ function DueLine({ project, deadline }: Props): ReactNode {
   );
 }
 
-function EditLink({ projectId }: { projectId: string }): ReactNode {
-  return (
-    <Touchable
-      onPress={() => router.push(`/project/${projectId}?from=plan`)}
-      aria-label={t("projects.edit")}
-      testID="edit-project"
-      style={styles.edit}
-    >
-      <AppText variant="label" color="accent">
-        {t("plan.edit")}
-      </AppText>
-    </Touchable>
-  );
-}
-
-interface ActionProps {
+function Actions({
+  projectId,
+  plan,
+  onShip,
+}: {
   projectId: string;
   plan: Plan;
   onShip: () => void;
-}
-
-function Actions({ projectId, plan, onShip }: ActionProps): ReactNode {
+}): ReactNode {
   const commands = useCommands();
   const isOnMilestone = useData((data) => data.timer.cadenceId === MILESTONE.id);
-  const offersMilestone = plan.outlook.kind === "tight" && !isOnMilestone;
-  const isDue = plan.deadline.daysLeft <= 0;
-  const isEmpty = plan.included.length + plan.putOff.length === 0;
+  const offersMilestone = plan.forecast?.verdict === "tight" && !isOnMilestone;
+  const { isClose, daysLeft } = plan.deadline;
 
   function takeMilestone(): void {
     commands.chooseCadence(MILESTONE.id);
     router.dismissTo("/");
   }
 
+  const milestoneButton = offersMilestone && (
+    <ActionButton
+      fills={!isClose}
+      kind="main"
+      label={t("plan.useMilestone")}
+      onPress={takeMilestone}
+      testID="use-milestone"
+    />
+  );
   return (
-    <View style={layout.row}>
-      <ActionButton
-        fills
-        kind={isDue && !offersMilestone ? "main" : "plain"}
-        icon="flag"
-        label={t("shipping.shipped")}
-        onPress={onShip}
-        testID="ship"
-      />
-      {offersMilestone ? (
+    <>
+      <View style={layout.row}>
         <ActionButton
           fills
-          kind="main"
-          label={t("plan.useMilestone")}
-          onPress={takeMilestone}
-          testID="use-milestone"
-        />
-      ) : (
-        <ActionButton
-          fills
-          kind={isEmpty && !isDue ? "main" : "plain"}
           icon="plus"
           label={t("tasks.add")}
           onPress={() => router.push(`/task/new?plan=${projectId}`)}
           testID="plan-add-task"
         />
-      )}
-    </View>
+        {isClose ? (
+          <ActionButton
+            fills
+            kind={daysLeft <= 0 && !offersMilestone ? "main" : "plain"}
+            icon="flag"
+            label={t("shipping.shipped")}
+            onPress={onShip}
+            testID="ship"
+          />
+        ) : (
+          milestoneButton
+        )}
+      </View>
+      {isClose && milestoneButton}
+    </>
   );
 }
 
 function MilestonePlan({ project, deadline }: Props): ReactNode {
   const history = useStoreState(selectHistory);
-  const plan = usePlan(project);
-  const [isAsking, setAsking] = useState(false);
+  const plan = usePlan(project, (whole) => whole);
+  const [sheet, setSheet] = useState<"ship" | "week" | null>(null);
   const [isVerdictHidden, setVerdictHidden] = useState(false);
+  const askToShip = (): void => setSheet("ship");
+  const closeSheet = (): void => setSheet(null);
+  const shipLink = deadline.isClose ? null : (
+    <ActionButton
+      bare
+      kind="quiet"
+      icon="flag"
+      label={t("shipping.mark")}
+      onPress={askToShip}
+      testID="ship"
+    />
+  );
   return (
     <ModalPage
       title={deadline.name}
       holdsList
-      footer={plan && <Actions projectId={project.id} plan={plan} onShip={() => setAsking(true)} />}
+      footer={plan && <Actions projectId={project.id} plan={plan} onShip={askToShip} />}
     >
       <View style={[layout.row, styles.due]}>
         {plan && isVerdictHidden ? (
@@ -129,19 +133,35 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
         ) : (
           <DueLine project={project} deadline={deadline} />
         )}
-        <EditLink projectId={project.id} />
+        <TextLink
+          label={t("plan.edit")}
+          aria-label={t("projects.edit")}
+          onPress={() => router.push(`/project/${project.id}?from=plan`)}
+          testID="edit-project"
+        />
       </View>
       <HistoryGate value={history}>
         {() =>
-          plan && <PlanList projectId={project.id} plan={plan} onVerdictHidden={setVerdictHidden} />
+          plan && (
+            <PlanList
+              project={project}
+              plan={plan}
+              footer={shipLink}
+              onEditWeek={() => setSheet("week")}
+              onVerdictHidden={setVerdictHidden}
+            />
+          )
         }
       </HistoryGate>
-      {isAsking && (
+      {sheet === "week" && plan && (
+        <WeekEditor project={project} learntWeek={plan.learntWeek} onClose={closeSheet} />
+      )}
+      {sheet === "ship" && (
         <ShipQuestion
           project={project}
           deadline={deadline}
           onShipped={router.replace}
-          onClose={() => setAsking(false)}
+          onClose={closeSheet}
         />
       )}
     </ModalPage>
@@ -161,5 +181,4 @@ export function PlanScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   due: { paddingHorizontal: gaps.md, marginTop: -gaps.sm },
-  edit: { alignItems: "flex-end" },
 });

@@ -8,12 +8,12 @@ import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
-import { DisciplineBar } from "@/components/ui/DisciplineBar";
+import { DisciplineBars } from "@/components/ui/Disciplines";
 import { layout } from "@/components/ui/layout";
 import { goBack, ModalPage } from "@/components/ui/Page";
 import { Panel } from "@/components/ui/Panel";
 import { SaveBackupButton } from "@/features/backup/SaveBackupButton";
-import { byId } from "@/lib/lists";
+import { byId, sum } from "@/lib/lists";
 import { shippedText } from "@/lib/plan/wording";
 import type { Project, Recap } from "@/lib/records";
 import { isolate } from "@/lib/text";
@@ -22,10 +22,6 @@ import { t } from "@/locales/i18n";
 import { useCommands, useData } from "@/state/AppProvider";
 
 const COUNTS = ["blocks", "tasksDone", "milestoneDays"] as const;
-
-/** Whole hours from ten up: labels of about one width keep the bars on one scale. */
-const shortDuration = (minutes: number): string =>
-  durationText(minutes < 10 * 60 ? minutes : Math.round(minutes / 60) * 60);
 
 function RecapFigures({ recap }: { recap: Recap }): ReactNode {
   return (
@@ -47,19 +43,14 @@ function RecapFigures({ recap }: { recap: Recap }): ReactNode {
   );
 }
 
-function LargestDisciplines({ recap: { disciplines } }: { recap: Recap }): ReactNode {
-  const most = Math.max(1, ...disciplines.map(({ minutes }) => minutes));
+function LargestDisciplines({ recap: { disciplines, minutes } }: { recap: Recap }): ReactNode {
+  const other = minutes - sum(disciplines.map((share) => share.minutes));
   return (
     <Panel title={t("shipping.disciplines")}>
-      {disciplines.map((share) => (
-        <DisciplineBar
-          key={share.discipline}
-          {...share}
-          most={most}
-          text={shortDuration(share.minutes)}
-          testID={`recap-${share.discipline}`}
-        />
-      ))}
+      <DisciplineBars
+        shares={other > 0 ? [...disciplines, { discipline: null, minutes: other }] : disciplines}
+        testID="recap"
+      />
     </Panel>
   );
 }

@@ -55,7 +55,10 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       deletion={
         project && {
           title: t("projects.delete"),
-          message: t("projects.deleteMessage"),
+          message: t(
+            project.shipped.length > 0 ? "projects.deleteShipped" : "projects.deleteMessage",
+            { count: project.shipped.length },
+          ),
           onDelete: () => commands.deleteProject(project.id),
         }
       }

@@ -1,15 +1,64 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import * as v from "valibot";
 
-import { NumberSetting } from "./NumberSetting";
-
+import { Stepper } from "@/components/forms/Stepper";
 import { Panel } from "@/components/ui/Panel";
+import { useScreenEvent } from "@/components/ui/useScreenEvent";
 import { gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
+import type { Form } from "@/lib/forms/fields";
 import { dayStartForm, goalForm, milestoneGoalForm } from "@/lib/forms/settings";
 import { type Limit, LIMITS } from "@/lib/records";
 import { suggestedMilestoneGoal } from "@/lib/stats/goal";
 import { t } from "@/locales/i18n";
 import { useClockText, useCommands, useData } from "@/state/AppProvider";
+
+interface Props<Value> {
+  label: string;
+  hint: string;
+  form: Form<string, Value>;
+  value: Value;
+  /** Where each button leads. Without a value it is disabled. */
+  lower: Value | undefined;
+  higher: Value | undefined;
+  onChange: (value: Value) => void;
+  testID: string;
+}
+
+function NumberSetting<Value extends number | null>(props: Props<Value>): ReactNode {
+  const { form, value, lower, higher, onChange, ...box } = props;
+  const [typing, setTyping] = useState<{ text: string; before: Value } | null>(null);
+  const read = (text: string): v.SafeParseResult<typeof form> =>
+    v.safeParse(form, text, { abortPipeEarly: true });
+  const error = typing ? read(typing.text).issues?.[0].message : undefined;
+  useScreenEvent("blur", () => setTyping(null));
+
+  /** Saves as it is typed. "25" passes through "2", so a wrong number puts the old one back. */
+  function type(text: string): void {
+    const before = typing ? typing.before : value;
+    const result = read(text);
+    setTyping({ text, before });
+    onChange(result.success ? result.output : before);
+  }
+
+  function step(to: Value): void {
+    setTyping(null);
+    onChange(to);
+  }
+
+  return (
+    <Stepper
+      {...box}
+      value={typing?.text ?? String(value ?? "")}
+      error={error}
+      onChangeText={type}
+      onBlur={() => error ?? setTyping(null)}
+      onLower={lower === undefined ? undefined : () => step(lower)}
+      onRaise={higher === undefined ? undefined : () => step(higher)}
+      inputMode="numeric"
+    />
+  );
+}
 
 type Steps = Record<"lower" | "higher", number | undefined>;
 

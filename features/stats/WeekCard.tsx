@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { DisciplineBar } from "@/components/ui/DisciplineBar";
+import { DisciplineBars } from "@/components/ui/Disciplines";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
@@ -26,7 +26,6 @@ export function WeekCard({ history }: { history: History }): ReactNode {
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
   const split = weekSplit(history, monday);
   const total = split.reduce((sum, { minutes }) => sum + minutes, 0);
-  const most = Math.max(split[0]?.minutes ?? 0, 1);
   return (
     <Panel>
       <View style={[layout.row, styles.selector]}>
@@ -57,15 +56,7 @@ export function WeekCard({ history }: { history: History }): ReactNode {
           testID="next-week"
         />
       </View>
-      {split.map((share) => (
-        <DisciplineBar
-          key={share.discipline}
-          {...share}
-          most={most}
-          text={t("duration.minutes", { minutes: share.minutes })}
-          testID={`week-${share.discipline}`}
-        />
-      ))}
+      <DisciplineBars shares={split} testID="week" />
       {split.length > 0 && (
         <AppText variant="small" color="soft" testID="week-total" style={styles.total}>
           {t("stats.weekTotal", { duration: durationText(total) })}

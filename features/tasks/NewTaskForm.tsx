@@ -24,7 +24,13 @@ export function NewTaskForm(): ReactNode {
   );
   const form = useForm<TypedTask, TaskInput>(
     taskForm,
-    { title: "", projectId: project?.id ?? null, discipline: null, estimateBlocks: "" },
+    {
+      title: "",
+      projectId: project?.id ?? null,
+      discipline: null,
+      estimateBlocks: "",
+      minutesLeft: "",
+    },
     "task:new",
     { isNew: true },
   );

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 
 import { NewTaskForm } from "./NewTaskForm";
 import { TaskFormFields } from "./TaskFormFields";
 import { useTaskTotals } from "./useTaskTotals";
 
 import { FormPage } from "@/components/forms/FormPage";
+import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
@@ -16,11 +17,13 @@ import { historyOf } from "@/lib/history";
 import { byId } from "@/lib/lists";
 import { isPutOff } from "@/lib/milestone";
 import { findById } from "@/lib/months";
+import { hoursText } from "@/lib/plan/wording";
+import { saidMinutesLeft } from "@/lib/plan/workload";
 import type { Task } from "@/lib/records";
 import { recentlyDone } from "@/lib/stats/multiplier";
 import { durationText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCommands, useData, useStoreState, useToday } from "@/state/AppProvider";
+import { useApp, useData, useStoreState, useToday } from "@/state/AppProvider";
 import type { Saved } from "@/state/engine/engine";
 import { selectReadableHistory } from "@/state/selectors";
 
@@ -40,12 +43,14 @@ function StatusLine({ task }: { task: Task }): ReactNode {
 }
 
 function TaskForm({ task }: { task: Task }): ReactNode {
-  const commands = useCommands();
-  const { plan } = useLocalSearchParams<{ plan?: string }>();
+  const { commands, store } = useApp();
+  const { plan, ask } = useLocalSearchParams<{ plan?: string; ask?: string }>();
+  const [said] = useState(() => saidMinutesLeft(store.getState().data, task, Date.now()));
+  const minutesLeft = said === null ? "" : hoursText(Math.round(said));
   const { title, projectId, discipline, estimateBlocks } = task;
   const form = useForm<TypedTask, TaskInput>(
     taskForm,
-    { title, projectId, discipline, estimateBlocks: String(estimateBlocks) },
+    { title, projectId, discipline, estimateBlocks: String(estimateBlocks), minutesLeft },
     `task:${task.id}`,
   );
   const history = useData(historyOf);
@@ -55,8 +60,10 @@ function TaskForm({ task }: { task: Task }): ReactNode {
     [task, history, today],
   );
 
+  // A figure that was left alone goes on counting down from when it was said.
+  const untouched = form.typed.minutesLeft === minutesLeft && { minutesLeft: undefined };
   const saveAs = (status: Task["status"]): Saved | null =>
-    form.submit((input) => commands.saveTask(task.id, { ...input, status }));
+    form.submit((input) => commands.saveTask(task.id, { ...input, ...untouched, status }));
   const flip = task.status === "done" ? "reopen" : "complete";
 
   return (
@@ -77,7 +84,20 @@ function TaskForm({ task }: { task: Task }): ReactNode {
       }}
     >
       <StatusLine task={task} />
-      <TaskFormFields form={form} />
+      <TaskFormFields form={form}>
+        {task.status === "open" && (
+          <TextField
+            {...form.text("minutesLeft")}
+            label={t("tasks.hoursLeft")}
+            hint={t("tasks.hoursLeftHint")}
+            inputMode="decimal"
+            autoFocus={ask === "left"}
+            selectTextOnFocus
+            savesOnEnter
+            testID="task-left"
+          />
+        )}
+      </TaskFormFields>
     </FormPage>
   );
 }
@@ -87,6 +107,9 @@ export function TaskEditScreen(): ReactNode {
   const history = useStoreState(selectReadableHistory);
   const task = useLastDefined(useData((data) => findById(data.tasks, id)));
   if (id === "new") return <NewTaskForm />;
-  if (task) return <TaskForm task={task} />;
-  return <HistoryGate value={history}>{() => <NotFound what="task" />}</HistoryGate>;
+  return (
+    <HistoryGate value={history}>
+      {() => (task ? <TaskForm task={task} /> : <NotFound what="task" />)}
+    </HistoryGate>
+  );
 }

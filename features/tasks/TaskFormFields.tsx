@@ -9,27 +9,41 @@ import type { FormState } from "@/components/forms/useForm";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { readForm } from "@/lib/forms/fields";
 import { estimateForm, type TaskInput, type TypedTask } from "@/lib/forms/task";
+import { ordinaryCadence, rateOf } from "@/lib/plan/rate";
+import { forecastText } from "@/lib/plan/wording";
 import { LIMITS } from "@/lib/records";
-import { type Multiplier, multiplierOf, type NoMultiplier, planFor } from "@/lib/stats/multiplier";
+import { multiplierOf, planFor } from "@/lib/stats/multiplier";
 import { t } from "@/locales/i18n";
-import { useStoreState, useToday } from "@/state/AppProvider";
-import { isLoaded, selectHistory, type Unloaded } from "@/state/selectors";
+import { useData, useStoreState, useToday } from "@/state/AppProvider";
+import { isLoaded, selectHistory } from "@/state/selectors";
 
-function useMultiplier(): Multiplier | NoMultiplier | Unloaded {
+/** What the estimate comes to in time, and in the blocks that such tasks really take. */
+function useEstimateHints({ estimateBlocks, projectId }: TypedTask): {
+  blocks?: string;
+  time?: string;
+} {
   const history = useStoreState(selectHistory);
   const today = useToday();
-  return useMemo(
-    () => (isLoaded(history) ? multiplierOf(history, today) : history),
-    [history, today],
+  const custom = useData((data) => data.cadences);
+  const ordinary = useData(ordinaryCadence);
+  const learnt = useMemo(
+    () =>
+      isLoaded(history) && {
+        multiplier: multiplierOf(history, today),
+        rate: rateOf(history, projectId, today, custom, ordinary),
+      },
+    [history, projectId, today, custom, ordinary],
   );
-}
-
-function useEstimateHint(typed: string): string {
-  const multiplier = useMultiplier();
-  const estimate = readForm(estimateForm, typed).fields;
-  return typeof multiplier === "object" && estimate
-    ? t("stats.planFor", { estimate, plan: planFor(estimate, multiplier) })
-    : t("common.range", LIMITS.estimateBlocks);
+  const estimate = readForm(estimateForm, estimateBlocks).fields;
+  if (!learnt || !estimate) return { blocks: t("common.range", LIMITS.estimateBlocks) };
+  const { multiplier, rate } = learnt;
+  return {
+    blocks:
+      typeof multiplier === "object"
+        ? t("stats.planFor", { estimate, plan: planFor(estimate, multiplier) })
+        : undefined,
+    time: t("tasks.about", { duration: forecastText(estimate * rate.minutes) }),
+  };
 }
 
 interface Props {
@@ -39,16 +53,18 @@ interface Props {
   titleHint?: string;
   /** Instead of saving and closing. */
   onEnter?: () => void;
+  /** Further fields, after the estimate. */
+  children?: ReactNode;
 }
 
 /** Enter keeps the keyboard up, for the next field or the next task. */
 const KEEPS_FOCUS = { submitBehavior: "submit", blurOnSubmit: false } as const;
 
-export function TaskFormFields({ form, titleRef, titleHint, onEnter }: Props): ReactNode {
+export function TaskFormFields({ form, titleRef, titleHint, onEnter, children }: Props): ReactNode {
   const saveAndClose = use(SaveAndClose);
   const enter = onEnter ?? saveAndClose;
   const estimate = useRef<TextInput>(null);
-  const estimateHint = useEstimateHint(form.typed.estimateBlocks);
+  const hints = useEstimateHints(form.typed);
   const lacksEstimate = form.typed.estimateBlocks === "";
   return (
     <>
@@ -63,16 +79,19 @@ export function TaskFormFields({ form, titleRef, titleHint, onEnter }: Props): R
         onSubmitEditing={() => (lacksEstimate ? estimate.current?.focus() : enter())}
         testID="task-title"
       />
-      <TextField
-        {...form.text("estimateBlocks")}
-        {...KEEPS_FOCUS}
-        ref={estimate}
-        label={t("tasks.estimate")}
-        hint={estimateHint}
-        inputMode="numeric"
-        onSubmitEditing={enter}
-        testID="task-estimate"
-      />
+      <Labelled hint={hints.time}>
+        <TextField
+          {...form.text("estimateBlocks")}
+          {...KEEPS_FOCUS}
+          ref={estimate}
+          label={t("tasks.estimate")}
+          hint={hints.blocks}
+          inputMode="numeric"
+          onSubmitEditing={enter}
+          testID="task-estimate"
+        />
+      </Labelled>
+      {children}
       <Labelled label={t("common.discipline")} error={form.errors.discipline}>
         <DisciplineChoice
           value={form.typed.discipline}

@@ -13,12 +13,18 @@ export function saveProject(
 ): Edited {
   const old =
     byId(data.projects, id) ??
-    v.parse(projectSchema, { ...identityAt(now, (free) => byId(data.projects, free)), ...fields });
+    v.parse(projectSchema, {
+      ...identityAt(now, (free) => byId(data.projects, free)),
+      ...fields,
+      week: data.settings.latestWeek,
+    });
   const others = data.projects.map((project) =>
     fields.active && project.active ? { ...project, active: false } : project,
   );
   const canUndoShipping = old.canUndoShipping && fields.milestoneDate === null;
-  const projects = withRecord(others, { ...old, ...fields, canUndoShipping });
+  const isCleared = old.milestoneDate !== null && fields.milestoneDate === null;
+  const milestoneNumber = old.milestoneNumber + Number(isCleared);
+  const projects = withRecord(others, { ...old, ...fields, canUndoShipping, milestoneNumber });
   return { data: { ...data, projects }, id: old.id };
 }
 
@@ -35,6 +41,12 @@ export function updateProject(
   const project = byId(data.projects, id);
   if (!project) return data;
   return { ...data, projects: withRecord(data.projects, { ...project, ...changesTo(project) }) };
+}
+
+/** Null leaves the week to be learnt from the history. */
+export function saveWeek(data: Data, id: string, week: number[] | null): Edited {
+  const saved = updateProject(data, id, () => ({ week }));
+  return { data: week ? changeSettings(saved, { latestWeek: week }) : saved, id };
 }
 
 /** `restoreInvariants` frees its tasks, also those of a month that loads later. */

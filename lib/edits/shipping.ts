@@ -1,9 +1,18 @@
 import { MILESTONE } from "../cadences";
 import { dayOf, toIso } from "../calendar";
 import { changeSettings, type Data } from "../data";
+import { saveDraft } from "../drafts";
 import { byId } from "../lists";
 import { updateProject } from "./projects";
 import { recapOf } from "../plan/recap";
+
+/** What was left unsaved in Project edit was about a milestone that is no longer the project's. */
+function withoutMilestoneDraft(data: Data, projectId: string): Data {
+  const draft = byId(data.drafts, `project:${projectId}`);
+  if (!draft) return data;
+  const { milestoneName: _name, milestoneDate: _date, ...fields } = draft.fields;
+  return saveDraft(data, draft.id, Object.keys(fields).length > 0 ? fields : null);
+}
 
 /** Ends the project's milestone. That brings back the tasks that were put off until after it. */
 export function ship(data: Data, projectId: string, now: number): Data {
@@ -16,13 +25,14 @@ export function ship(data: Data, projectId: string, now: number): Data {
     shippedAt: toIso(now),
     recap: recapOf(data, project, now),
   };
-  const shipped = updateProject(data, projectId, () => ({
+  const shipped = updateProject(withoutMilestoneDraft(data, projectId), projectId, () => ({
     milestoneName: null,
     milestoneDate: null,
     shipped: [...project.shipped, milestone],
     canUndoShipping: true,
+    milestoneNumber: project.milestoneNumber + 1,
   }));
-  return data.timer.cadenceId === MILESTONE.id
+  return project.active && data.timer.cadenceId === MILESTONE.id
     ? changeSettings(shipped, { easeOffAfterShipping: true })
     : shipped;
 }
@@ -31,11 +41,12 @@ export function undoShipping(data: Data, projectId: string): Data {
   const project = byId(data.projects, projectId);
   const last = project?.shipped.at(-1);
   if (!project?.canUndoShipping || !last) return data;
-  const restored = updateProject(data, projectId, () => ({
+  const restored = updateProject(withoutMilestoneDraft(data, projectId), projectId, () => ({
     milestoneName: last.name,
     milestoneDate: last.dueOn,
     shipped: project.shipped.slice(0, -1),
     canUndoShipping: false,
+    milestoneNumber: Math.max(project.milestoneNumber - 1, 0),
   }));
-  return changeSettings(restored, { easeOffAfterShipping: false });
+  return project.active ? changeSettings(restored, { easeOffAfterShipping: false }) : restored;
 }

@@ -12,7 +12,12 @@ export function saveTask(data: Data, id: string | null, fields: TaskFields, now:
   const old = findById(data.tasks, id);
   const identity = old ?? identityAt(now, (free) => findById(data.tasks, free));
   const completedAt = fields.status === "done" ? (old?.completedAt ?? toIso(now)) : null;
-  const task = { ...identity, ...fields, completedAt };
+  const { minutesLeft, ...changes } = fields;
+  const said = minutesLeft === null ? undefined : old?.left;
+  const left =
+    typeof minutesLeft === "number" ? { minutes: minutesLeft, saidAt: toIso(now) } : said;
+  const task: Task = { ...identity, ...changes, completedAt, left };
+  if (!left) delete task.left;
   const hasMoved = old?.projectId !== task.projectId;
   const saved = { ...data, tasks: upsert(data.tasks, hasMoved ? broughtBack(task) : task) };
   // The chosen task's latest discipline outlives the task.
@@ -40,7 +45,7 @@ export function setPutOff(data: Data, id: string, isPutOff: boolean): Data {
   const task = findById(data.tasks, id);
   const project = task && byId(data.projects, task.projectId);
   if (!task || !project) return data;
-  const changed = isPutOff ? { ...task, putOffFrom: project.shipped.length } : broughtBack(task);
+  const changed = isPutOff ? { ...task, putOffFrom: project.milestoneNumber } : broughtBack(task);
   return { ...data, tasks: upsert(data.tasks, changed) };
 }
 

@@ -42,6 +42,45 @@ export const wholeNumber = ({ min, max }: Limit): Form<string, number> =>
     ),
   );
 
+/** "1.5", "1,5", "1:30", "1h30", "1 h 30 min" and "90 min" are the same. NaN for anything else. */
+function minutesIn(text: string): number {
+  const typed = visibleText(westernDigits(text))
+    .replaceAll(" ", "")
+    .replace(/h(?:ou)?rs?/, "h")
+    .replace(/min(?:ute)?s?$/, "m");
+  if (/^(?:\d+[.,]?|\d*[.,]\d\d?)h?$/.test(typed))
+    return Math.round(60 * parseFloat(typed.replace(",", ".")));
+  if (/^\d+m$/.test(typed)) return parseInt(typed);
+  const [, whole, minutes] = /^(\d+)(?::(?=\d\d)|h)([0-5]?\d)[hm]?$/.exec(typed) ?? [];
+  return 60 * Number(whole) + Number(minutes);
+}
+
+/** Typed in hours, and given in minutes. */
+export const hours = ({ min, max }: Limit): Form<string, number> =>
+  v.pipe(
+    v.string(),
+    v.transform(minutesIn),
+    v.number(() => t("invalid.hours")),
+    v.check(
+      (minutes) => minutes >= 60 * min && minutes <= 60 * max,
+      () => t("invalid.hoursRange", { min, max }),
+    ),
+  );
+
+/** A field that may be left empty, which means `blank`. */
+export const orBlank = <Value, Blank>(
+  form: Form<string, Value>,
+  blank: Blank,
+): Form<string, Value | Blank> =>
+  v.lazy((typed) =>
+    visibleText(String(typed)) === ""
+      ? v.pipe(
+          v.string(),
+          v.transform(() => blank),
+        )
+      : form,
+  );
+
 /** A name that no reader could take for that of one of `others`. */
 export function uniqueName(
   limit: Limit,

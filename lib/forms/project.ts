@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { type Day, isDay } from "../calendar";
 import { LIMITS, type Project } from "../records";
 import { visibleText } from "../text";
-import { type Form, line, uniqueName } from "./fields";
+import { type Form, hours, line, orBlank, uniqueName } from "./fields";
 
 import { t } from "@/locales/i18n";
 
@@ -57,3 +57,11 @@ export function projectForm(
     ),
   );
 }
+
+export const weekdayForm = orBlank(hours(LIMITS.weekday), 0);
+
+/** Its fields are the weekdays by number, from 0 for Monday. */
+export const weekForm: Form<Record<string, string>, Record<string, number>> = v.record(
+  v.string(),
+  weekdayForm,
+);

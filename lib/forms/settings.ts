@@ -2,21 +2,14 @@ import * as v from "valibot";
 
 import { LIMITS } from "../records";
 import { visibleText } from "../text";
-import { type Form, westernDigits, wholeNumber } from "./fields";
+import { type Form, orBlank, westernDigits, wholeNumber } from "./fields";
 
 import { t } from "@/locales/i18n";
 
 export const goalForm = wholeNumber(LIMITS.dailyGoal);
 
 /** An empty box means no goal of its own. */
-export const milestoneGoalForm: Form<string, number | null> = v.lazy((typed) =>
-  visibleText(String(typed)) === ""
-    ? v.pipe(
-        v.string(),
-        v.transform(() => null),
-      )
-    : goalForm,
-);
+export const milestoneGoalForm = orBlank(goalForm, null);
 
 /** An hour, also as people write one: "04:00", "4 am" or "12 AM". */
 export const dayStartForm: Form<string, number> = v.pipe(

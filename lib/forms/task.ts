@@ -1,9 +1,12 @@
 import * as v from "valibot";
 
 import { LIMITS, type Task, taskSchema } from "../records";
-import { requiredDiscipline, line, wholeNumber } from "./fields";
+import { hours, line, orBlank, requiredDiscipline, wholeNumber } from "./fields";
 
-export type TaskFields = Omit<Task, "id" | "createdAt" | "completedAt" | "putOffFrom">;
+export type TaskFields = Omit<Task, "id" | "createdAt" | "completedAt" | "putOffFrom" | "left"> & {
+  /** Null leaves the work left to the estimate. Without it, what the user said before holds. */
+  minutesLeft?: number | null;
+};
 
 /** The status is not typed: Complete and Reopen set it. */
 export type TaskInput = Omit<TaskFields, "status">;
@@ -16,4 +19,5 @@ export const taskForm = v.object({
   projectId: taskSchema.entries.projectId,
   discipline: requiredDiscipline,
   estimateBlocks: estimateForm,
+  minutesLeft: orBlank(hours(LIMITS.taskLeft), null),
 });

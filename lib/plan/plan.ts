@@ -1,73 +1,107 @@
-// Whether a project's open work fits before its deadline. All figures are unrounded minutes.
-import { MILESTONE } from "../cadences";
-import { dayOf, workdayAt } from "../calendar";
-import type { Data } from "../data";
-import { historyOf } from "../history";
-import { type Deadline, deadlineOf } from "../milestone";
-import type { Project, Settings } from "../records";
-import { capacityAt, needFor, timeUntil } from "./need";
-import { type Workload, workloadOf } from "./workload";
-import { LONG_DAY_MIN } from "../stats/goal";
-import { chosenCadence } from "../timer/session";
+// A project's open work, against the time that it has before its deadline.
+import { dayOf, workdayAt, workdayOf } from "../calendar";
+import type { Records } from "../data";
+import { type History, historyOf, minutesOf } from "../history";
+import { oldestFirst, sum } from "../lists";
+import { memoizeLast, memoizeWeak } from "../memoize";
+import { type Deadline, deadlineOf, isPutOff } from "../milestone";
+import type { Project, Week } from "../records";
+import { type Forecast, forecastOf, todayBefore, type Verdict } from "./forecast";
+import { isOnProject, ordinaryCadence, type Rate, rateOf } from "./rate";
+import { type PlannedTask, plannedTask, type Workload, workloadOf } from "./workload";
+import { runningRecord } from "../timer/blocks";
+import type { Timer } from "../timer/state";
 
-/** Keeps a sum of fractions from tipping a comparison that is really a tie. */
-const ROUNDING_ERROR = 1e-6;
+/** A typed week is in doubt once the last 7 days had less of it than this. */
+const KEPT_SHARE = 3 / 4;
 
-export type Outlook =
-  | { kind: "onTrack"; spare: number }
-  /** `excess` is the work to put off: to stay at the pace if tight, or else to fit long days. */
-  | { kind: "tight"; excess: number; milestoneBlocks: number }
-  | { kind: "tooMuch"; excess: number }
-  | { kind: "noPace" | "noTasks" | "overdue" };
-
-export type Verdict = Extract<Outlook["kind"], "onTrack" | "tight" | "tooMuch">;
-
-export interface Plan extends Workload {
+export interface Plan {
   deadline: Deadline;
-  /** A day. Null once overdue, and when the last day ends too soon for the work. */
-  need: number | null;
-  isLastDay: boolean;
-  outlook: Outlook;
+  rate: Rate;
+  /** The open tasks in the milestone, and those put off until after it. Most work first. */
+  included: PlannedTask[];
+  putOff: PlannedTask[];
+  /** Of the included tasks. */
+  minutesLeft: number;
+  /** The typed week, or else the learnt one. */
+  week: Week | null;
+  learntWeek: Week | null;
+  /** What the last 7 days had, if that is well short of the typed week. */
+  shortWeek: number | null;
+  /** Null with no week, with no open task, and once overdue. */
+  forecast: Forecast | null;
 }
 
-export const verdictOf = ({ outlook: { kind } }: Plan): Verdict | null =>
-  kind === "onTrack" || kind === "tight" || kind === "tooMuch" ? kind : null;
+export type Outlook = Verdict | "noWeek" | "noTasks" | "allPutOff" | "overdue";
 
-export function planAt(
+export function outlookOf({ forecast, deadline, included, putOff }: Plan): Outlook {
+  if (forecast) return forecast.verdict;
+  if (deadline.daysLeft < 0) return "overdue";
+  if (included.length > 0) return "noWeek";
+  return putOff.length > 0 ? "allPutOff" : "noTasks";
+}
+
+/** The running block counts as far as it has come, since the clock has lost those minutes. */
+function planAt(
+  project: Project,
   workload: Workload,
-  deadline: Deadline,
-  settings: Settings,
+  history: History,
+  timer: Timer,
   now: number,
-): Plan {
-  if (deadline.daysLeft < 0)
-    return { ...workload, deadline, need: null, isLastDay: false, outlook: { kind: "overdue" } };
-
-  const { included, minutesLeft, pace, minutesToday } = workload;
-  const time = timeUntil(deadline.date, now, settings, minutesToday);
-  const need = needFor(minutesLeft, time);
-  const excessAt = (dayLength: number): number => minutesLeft - capacityAt(dayLength, time);
-
-  function outlook(): Outlook {
-    if (included.length === 0) return { kind: "noTasks" };
-    const goalLength = (settings.milestoneGoal ?? 0) * MILESTONE.focusMin;
-    const overLongDays = excessAt(Math.max(LONG_DAY_MIN, goalLength, pace?.minutes ?? 0));
-    if (need === null || overLongDays > ROUNDING_ERROR)
-      return { kind: "tooMuch", excess: overLongDays };
-    if (!pace) return { kind: "noPace" };
-    const excess = excessAt(pace.minutes);
-    if (excess <= ROUNDING_ERROR) return { kind: "onTrack", spare: Math.max(0, -excess) };
-    const milestoneBlocks = Math.ceil((need - ROUNDING_ERROR) / MILESTONE.focusMin);
-    return { kind: "tight", excess, milestoneBlocks };
-  }
-
-  return { ...workload, deadline, need, isLastDay: time.laterDays === 0, outlook: outlook() };
-}
-
-/** Both steps in one. Null for a project with no milestone. */
-export function planOf(data: Data, project: Project, now: number): Plan | null {
+): Plan | null {
   const deadline = deadlineOf(project, dayOf(now));
   if (!deadline) return null;
-  const cadences = { custom: data.cadences, chosen: chosenCadence(data) };
-  const workload = workloadOf(historyOf(data), project, workdayAt(now, data.settings), cadences);
-  return planAt(workload, deadline, data.settings, now);
+  const { rate, learntWeek, minutesLastWeek } = workload;
+  const { settings } = history;
+  const running = runningRecord(timer, now);
+  const open = workload.open
+    .map((time) => plannedTask(time, rate.minutes, running))
+    .sort((a, b) => b.minutesLeft - a.minutesLeft || oldestFirst(a.task, b.task));
+  const included = open.filter(({ task }) => !isPutOff(task, project));
+  const minutesLeft = sum(included.map((task) => task.minutesLeft));
+
+  const countsToday =
+    running &&
+    isOnProject(history, running, project.id) &&
+    workdayOf(running, settings) === workdayAt(now, settings);
+  const spent = workload.minutesToday + (countsToday ? minutesOf(running) : 0);
+  const today = todayBefore(deadline.date, now, settings, spent);
+  const week = project.week ?? learntWeek;
+  const hasForecast = week && included.length > 0 && deadline.daysLeft >= 0;
+  const isWeekShort =
+    project.week && (minutesLastWeek ?? Infinity) < KEPT_SHARE * sum(project.week);
+  return {
+    deadline,
+    rate,
+    included,
+    putOff: open.filter(({ task }) => isPutOff(task, project)),
+    minutesLeft,
+    week,
+    learntWeek,
+    shortWeek: isWeekShort ? minutesLastWeek : null,
+    forecast: hasForecast ? forecastOf(minutesLeft, week, deadline.date, today) : null,
+  };
+}
+
+/** Each step keeps its last result, so screens share one plan, and a new minute measures no history. */
+const stepsFor = memoizeWeak((_project: Project) => ({
+  rate: memoizeLast(rateOf),
+  workload: memoizeLast(workloadOf),
+  plan: memoizeLast(planAt),
+}));
+
+/** Null for a project with no milestone. */
+export function planOf(records: Records, project: Project, now: number): Plan | null {
+  if (!project.milestoneDate) return null;
+  const steps = stepsFor(project);
+  const history = historyOf(records);
+  const today = workdayAt(now, records.settings);
+  const rate = steps.rate(history, project.id, today, records.cadences, ordinaryCadence(records));
+  return steps.plan(
+    project,
+    steps.workload(history, project, today, rate),
+    history,
+    records.timer,
+    now,
+  );
 }

@@ -1,58 +1,70 @@
 // How many minutes one block of an estimate really takes.
-import { findCadence, MILESTONE } from "../cadences";
-import { type Day, workdayOf } from "../calendar";
-import { earliestFirst, type History, summarise, wasWorked } from "../history";
-import { inOrder } from "../months";
+import { findCadence, MILESTONE, SPRINT } from "../cadences";
+import { type Day, daysUpTo } from "../calendar";
+import type { Records } from "../data";
+import { blocksOn, type History, minutesOf, tally, wasWorked } from "../history";
+import { sum } from "../lists";
+import { findById } from "../months";
 import type { Block, Cadence } from "../records";
-import { FEWEST_SAMPLES, recentlyDone } from "../stats/multiplier";
+import { recentlyDone } from "../stats/multiplier";
 import { taskTotalsUpTo } from "../taskTotals";
+import { chosenCadence } from "../timer/session";
+
+const USUAL_DAYS = 90;
+
+/** The usual block weighs as much as finished tasks with this many estimated blocks. */
+const USUAL_WEIGHT = 4;
 
 export interface Rate {
   minutes: number;
-  /** The finished tasks that it was measured on, or null for a first guess. */
-  samples: number | null;
+  /** The finished tasks that it was measured on. */
+  samples: number;
 }
 
-/** The latest block up to today in a cadence that `accepts`, which is never asked of Milestone. */
-export function latestOrdinaryBlock(
-  { blocks, settings }: History,
+/** The chosen cadence or, while that is Milestone, the one that it replaced. */
+export function ordinaryCadence(records: Records): Cadence {
+  const chosen = chosenCadence(records);
+  if (chosen !== MILESTONE) return chosen;
+  return findCadence(records.cadences, records.settings.cadenceBeforeMilestone ?? "") ?? SPRINT;
+}
+
+export const isOnProject = ({ tasks }: History, block: Block, projectId: string | null): boolean =>
+  findById(tasks, block.taskId)?.projectId === projectId;
+
+/** A block in the cadence other than Milestone with the most minutes: the project's, or else any. */
+export function usualBlock(
+  history: History,
+  projectId: string | null,
   today: Day,
-  accepts: (cadenceId: string) => boolean = () => true,
 ): Block | undefined {
-  const counts = (cadenceId: string): boolean => cadenceId !== MILESTONE.id && accepts(cadenceId);
-  for (const month of inOrder(blocks).reverse()) {
-    if (![...summarise(month).cadenceIds].some(counts)) continue;
-    const latest = month
-      .filter((block) => counts(block.cadenceId) && wasWorked(block))
-      .sort(earliestFirst)
-      .findLast((block) => workdayOf(block, settings) <= today);
-    if (latest) return latest;
-  }
-  return undefined;
+  const ordinary = daysUpTo(today, USUAL_DAYS)
+    .flatMap((day) => blocksOn(history, day))
+    .filter((block) => block.cadenceId !== MILESTONE.id && wasWorked(block));
+  const own = ordinary.filter((block) => isOnProject(history, block, projectId));
+  const counted = own.length > 0 ? own : ordinary;
+  const minutes = new Map<string, number>();
+  for (const block of counted) tally(minutes, block.cadenceId, minutesOf(block));
+  const most = Math.max(...minutes.values());
+  return counted.findLast(({ cadenceId }) => minutes.get(cadenceId) === most);
 }
 
-/** The user's own cadences, and the one that is chosen. */
-export interface CadenceChoice {
-  custom: readonly Cadence[];
-  chosen: Cadence;
-}
-
-export function rateOf(history: History, today: Day, { custom, chosen }: CadenceChoice): Rate {
+/** Without any block to go by, the usual one is that of `ordinary`. */
+export function rateOf(
+  history: History,
+  projectId: string | null,
+  today: Day,
+  custom: readonly Cadence[],
+  ordinary: Cadence,
+): Rate {
+  const block = usualBlock(history, projectId, today);
+  const usual = block
+    ? (findCadence(custom, block.cadenceId)?.focusMin ?? block.plannedFocusMin)
+    : ordinary.focusMin;
   const totalsOf = taskTotalsUpTo(history, today);
-  const sum = { minutes: 0, estimates: 0, samples: 0 };
-  for (const task of recentlyDone(history, today)) {
-    const { minutes } = totalsOf(task.id);
-    if (minutes === 0) continue;
-    sum.minutes += minutes;
-    sum.estimates += task.estimateBlocks;
-    sum.samples += 1;
-  }
-  if (sum.samples >= FEWEST_SAMPLES)
-    return { minutes: sum.minutes / sum.estimates, samples: sum.samples };
-
-  const latest = latestOrdinaryBlock(history, today);
-  const minutes = latest
-    ? (findCadence(custom, latest.cadenceId)?.focusMin ?? latest.plannedFocusMin)
-    : chosen.focusMin;
-  return { minutes, samples: null };
+  const timed = recentlyDone(history, today)
+    .map((task) => ({ estimate: task.estimateBlocks, minutes: totalsOf(task.id).minutes }))
+    .filter(({ minutes }) => minutes > 0);
+  const minutes = sum(timed.map((task) => task.minutes)) + USUAL_WEIGHT * usual;
+  const estimates = sum(timed.map((task) => task.estimate)) + USUAL_WEIGHT;
+  return { minutes: minutes / estimates, samples: timed.length };
 }

@@ -1,48 +1,48 @@
 // What went into a milestone since the project's last one.
 import { shiftDay, toIso, workdayOf } from "../calendar";
-import { countCompleted, type History, totalMinutes } from "../history";
+import type { Records } from "../data";
+import { countCompleted, totalMinutes } from "../history";
 import { isMilestoneWork } from "../milestone";
-import { monthOf } from "../months";
+import { findById, inOrder, monthOf } from "../months";
 import type { Project, Recap } from "../records";
 import { disciplineSplit } from "../stats/week";
+import { runningRecord } from "../timer/blocks";
 
 const DISCIPLINES_SHOWN = 3;
-/** A block can end this many days after the day it is filed under, in another zone. */
+/** In another zone, a block can start this many days after the day that it is filed under. */
 const OVERLAP_DAYS = 2;
 
-export function recapOf(
-  { blocks, tasks, settings }: History,
-  project: Project,
-  now: number,
-): Recap {
+export function recapOf(records: Records, project: Project, now: number): Recap {
+  const { blocks, tasks, settings, timer } = records;
   const last = project.shipped.at(-1);
-  const until = toIso(now);
-  const isInPeriod = (instant: string | null): boolean =>
-    instant !== null && instant > (last?.shippedAt ?? "") && instant <= until;
-
+  const [since, until] = [last?.shippedAt ?? "", toIso(now)];
   const firstMonth = last ? monthOf(shiftDay(last.shippedOn, -OVERLAP_DAYS)) : "";
-  // By their ends, so that a block that ran through the last shipping counts once, here.
-  const ended = Object.entries(blocks).flatMap(([month, records]) =>
-    month >= firstMonth ? records.filter((block) => isInPeriod(block.endedAt)) : [],
-  );
-  const own = Object.values(tasks).flatMap((month) =>
-    month.filter((task) => task.projectId === project.id),
-  );
-  const ownIds = new Set<string | null>(own.map((task) => task.id));
-  const onTasks = ended.filter((block) => ownIds.has(block.taskId));
-  const withNoTask = ended.filter(
-    (block) => block.taskId === null && block.endedAt > project.createdAt,
-  );
-  // Someone who times by discipline alone has still worked on the milestone above their timer.
-  const usesNoTasks = project.active && onTasks.length === 0 && withNoTask.length > 0;
-  const counted = usesNoTasks ? withNoTask : onTasks;
+  const running = runningRecord(timer, now);
+  // By their starts, which neither running on nor "I kept working" moves into the next recap.
+  const begun = Object.entries(blocks)
+    .flatMap(([month, list]) => (month >= firstMonth ? list : []))
+    .concat(running ?? [])
+    .filter(({ startedAt }) => startedAt >= since && startedAt <= until);
 
+  // Time that no task accounts for was spent under the milestone above the timer.
+  const counted = begun.filter((block) => {
+    const task = findById(tasks, block.taskId);
+    return task
+      ? task.projectId === project.id
+      : project.active && block.endedAt > project.createdAt;
+  });
+  const done = inOrder(tasks)
+    .flat()
+    .filter(
+      ({ projectId, completedAt: at }) =>
+        projectId === project.id && at && at > since && at <= until,
+    );
   const milestoneDays = counted.filter(isMilestoneWork).map((block) => workdayOf(block, settings));
   return {
-    basis: usesNoTasks ? "noTask" : "tasks",
+    basis: project.active ? "both" : "tasks",
     minutes: totalMinutes(counted),
     blocks: countCompleted(counted),
-    tasksDone: own.filter((task) => isInPeriod(task.completedAt)).length,
+    tasksDone: done.length,
     milestoneDays: new Set(milestoneDays).size,
     disciplines: disciplineSplit(counted).slice(0, DISCIPLINES_SHOWN),
   };

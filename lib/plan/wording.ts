@@ -1,72 +1,66 @@
 // The plan in words. This is the only place where its figures are rounded.
-import { dayNumber } from "../calendar";
-import type { ShippedMilestone } from "../records";
-import { FEWEST_SAMPLES } from "../stats/multiplier";
+import { type Day, dayNumber, twoDigits } from "../calendar";
+import { monthOf } from "../months";
+import { LIMITS, type ShippedMilestone, type Week } from "../records";
 import { dayText, durationText } from "../wording";
-import { FEWEST_PACE_DAYS } from "./pace";
-import type { Plan } from "./plan";
+import type { Forecast } from "./forecast";
+import { outlookOf, type Plan } from "./plan";
 
 import { t } from "@/locales/i18n";
 
-const DAY_MIN = 24 * 60;
-
-/** Some time is never shown as none. */
-export const minutesText = (minutes: number): string =>
-  durationText(minutes > 0 ? Math.max(1, Math.round(minutes)) : 0);
-
-/** A need that no day could hold is not given as if it were a figure to aim for. */
-export function needText({ need, outlook, minutesLeft, minutesToday }: Plan): string {
-  if (outlook.kind === "overdue") return t("plan.noFigure");
-  // The last day is too short for the work, but that is how long it would have to be.
-  const dayLength = need ?? minutesToday + minutesLeft;
-  return dayLength > DAY_MIN ? t("plan.overADay") : minutesText(dayLength);
+/** A forecast is no more exact than this, and some time is never shown as none. */
+export function forecastText(minutes: number): string {
+  const step = minutes < 120 ? 10 : 30;
+  return durationText(minutes > 0 ? Math.max(step, Math.round(minutes / step) * step) : 0);
 }
 
-export function outlookTitle({ outlook: { kind }, putOff }: Plan): string {
-  return t(kind === "noTasks" && putOff.length > 0 ? "plan.title.allPutOff" : `plan.title.${kind}`);
+/** Tens would make a Sprint of 25 minutes half an hour. */
+const rateText = (minutes: number): string =>
+  minutes < 60 ? durationText(Math.max(Math.round(minutes / 5) * 5, 1)) : forecastText(minutes);
+
+/** Hours as they would be typed: "5", "1.5" or "1:20". */
+export const hoursText = (minutes: number): string =>
+  minutes % 15 === 0 || minutes % 6 === 0
+    ? String(minutes / 60)
+    : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+
+/** A learnt week, to the quarter of an hour. */
+export const roundedWeek = (week: Week): Week =>
+  week.map((minutes) => Math.min(Math.round(minutes / 15) * 15, LIMITS.weekday.max * 60));
+
+export function doneByText(day: Day | null, today: Day): string {
+  if (!day) return t("plan.noFigure");
+  if (day === today) return t("common.today");
+  if (monthOf(day) === monthOf(today)) return dayText(day, "EEE d");
+  return dayText(day, dayNumber(day) - dayNumber(today) < 300 ? "d MMM" : "MMM yyyy");
 }
 
-export function outlookSentence({ outlook, putOff, pace, isLastDay, deadline }: Plan): string {
-  switch (outlook.kind) {
-    case "onTrack":
-      return outlook.spare < 1
-        ? t("plan.says.justFits")
-        : t("plan.says.onTrack", { duration: minutesText(outlook.spare) });
-    case "tight":
-      return [
-        t(isLastDay ? "plan.says.tightToday" : "plan.says.tight", {
-          count: outlook.milestoneBlocks,
-        }),
-        pace?.minutes
-          ? t("plan.says.atPace", { duration: minutesText(outlook.excess) })
-          : t("plan.says.noRecentWork"),
-      ].join(" ");
-    case "tooMuch":
-      return t(deadline.daysLeft > 0 ? "plan.says.tooMuch" : "plan.says.tooMuchToday", {
-        duration: minutesText(outlook.excess),
-      });
-    case "noPace":
-      return t("plan.says.noPace", { days: FEWEST_PACE_DAYS });
-    case "noTasks":
-      return t(putOff.length > 0 ? "plan.says.allPutOff" : "plan.says.noTasks");
-    case "overdue":
-      return t("plan.says.overdue");
-  }
+export const shortfallText = ({ shortfall, verdict, extraBlocks }: Forecast): string =>
+  t(verdict === "tight" ? "plan.shortWithBlocks" : "plan.short", {
+    duration: forecastText(shortfall),
+    count: extraBlocks,
+  });
+
+export function outlookSentence(plan: Plan): string {
+  const { forecast } = plan;
+  const outlook = outlookOf(plan);
+  if (!forecast) return t(`plan.says.${outlook}`, { duration: forecastText(plan.minutesLeft) });
+  if (outlook !== "onTrack")
+    return t(`plan.says.${outlook}`, { shortfall: shortfallText(forecast) });
+  const spare = -forecast.shortfall;
+  return spare <= forecast.time / 10
+    ? t("plan.says.onlyJust")
+    : t("plan.says.onTrack", { duration: forecastText(spare) });
 }
 
 /** Where the figures come from. */
-export function basisText({ rate, pace, deadline, isLastDay }: Plan): string {
-  const duration = minutesText(rate.minutes);
-  return [
-    rate.samples === null
-      ? t("plan.basis.guess", { duration, samples: FEWEST_SAMPLES })
-      : t("plan.basis.measured", { duration, samples: rate.samples }),
-    pace && t("plan.basis.pace", { days: pace.days }),
-    deadline.daysLeft > 0 && t("plan.basis.dueDayFree"),
-    deadline.daysLeft === 0 && !isLastDay && t("plan.basis.tonight"),
-  ]
-    .filter(Boolean)
-    .join(" ");
+export function basisText({ rate: { minutes, samples }, deadline }: Plan): string {
+  const duration = rateText(minutes);
+  const rate = t(samples > 0 ? "plan.basis.measured" : "plan.basis.guess", {
+    duration,
+    count: samples,
+  });
+  return deadline.daysLeft > 0 ? `${rate} ${t("plan.basis.dueDayFree")}` : rate;
 }
 
 export function shippedText({ dueOn, shippedOn }: ShippedMilestone): string {

@@ -7,8 +7,10 @@ import {
   type BlockSetup,
   elapsedMs,
   focusedSecs,
+  isInFocus,
   type LiveBlock,
   plannedMs,
+  type Timer,
 } from "./state";
 
 const startingAt = (at: number): Pick<LiveBlock, "id" | "startedAt" | "day" | "time"> => ({
@@ -38,6 +40,10 @@ export const continuationOf = (block: LiveBlock, at: number, partSecs: number): 
 
 export const isPlanMet = (timer: ActiveTimer, now: number): boolean =>
   elapsedMs(timer, now) >= plannedMs(timer);
+
+/** The running block as far as it has come. */
+export const runningRecord = (timer: Timer, now: number): Block | null =>
+  isInFocus(timer) ? recordOf(timer, now, false) : null;
 
 /** The record of a focus phase that ends now. One that is stopped while paused ended then. */
 export function recordOf(timer: ActiveTimer, now: number, completed: boolean): Block {

@@ -2,7 +2,7 @@
 import { findCadence, SPRINT } from "../cadences";
 import { MINUTE } from "../calendar";
 import { hasRoomForBlocks } from "../capacity";
-import { type Data, EMPTY_DATA } from "../data";
+import { type Data, EMPTY_DATA, type Records } from "../data";
 import { findById, upsert } from "../months";
 import type { Cadence, Discipline, Task } from "../records";
 import {
@@ -15,11 +15,11 @@ import {
 import { type Control, start } from "./controls";
 import { type BlockSetup, isActive } from "./state";
 
-export const chosenCadence = ({ cadences, timer }: Data): Cadence =>
+export const chosenCadence = ({ cadences, timer }: Records): Cadence =>
   findCadence(cadences, timer.cadenceId) ?? SPRINT;
 
 /** A task that is done or deleted is no longer chosen. */
-export function chosenTask({ tasks, timer }: Data): Task | undefined {
+export function chosenTask({ tasks, timer }: Records): Task | undefined {
   const task = findById(tasks, timer.taskId);
   return task?.status === "open" ? task : undefined;
 }

@@ -4,7 +4,9 @@ import type { StoreState } from "../store";
 import { MILESTONE } from "@/lib/cadences";
 import { dayOf, timeOf } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
+import { byId } from "@/lib/lists";
 import { activeProject, deadlineOf } from "@/lib/milestone";
+import { findById } from "@/lib/months";
 import type { LiveBlock } from "@/lib/timer/state";
 import { clockText, deadlineText } from "@/lib/wording";
 
@@ -13,9 +15,10 @@ export type WordingState = Pick<StoreState, "data" | "uses24HourClock">;
 export const timeText = ({ uses24HourClock }: WordingState, instant: number | string): string =>
   clockText(timeOf(instant), uses24HourClock);
 
-/** The deadline as it will stand at `instant`, for a Milestone block. */
+/** The deadline as it will stand at `instant`, for a Milestone block: that of its task's project. */
 export function deadlineLine(data: Data, block: LiveBlock, instant: number): string | null {
   if (block.cadenceId !== MILESTONE.id) return null;
-  const deadline = deadlineOf(activeProject(data.projects), dayOf(instant));
+  const own = byId(data.projects, findById(data.tasks, block.taskId)?.projectId ?? null);
+  const deadline = deadlineOf(own ?? activeProject(data.projects), dayOf(instant));
   return deadline && deadlineText(deadline);
 }

@@ -2,7 +2,7 @@ import type { Runner } from "./runner";
 import type { CommandResult, SaveResult } from "../engine/engine";
 
 import { dayOf } from "@/lib/calendar";
-import { activateProject, deleteProject, saveProject } from "@/lib/edits/projects";
+import { activateProject, deleteProject, saveProject, saveWeek } from "@/lib/edits/projects";
 import { ship, undoShipping } from "@/lib/edits/shipping";
 import {
   addChosenTask,
@@ -22,6 +22,7 @@ import type { Task } from "@/lib/records";
 export interface PlanningCommands {
   saveProject: (id: string | null, fields: ProjectFields) => SaveResult;
   activateProject: (id: string) => CommandResult;
+  saveWeek: (projectId: string, week: number[] | null) => SaveResult;
   deleteProject: (id: string) => CommandResult;
   saveTask: (id: string | null, fields: TaskFields) => SaveResult;
   addChosenTask: (fields: TaskFields) => SaveResult;
@@ -43,6 +44,7 @@ export const createPlanningCommands = ({
 }: Runner): PlanningCommands => ({
   saveProject: (id, fields) => save((data, now) => saveProject(data, id, fields, now)),
   activateProject: (id) => run((data, { now }) => activateProject(data, id, now)),
+  saveWeek: (id, week) => save((data) => saveWeek(data, id, week)),
   deleteProject: (id) => run((data) => deleteProject(data, id)),
   saveTask: (id, fields) => save((data, now) => saveTask(data, id, fields, now)),
   addChosenTask: (fields) => save((data, now) => addChosenTask(data, fields, now)),

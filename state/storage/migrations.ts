@@ -26,7 +26,13 @@ function timerFromSchema1(timer: Stored): Stored {
  * The first leads from schema 1 to 2, and so on. Only a change of meaning needs a step in one: a
  * new field has its schema's default.
  */
-const MIGRATIONS: readonly Migration[] = [{ timer: timerFromSchema1 }, {}];
+const MIGRATIONS: readonly Migration[] = [
+  { timer: timerFromSchema1 },
+  {
+    // Schema 2 numbered a project's milestones by those that had shipped.
+    projects: (project) => ({ milestoneNumber: Object(project.shipped).length, ...project }),
+  },
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;
 

@@ -7,13 +7,24 @@ import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { corners, gaps, palette } from "@/constants/theme";
+import { usePlan } from "@/features/milestone/usePlan";
 import { useProgressToday } from "@/features/stats/useGoal";
 import { workdayOf } from "@/lib/calendar";
 import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
+import { activeProject } from "@/lib/milestone";
+import type { Plan } from "@/lib/plan/plan";
+import { forecastText } from "@/lib/plan/wording";
 import { focusedSecs, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData, useSlowClock, useToday } from "@/state/AppProvider";
+
+function shareText({ forecast }: Plan): string | null {
+  if (!forecast?.todaysShare) return null;
+  return forecast.toGo >= 1
+    ? t("plan.toGo", { duration: forecastText(forecast.toGo) })
+    : t("plan.shareDone");
+}
 
 /** It follows the running block by the minute, so keep it a leaf. */
 function FocusedTime(): ReactNode {
@@ -23,12 +34,19 @@ function FocusedTime(): ReactNode {
   const running = useData(({ timer, settings }) =>
     isInFocus(timer) && workdayOf(timer.block, settings) === today ? timer : null,
   );
+  const share = usePlan(
+    useData((data) => activeProject(data.projects)),
+    shareText,
+  );
   const minutes = useSlowClock((now) =>
     running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
   );
   return (
     <AppText variant="strong" fills capped testID="today-minutes">
       {t("timer.focused", { duration: durationText(recorded + minutes) })}
+      {share && (
+        <AppText variant="small" color="quiet" capped testID="today-share">{` · ${share}`}</AppText>
+      )}
     </AppText>
   );
 }
