@@ -16,7 +16,8 @@ const LIVE_ACTIVITY: [string, object] = [
   { bundleIdentifier: `${APP_ID}.lockscreen`, groupIdentifier: `group.${APP_ID}` },
 ];
 
-const SOUNDS = ["bell_low", "bell_mid", "bell_high", "silence"];
+const BELLS = ["bell_low", "bell_mid", "bell_high"];
+const SOUNDS = [...BELLS, ...BELLS.map((name) => `${name}_long`), "silence"];
 
 const config: ExpoConfig = {
   name: "Focus Timer",

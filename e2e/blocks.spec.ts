@@ -1,6 +1,6 @@
 import { at, expect, test } from "./app";
 
-import { byMonth, openTask } from "@/__tests__/support/factories";
+import { byMonth, dataOf, openTask, projectDue } from "@/__tests__/support/factories";
 
 const TASKS = byMonth([
   openTask(1, { title: "Crypt, second half", discipline: "Level", estimateBlocks: 10 }),
@@ -80,4 +80,53 @@ test.describe(() => {
     await app.open();
     await expect(app.id("schedule")).toHaveText("Ends 9:25 AM · break until 9:30 AM");
   });
+});
+
+test("with the tab closed at minute 20 and the clock set back an hour, 5:00 is left", async ({
+  app,
+}) => {
+  await app.open();
+  await app.press("discipline-Code", "start");
+  await app.context.clock.runFor("20:00");
+  await app.reopenAt(at("08:20"));
+  await app.expectDial("Focus", "5:00");
+});
+
+for (const [width, height] of [
+  [360, 640],
+  [390, 844],
+]) {
+  test(`at ${width} × ${height} the dial stays in place from Ready to Focus`, async ({ app }) => {
+    await app.seed({ projects: [projectDue("2027-01-08")] });
+    await app.open();
+    await app.page.setViewportSize({ width, height });
+    await app.press("discipline-Code");
+    await expect(app.id("advice")).toBeVisible();
+    const ready = await app.id("dial").boundingBox();
+    await app.press("start");
+    await app.expectDial("Focus", "25:00");
+    expect(await app.id("dial").boundingBox()).toEqual(ready);
+  });
+}
+
+test("a double click on Skip in a break acts once", async ({ app }) => {
+  await app.seed(dataOf({}, { autoStart: true }));
+  await app.open();
+  await app.press("discipline-Code", "start");
+  await app.awayFor("26:00");
+  await app.press("note-dismiss");
+  await app.id("skip").dblclick({ position: { x: 30, y: 20 }, delay: 50 });
+  await app.expectDial("Focus", "25:00");
+});
+
+test("Long ring strikes again until the app is touched", async ({ app }) => {
+  await app.seed(dataOf({}, { longRing: true }));
+  await app.open();
+  await app.press("discipline-Code", "start");
+  await app.context.clock.runFor("25:00");
+  const bells = () => app.page.evaluate(() => window.bells.length);
+  await expect.poll(bells, { timeout: 15_000 }).toBe(2);
+  await app.press("note-input");
+  await app.page.waitForTimeout(5000);
+  expect(await bells()).toBe(2);
 });

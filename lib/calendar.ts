@@ -87,8 +87,10 @@ export const isBeforeDayStart = (time: string, { dayStartHour }: DayStart): bool
   dayStartHour > 0 && hourOf(time) < dayStartHour;
 
 /** The day that a time counts for: the small hours may still belong to the day before. */
-export const workdayOf = ({ day, time }: LocalTime, dayStart: DayStart): Day =>
-  isBeforeDayStart(time, dayStart) ? shiftDay(day, -1) : day;
+export const workdayOf = (
+  { day, time, firstTime = time }: LocalTime & { firstTime?: string },
+  dayStart: DayStart,
+): Day => (isBeforeDayStart(firstTime, dayStart) ? shiftDay(day, -1) : day);
 
 export const workdayAt = (instant: number, dayStart: DayStart): Day =>
   workdayOf(localTimeOf(instant), dayStart);

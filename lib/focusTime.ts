@@ -1,7 +1,7 @@
 // When a block's focus took place: its span without its pauses.
-import { SECOND } from "./calendar";
+import { MINUTE, SECOND } from "./calendar";
 import { sum } from "./lists";
-import type { Block } from "./records";
+import { type Block, MOST_PAUSES } from "./records";
 
 export interface Interval {
   from: number;
@@ -9,6 +9,20 @@ export interface Interval {
 }
 
 export type Span = Pick<Block, "startedAt" | "endedAt" | "focusSecs" | "pauses">;
+
+type Pauses = NonNullable<Span["pauses"]>;
+
+/** A pause of under a minute frees no time, and of many only the longest are kept. */
+export function withPause(pauses: Pauses = [], focusBefore: number, length: number): Pauses {
+  if (length < MINUTE) return pauses;
+  const all: Pauses = [...pauses, [focusBefore, Math.floor(length / SECOND)]];
+  const longest = [...all].sort((a, b) => b[1] - a[1]).slice(0, MOST_PAUSES);
+  return all.filter((pause) => longest.includes(pause));
+}
+
+/** Most blocks have no pause, and store none. */
+export const pausesField = (pauses: Pauses): Pick<Span, "pauses"> =>
+  pauses.length > 0 ? { pauses } : {};
 
 export function focusIntervals({ startedAt, endedAt, pauses = [] }: Span): Interval[] {
   const intervals: Interval[] = [];

@@ -32,6 +32,10 @@ export type AlertSound = Tone | "quiet";
 export const alertSoundOf = (tone: Tone, volume: number): AlertSound =>
   volume === 0 ? "quiet" : tone;
 
+/** A bell lasts 4 seconds, and Long ring is so many in a row. */
+export const BELL_SECONDS = 4;
+export const LONG_RING_BELLS = 6;
+
 export interface Limit {
   min: number;
   max: number;
@@ -187,6 +191,8 @@ export const blockStartEntries = {
   /** The local day and time where it started, so that travel does not move history. */
   day,
   time: matching(TIME_OF_DAY),
+  /** After a switch: the time at which the whole block began. Its `day` is the whole block's too. */
+  firstTime: v.optional(matching(TIME_OF_DAY)),
 };
 
 export const blockSchema = v.object({
@@ -202,6 +208,8 @@ export const blockSchema = v.object({
   continuedAt: v.optional(instant),
   /** What the work carried on as, if it was a switch that made the part. */
   switchedTo: v.optional(v.object({ taskId: v.nullable(v.string()), discipline })),
+  /** It was a part, until the few seconds that followed it came back to it. */
+  rejoined: v.optional(v.literal(true)),
   /** Only a block that was entered by hand has this. */
   added: v.optional(v.literal(true)),
 });
@@ -234,6 +242,7 @@ export const settingsSchema = v.object({
   keepAwake: flag(true),
   chimeTone: v.optional(v.picklist(TONES), "mid"),
   chimeVolume: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 0.8),
+  longRing: flag(false),
   autoStart: flag(false),
   /** Android cannot tell "never asked" from "refused once", so the app remembers. */
   alertsAsked: flag(false),

@@ -3,8 +3,8 @@ import { format } from "date-fns/format";
 
 import { type Day, hourOf, startOf, twoDigits } from "./calendar";
 import type { Deadline } from "./milestone";
-import { findById, type ByMonth } from "./months";
-import type { Cadence, Task, Work } from "./records";
+import { type ByMonth, findById } from "./months";
+import type { AlertSound, Cadence, Task, Work } from "./records";
 import { isolate } from "./text";
 
 import { t } from "@/locales/i18n";
@@ -55,3 +55,7 @@ export function clockText(time: string, uses24HourClock: boolean): string {
   const hour = hourOf(time);
   return t(hour < 12 ? "clock.am" : "clock.pm", { time: `${hour % 12 || 12}${time.slice(2)}` });
 }
+
+/** As Android's notification settings list it. */
+export const channelName = (sound: AlertSound, isLong: boolean): string =>
+  joinWithDot(t(`alerts.channels.${sound}`), isLong && t("chime.longRing"));

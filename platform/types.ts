@@ -11,6 +11,7 @@ export interface AlertMessage {
   body: string;
   /** The chime's volume. A browser plays it; a phone rings at its own, or at 0 only vibrates. */
   volume: number;
+  isLong: boolean;
   /** Gives the alert a "Start next block" button, for the block after the one with this id. */
   startsAfter?: string;
 }
@@ -28,7 +29,8 @@ export type Unsubscribe = () => void;
 /** What a user can turn off while notifications stay allowed. */
 export type MutedSetting = "channel" | "sounds";
 
-export type Presentation = "ring" | "silent" | "hidden";
+/** "quiet" is for an alert at volume 0, for which the app has asked for a vibration already. */
+export type Presentation = "ring" | "quiet" | "hidden";
 
 /** What becomes of alerts once they are due. */
 export interface AlertTray {
@@ -38,7 +40,7 @@ export interface AlertTray {
   /** The `startsAfter` of an alert whose button was pressed. It is given only once. */
   takeStartRequest: () => string | null;
   /** What would keep an alert with this chime from being noticed. */
-  mutedSetting: (tone: Tone, volume: number) => Promise<MutedSetting | null>;
+  mutedSetting: (tone: Tone, volume: number, isLong: boolean) => Promise<MutedSetting | null>;
   clear: () => Promise<void>;
 }
 
@@ -51,12 +53,12 @@ export interface KeyValueStorage {
 
 export interface Bell {
   /** Rejects if the sound fails, which a phone may report only after it has begun. */
-  play: (tone: Tone, volume: number) => Promise<void>;
+  play: (tone: Tone, volume: number, isLong: boolean) => Promise<void>;
   /** Whether the chime is turned down where an alert is not. Null if that cannot be known. */
   isMuted: () => Promise<boolean | null>;
-  /** For leaving the app: expo-audio would play the rest of a cut-off bell on return. */
+  /** Ends a long ring. On leaving, expo-audio would play the rest of a cut-off bell on return. */
   silence: () => void;
-  vibrate: () => void;
+  vibrate: (isLong: boolean) => void;
 }
 
 /** One phase, as the lock screen shows it. */

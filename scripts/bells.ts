@@ -1,12 +1,13 @@
-// Synthesises the three bells into assets/sounds. Run with `npm run bells`.
+// Synthesises the bells into assets/sounds. Run with `npm run bells`.
 import { writeFileSync } from "node:fs";
 
 import { WaveFile } from "wavefile";
 
-import { type Tone, TONES } from "@/lib/records";
+import { BELL_SECONDS, LONG_RING_BELLS, type Tone, TONES } from "@/lib/records";
 
 const SAMPLE_RATE = 32_000;
-const SECONDS = 4;
+/** The least that holds a bell's main modes, which keeps 24 seconds under 400 KB. */
+const LONG_SAMPLE_RATE = 8000;
 const PEAK = 0.89;
 
 /** Phone speakers give little below 400 Hz, so even the low bell sits above that. */
@@ -33,27 +34,37 @@ const STRIKES = [
 const ramp = (progress: number): number =>
   Math.sin((Math.PI / 2) * Math.min(Math.max(progress, 0), 1)) ** 2;
 
-function strike(pitch: number, time: number): number {
+function strike(pitch: number, time: number, sampleRate: number): number {
   if (time < 0) return 0;
-  const ringing = MODES.map(
+  // A mode above half the sample rate would fold down into a wrong note.
+  const ringing = MODES.filter(({ ratio }) => 2 * pitch * ratio < sampleRate).map(
     ({ ratio, level, decaySeconds }) =>
       level * Math.exp(-time / decaySeconds) * Math.sin(2 * Math.PI * pitch * ratio * time),
   );
   return ramp(time / 0.004) * ringing.reduce((sum, mode) => sum + mode);
 }
 
-function synthesise(pitch: number): number[] {
-  const samples = Array.from({ length: SECONDS * SAMPLE_RATE }, (_, index) => {
-    const time = index / SAMPLE_RATE;
-    const sound = STRIKES.reduce((sum, { at, force }) => sum + force * strike(pitch, time - at), 0);
-    return sound * ramp((SECONDS - time) / 0.8);
+function synthesise(pitch: number, sampleRate: number): number[] {
+  const samples = Array.from({ length: BELL_SECONDS * sampleRate }, (_, index) => {
+    const time = index / sampleRate;
+    const sound = STRIKES.reduce(
+      (sum, { at, force }) => sum + force * strike(pitch, time - at, sampleRate),
+      0,
+    );
+    return sound * ramp((BELL_SECONDS - time) / 0.8);
   });
   const loudest = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
   return samples.map((sample) => Math.round((sample / loudest) * PEAK * 32_767));
 }
 
-for (const tone of TONES) {
+function write(name: string, sampleRate: number, samples: number[]): void {
   const wave = new WaveFile();
-  wave.fromScratch(1, SAMPLE_RATE, "16", synthesise(PITCH_HZ[tone]));
-  writeFileSync(`assets/sounds/bell_${tone}.wav`, wave.toBuffer());
+  wave.fromScratch(1, sampleRate, "16", samples);
+  writeFileSync(`assets/sounds/${name}.wav`, wave.toBuffer());
+}
+
+for (const tone of TONES) {
+  write(`bell_${tone}`, SAMPLE_RATE, synthesise(PITCH_HZ[tone], SAMPLE_RATE));
+  const bell = synthesise(PITCH_HZ[tone], LONG_SAMPLE_RATE);
+  write(`bell_${tone}_long`, LONG_SAMPLE_RATE, Array(LONG_RING_BELLS).fill(bell).flat());
 }

@@ -1,4 +1,4 @@
-import { byMonth, finishedBlock, openTask } from "../support/factories";
+import { byMonth, dataOf, finishedBlock, openTask } from "../support/factories";
 import { phone } from "../support/phone";
 import { blocksOnDisk, onDisk, seed } from "../support/process";
 import {
@@ -12,6 +12,7 @@ import {
   pressAll,
   screen,
   setAppState,
+  startBlock,
   textOf,
   type,
   wait,
@@ -67,7 +68,7 @@ test("three taps switch from now on; the log shows the part, and the goal rises 
   ]);
   await awayUntil(at("10:31"));
   await pressAll("note-dismiss");
-  expect([textOf("goal-count"), textOf("dial-work")]).toEqual(["1/8", "AudioBoss music1/4"]);
+  expect([textOf("goal-count"), textOf("open-tasks")]).toEqual(["1/8", "Boss music"]);
   await press("open-today");
   expect(screen.getByText("Level · Milestone · part, 40 min")).toBeOnTheScreen();
   expect(screen.getByText("Audio · Milestone · 50 min")).toBeOnTheScreen();
@@ -195,5 +196,84 @@ describe("with auto-start", () => {
   test("Settings says how long the chosen cadence runs alone", async () => {
     await pressAll("open-cadences", "cadence-Milestone", "tab-settings");
     expect(textOf("auto-start")).toContain("it stops after 3 h 40 min: 2 blocks of Milestone.");
+  });
+});
+
+test("the line under the dial moves the start back, and later offers I kept working", async () => {
+  await startBlock();
+  await pressAll("schedule", "earlier-10");
+  expect([dial(), textOf("schedule")]).toEqual(["Focus 15:00", "Ends 09:15 · break until 09:20"]);
+  await awayUntil(at("09:27"));
+  expect([has("note-kept-working"), has("kept-working")]).toEqual([true, false]);
+  await press("note-dismiss");
+  expect(textOf("kept-working")).toBe("I kept working, 12 min");
+  await press("kept-working");
+  expect([dial(), has("kept-working"), blocksOnDisk()[0].focusSecs]).toEqual([
+    "Break 5:00",
+    false,
+    37 * 60,
+  ]);
+});
+
+test("after a switch, the questions speak of the whole block", async () => {
+  await startOnCrypt();
+  await awayUntil(at("09:40"));
+  await pressAll("dial-work", "discipline-Art", "switch-now");
+  await awayUntil(at("09:45"));
+  await pressAll("dial-work", "discipline-Code");
+  expect(screen.getByText("5 of this block's 45 min went to Art.")).toBeOnTheScreen();
+  expect(textOf("switch-whole")).toBe("Since 09:40");
+  await pressAll("switch-whole", "stop");
+  expect(textOf("finish-now")).toBe("Finish now · 45 min");
+});
+
+test("the Stop question names the day that a paused block counts for", async () => {
+  await startBlock();
+  await awayUntil(at("09:20"));
+  await press("pause");
+  await awayUntil(at("09:00", "2027-01-08"));
+  await press("stop");
+  expect(
+    screen.getByText(
+      "Finish now counts the block toward the goal of Wednesday 6 Jan. Stop keeps only its minutes.",
+    ),
+  ).toBeOnTheScreen();
+  await press("finish-now");
+  await wait(1000);
+  expect(textOf("note-block")).toBe("Wed 6 Jan · 09:00–09:20 · Debug");
+});
+
+test("the tag marks a running task that has been completed", async () => {
+  await startOnCrypt();
+  await press("tab-tasks");
+  await press(screen.getAllByTestId("task-tick")[0]);
+  await press("tab-timer");
+  expect(textOf("dial-work")).toBe("DoneCryptSwitch?");
+});
+
+describe("a block that follows a break by itself", () => {
+  beforeEach(async () => {
+    seed(dataOf({}, { autoStart: true }));
+    await startBlock();
+  });
+
+  test("says so, and can be discarded from its first second", async () => {
+    await awayUntil(at("09:30:40"));
+    await press("note-dismiss");
+    expect(textOf("dial-unattended")).toBe("Started by itself");
+    await pressAll("stop", "discard-block");
+    expect([dial(), blocksOnDisk().length]).toEqual(["Ready 25:00", 1]);
+  });
+
+  test("is not extended by the second half of a double tap on Skip", async () => {
+    await awayUntil(at("09:26"));
+    await press("note-dismiss");
+    const tap = (timestamp) => ({ timestamp, pageX: 0, pageY: 0 });
+    await press("skip", tap(1e9));
+    await press("extend", tap(1e9 + 150));
+    expect(dial()).toBe("Focus 25:00");
+    await press("extend", tap(1e9 + 1000));
+    await press("extend", tap(1e9 + 1150));
+    expect(dial()).toBe("Focus 35:00");
   });
 });

@@ -66,7 +66,7 @@ describe("Tasks", () => {
     await type("task-title", "Fresh");
     await type("task-estimate", "2");
     await pressAll("task-discipline-Ship", "save");
-    expect(textOf("dial-work")).toBe("ShipFresh0/2");
+    expect([textOf("open-tasks"), has("dial-work")]).toEqual(["Task · Ship · 0/2Fresh", false]);
   });
 
   test("a deleted task's blocks stay", async () => {

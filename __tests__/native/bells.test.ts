@@ -33,6 +33,15 @@ describe.each([
     expect(peak([...samples.slice(0, 4), ...samples.slice(-100)])).toBeLessThan(0.005);
   });
 
+  test("has a long ring of about 25 seconds, which is small and strikes to the end", () => {
+    const file = readFileSync(`assets/sounds/bell_${tone}_long.wav`);
+    const long = new WaveFile(file);
+    const { sampleRate: rate } = long.fmt;
+    expect(long.fmt).toMatchObject({ audioFormat: 1, bitsPerSample: 16, numChannels: 1 });
+    expect([long.getSamples().length / rate, file.length < 400_000]).toEqual([24, true]);
+    expect(peak(long.getSamples().slice(20 * rate)) / 32_768).toBeCloseTo(0.89);
+  });
+
   test("has an inharmonic partial that dies sooner than its pitch", () => {
     const share = (second) => strengthAt(pitch * 2.74, second) / strengthAt(pitch, second);
     expect(strengthAt(pitch * 2.74, 0)).toBeGreaterThan(10 * strengthAt(pitch * 3, 0));

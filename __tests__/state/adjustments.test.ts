@@ -13,10 +13,12 @@ import {
 } from "../support/process";
 import { at, TODAY } from "../support/time";
 
-import { HOUR, MINUTE, toIso } from "@/lib/calendar";
+import { HOUR, MINUTE, timeOf, toIso } from "@/lib/calendar";
 import { blocksOn } from "@/lib/history";
+import { streaks } from "@/lib/stats/streak";
+import { earlierStarts } from "@/lib/timer/adjustments";
 import { isConfirming } from "@/lib/timer/disown";
-import { overtimeSecs } from "@/lib/timer/overtime";
+import { openClaim, overtimeSecs } from "@/lib/timer/overtime";
 import { remainingMs } from "@/lib/timer/state";
 
 async function awayUntil(instant) {
@@ -64,10 +66,12 @@ describe("+5 min", () => {
   });
 });
 
-describe("I kept working", () => {
-  const offeredMinutes = (app) =>
-    Math.floor(overtimeSecs(app.data(), app.blocks()[0], Date.now()) / 60);
+function offeredMinutes(app) {
+  const claim = openClaim(app.data(), app.timer());
+  return claim ? Math.floor(overtimeSecs(claim, Date.now()) / 60) : 0;
+}
 
+describe("I kept working", () => {
   test("25 minutes after the bell, it makes 115 minutes and a full break", async () => {
     const app = await startBlock({ cadence: "milestone" });
     await awayUntil(at("10:55"));
@@ -120,6 +124,9 @@ describe("I kept working", () => {
     await awayUntil(at("10:00"));
     app.commands.finishNow();
     expect(offeredMinutes(app)).toBe(0);
+    await awayUntil(at("10:04"));
+    app.commands.claimOvertime(app.blocks()[0].id);
+    expect(app.blocks()).toMatchObject([{ focusSecs: 24 * 60, pauses: [[20 * 60, 40 * 60]] }]);
   });
 
   test("the block stays within 300 minutes", async () => {
@@ -252,6 +259,21 @@ describe("disowning", () => {
     expect((await launch()).blocks().map((block) => block.time)).toEqual(times);
   });
 
+  test.each(["skip", "claim"])(
+    "nothing starts after the kept block's break and a %s",
+    async (name) => {
+      const app = await openAfterFourStarts();
+      app.commands.keepBlock();
+      await awayUntil(
+        at(name === "skip" ? "23:56" : "00:10", name === "skip" ? TODAY : "2027-01-07"),
+      );
+      if (name === "skip") app.commands.skip();
+      else app.commands.claimOvertime(app.blocks().at(-1).id);
+      await awayUntil(Date.now() + 9 * HOUR);
+      expect(app.blocks().map((block) => block.time)).toEqual(["22:00", "23:30"]);
+    },
+  );
+
   test("the next Start begins a chain of its own", async () => {
     const app = await openAfterFourStarts();
     app.commands.discardBlock();
@@ -290,6 +312,36 @@ describe("a clock that is set back", () => {
     await wait(30_000);
     app.commands.stop();
     expect(app.blocks()).toMatchObject([{ focusSecs: 24.5 * 60 }]);
+  });
+
+  test("while the app is closed, it keeps the time left on leaving", async () => {
+    await startBlock();
+    await waitUntil(at("09:20"));
+    await setAppState("background");
+    await kill();
+    jest.setSystemTime(at("08:22"));
+    const app = await launch();
+    expect([remainingMs(app.timer(), Date.now()), pendingTimes()[0]]).toEqual([
+      5 * MINUTE,
+      at("08:27"),
+    ]);
+  });
+
+  test.each([
+    ["in focus", "09:20", "08:00"],
+    ["in the break", "09:27", "09:00"],
+  ])("%s, the block's span and its claim stay true", async (_name, time, start) => {
+    const app = await startBlock();
+    await awayUntil(at(time));
+    await setAppState("background");
+    jest.setSystemTime(at(time) - HOUR);
+    await setAppState("active");
+    await awayUntil(at("08:35"));
+    expect(offeredMinutes(app)).toBe(10);
+    app.commands.claimOvertime(app.blocks()[0].id);
+    expect(app.blocks()).toMatchObject([
+      { time: start, endedAt: toIso(at(start) + 35 * MINUTE), focusSecs: 35 * 60 },
+    ]);
   });
 
   test("by a day, it does not extend auto-start", async () => {
@@ -331,4 +383,99 @@ test("with the day from 04:00, the small hours count for the day before, at laun
     [],
     blocks,
   ]);
+});
+
+describe("a switch", () => {
+  test.each([
+    [0, "23:30", "2027-01-31", at("00:10", "2027-02-01")],
+    [4, "03:30", "2027-02-01", at("04:10", "2027-02-01")],
+  ])(
+    "with the day from %i, one begun at %s stays on its day",
+    async (dayStartHour, time, day, switchAt) => {
+      jest.setSystemTime(at(time, day));
+      const app = await startBlock({ cadence: "milestone", dayStartHour, dailyGoal: 1 });
+      await awayUntil(switchAt);
+      app.commands.switchWork(ART, "fromNow");
+      await awayUntil(switchAt + HOUR);
+      const { data } = await launch();
+      expect(blocksOn(data(), "2027-01-31")).toMatchObject([
+        { time, focusSecs: 40 * 60 },
+        { time: timeOf(switchAt), focusSecs: 50 * 60, completed: true },
+      ]);
+      expect(streaks(data(), "2027-02-01")).toMatchObject({ current: 1, atStake: { blocks: 1 } });
+    },
+  );
+
+  test.each([
+    ["finishNow", "10:20", 80 * 60 + 10],
+    ["stop", "10:20", 80 * 60 + 10],
+    [null, "10:29:30", 90 * 60],
+  ])("a last piece of under a minute goes back (%s)", async (ending, time, focusSecs) => {
+    const app = await startBlock({ cadence: "milestone" });
+    await awayUntil(at(time));
+    app.commands.switchWork(ART, "fromNow");
+    await wait(ending ? 10_000 : 30_000);
+    if (ending) app.commands[ending]();
+    const completed = ending !== "stop";
+    expect(app.blocks()).toMatchObject([
+      { discipline: "Debug", time: "09:00", focusSecs, completed },
+    ]);
+    await wait(2 * MINUTE);
+    expect([app.blocks()[0].continuedAt, offeredMinutes(app)]).toEqual([
+      undefined,
+      completed ? 2 : 0,
+    ]);
+  });
+});
+
+test("finished on Monday, a block that was paused on Friday ended then, with no break or claim", async () => {
+  jest.setSystemTime(at("16:00", "2027-01-08"));
+  const app = await startBlock({ cadence: "milestone", autoStart: true });
+  await awayUntil(at("17:00", "2027-01-08"));
+  app.commands.pause();
+  await awayUntil(at("09:00", "2027-01-11"));
+  app.commands.finishNow();
+  await wait(10 * MINUTE);
+  expect(app.blocks()).toMatchObject([
+    { day: "2027-01-08", endedAt: toIso(at("17:00", "2027-01-08")), completed: true },
+  ]);
+  expect([app.timer().phase, offeredMinutes(app)]).toEqual(["idle", 0]);
+});
+
+describe("Started earlier", () => {
+  test("moves the start, the bell and the break", async () => {
+    jest.setSystemTime(at("09:20"));
+    const app = await startBlock({ cadence: "milestone" });
+    app.commands.startEarlier(15);
+    await settle();
+    expect(pendingTimes()).toEqual([at("10:35"), at("10:55")]);
+    await kill();
+    await waitUntil(at("11:00"));
+    expect((await launch()).blocks()).toMatchObject([
+      { time: "09:05", startedAt: toIso(at("09:05")), focusSecs: 90 * 60 },
+    ]);
+  });
+
+  test("offers only what overlaps no block and leaves a minute to run", async () => {
+    seed({ blocks: byMonth([finishedBlock(at("08:20"))]) });
+    const app = await startBlock();
+    const offered = (time) => earlierStarts(app.data(), at(time));
+    expect(["09:00", "09:14", "09:14:01", "09:20"].map(offered)).toEqual([
+      [5, 10, 15],
+      [5, 10],
+      [5],
+      [],
+    ]);
+    app.commands.startEarlier(20);
+    expect(app.timer().block.time).toBe("09:00");
+  });
+
+  test("back over the turn of a month, the block is filed there, once", async () => {
+    jest.setSystemTime(at("00:05", "2027-02-01"));
+    const app = await startBlock();
+    app.commands.startEarlier(10);
+    await awayUntil(at("01:00", "2027-02-01"));
+    await launch();
+    expect(blocksOnDisk()).toMatchObject([{ day: "2027-01-31", time: "23:55" }]);
+  });
 });

@@ -27,6 +27,7 @@ const PHONES = {
   faceDown: { ringer: "vibrate", doNotDisturb: true },
   mediaOff: { mediaVolume: 0 },
   allDown: { ringer: "vibrate", mediaVolume: 0 },
+  saver: { isBatterySaverOn: true },
 };
 
 // Nobody touches the phone. "app" is the chime or the app's vibration, "system" is an alert, and
@@ -45,18 +46,22 @@ const TABLE = `
   away   faceDown  0.8   | system          system        | -              system
   away   mediaOff  0.8   | system          system        | system         system
   away   allDown   0.8   | system          system        | -              system
-  front  ring      0     | -               app           | -              app
-  front  vibrate   0     | -               app           | -              app
+  front  ring      0     | -               app,system+2  | -              app
+  front  vibrate   0     | -               app,system+2  | -              app
   front  silent    0     | -               app           | -              -
-  front  faceDown  0     | -               app           | -              app
-  front  mediaOff  0     | -               app           | -              app
-  front  allDown   0     | -               app           | -              app
+  front  faceDown  0     | -               app,system+2  | -              app
+  front  mediaOff  0     | -               app,system+2  | -              app
+  front  allDown   0     | -               app,system+2  | -              app
   away   ring      0     | -               system        | -              system
   away   vibrate   0     | -               system        | -              system
   away   silent    0     | -               -             | -              -
   away   faceDown  0     | -               system        | -              system
   away   mediaOff  0     | -               system        | -              system
-  away   allDown   0     | -               system        | -              system`;
+  away   allDown   0     | -               system        | -              system
+  front  saver     0.8   | app             -             | app,system+20  app,system+20
+  away   saver     0.8   | system          system        | system         system
+  front  saver     0     | -               system+2      | -              app
+  away   saver     0     | -               system        | -              system`;
 
 const CASES = TABLE.split("\n")
   .slice(2)
@@ -93,6 +98,63 @@ test.each(CASES)(
     expect(phone.rung).toHaveLength(isChimeEnough ? 0 : 2);
   },
 );
+
+describe("Long ring", () => {
+  const secondsOf = (events) => events.map(({ at: time }) => (time - at("09:25")) / SECOND);
+  async function stepUntil(time) {
+    while (Date.now() < at(time)) await wait(SECOND);
+  }
+
+  async function ringAt(app, settings, chimeVolume) {
+    Object.assign(phone, PHONES[settings]);
+    const started = await startBlock({ chimeVolume, longRing: true });
+    if (app === "locked") await setAppState("background");
+    if (app === "killed") await kill();
+    await waitUntil(at("09:25"));
+    return started;
+  }
+
+  test.each(CASES)(
+    "$app, $settings, chime at $chimeVolume: the same ones ring, for longer",
+    async ({ app, settings, chimeVolume, heard, felt }) => {
+      await ringAt(app, settings, chimeVolume);
+      await stepUntil("09:26");
+      // The app strikes six bells, after which an iPhone that nobody has touched rings too.
+      const longer = (cell) => cell.replace("+20", "+26");
+      const bells = "app,app+4,app+8,app+12,app+16,app+20";
+      expect([after("09:25", phone.heard), after("09:25", phone.felt)]).toEqual([
+        longer(heard).replace("app", bells),
+        longer(felt),
+      ]);
+      expect(
+        phone.heard.filter(({ from, sound }) => from === "system" && sound !== "bell_mid_long.wav"),
+      ).toEqual([]);
+      expect(phone.rung.length).toBeLessThanOrEqual(1);
+      // An iPhone's alert vibrates once, whatever it is asked for.
+      const lasting = phone.felt.filter(({ from }) => isAndroid || from === "app");
+      expect(lasting.map(({ buzzes }) => buzzes)).toEqual(
+        lasting.map(() => (chimeVolume === 0 ? 22 : 3)),
+      );
+    },
+  );
+
+  test("a touch ends the chime, and no alert follows", async () => {
+    const app = await ringAt("in front", "ring", 0.8);
+    await stepUntil("09:25:09");
+    app.ringer.noteTouch();
+    await stepUntil("09:26");
+    expect([secondsOf(phone.heard), livePlayers()]).toEqual([[0, 4, 8], []]);
+  });
+
+  test("a touch dismisses the alert that rings in the chime's place", async () => {
+    const app = await ringAt("in front", "mediaOff", 0.8);
+    await stepUntil("09:25:30");
+    expect(phone.tray).toHaveLength(1);
+    app.ringer.noteTouch();
+    await settle();
+    expect(phone.tray).toEqual([]);
+  });
+});
 
 describe("a chime that fails after it has begun", () => {
   test.each([

@@ -13,11 +13,13 @@ import {
   settle,
   wait,
 } from "../support/process";
-import { blockOnly, command, tickingTimer, tickUntil } from "../support/tickingTimer";
+import { recordChecker } from "../support/recordChecker";
+import { command, halfSaved, tickingTimer, tickUntil } from "../support/tickingTimer";
 import { at } from "../support/time";
 
 import { SPRINT } from "@/lib/cadences";
-import { timeOf, MINUTE } from "@/lib/calendar";
+import { MINUTE, timeOf } from "@/lib/calendar";
+import { earlierStarts } from "@/lib/timer/adjustments";
 import { isActive, isInFocus, remainingMs } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
 import { REPLACEMENT_ID } from "@/state/alerts/ringer";
@@ -64,6 +66,7 @@ const action = fc.oneof(
       fc.constantFrom("Art", "Audio", "Level"),
     ),
   },
+  { weight: 1, arbitrary: fc.tuple(fc.constant("startEarlier"), fc.constantFrom(5, 15, 30)) },
   { weight: 2, arbitrary: fc.tuple(fc.constant("autoStart"), fc.constantFrom(true, true, false)) },
   {
     weight: 1,
@@ -116,15 +119,18 @@ async function perform(app, name, value) {
     return { passTime: (timer) => tickUntil(timer, until + 1000) };
   }
   if (name === "pocket" || name === "clockBack") {
-    const lastShownAt = app.engine.clock.getState();
     await setAppState("background");
     if (name === "pocket") await wait(value);
     else jest.setSystemTime(Date.now() - value);
     const whileLocked = cardsShown();
     await setAppState("active");
-    return name === "pocket"
-      ? { passTime, applied: "touch", whileLocked }
-      : { applied: name, argument: { by: value, lastShownAt } };
+    return name === "pocket" ? { passTime, applied: "touch", whileLocked } : { applied: name };
+  }
+  if (name === "startEarlier") {
+    const isOffered = earlierStarts(app.data(), Date.now()).includes(value);
+    app.commands.startEarlier(value);
+    await settle();
+    return { applied: isOffered ? name : "touch" };
   }
   if (name in WITH_ARGUMENTS) WITH_ARGUMENTS[name](app, value);
   else app.commands[name]();
@@ -191,12 +197,12 @@ const viewOfReference = (timer) => ({
   lockScreen: cardsOf(timer),
 });
 
-async function play(steps) {
+async function play(steps, startTime = "21:00") {
   await kill();
   phone.disk.clear();
   phone.pending.clear();
   // Close to the end of a month, so that runs span two storage keys.
-  jest.setSystemTime(at("21:00", "2027-01-31"));
+  jest.setSystemTime(at(startTime, "2027-01-31"));
   seed({ cadences: [NO_BREAK] });
   let app = await launch();
   app.commands.chooseDiscipline("Code");
@@ -204,28 +210,25 @@ async function play(steps) {
   // More than one, where a kill has left states that look alike so far.
   let references = [tickingTimer(Date.now(), NO_BREAK.id)];
   let wasClockSetBack = false;
+  const checkRecords = recordChecker();
 
   for (const [[name, value], dies] of steps) {
     wasClockSetBack ||= name === "clockBack";
     if (wasClockSetBack && NEED_ORDER.includes(name)) continue;
+    const before = app.data();
     const isKilled = dies && name !== "clockBack";
     if (isKilled) phone.effectsUntilKill = dies.afterEffects;
-    const {
-      passTime = (timer) => timer,
-      applied,
-      argument = value,
-      whileLocked,
-    } = await perform(app, name, value);
+    const { passTime = (timer) => timer, applied, whileLocked } = await perform(app, name, value);
     if (whileLocked)
       expect(references.map((timer) => matchesWhileLocked(whileLocked, passTime(timer)))).toContain(
         true,
       );
-    let outcomes = references.map(passTime).flatMap((before) => {
-      if (!applied) return before;
-      const whole = command(before, applied, argument);
+    let outcomes = references.map(passTime).flatMap((from) => {
+      if (!applied) return from;
+      const whole = command(from, applied, value);
       // A command that was cut short may be lost, or saved only as far as its touch or its block.
       return phone.isDead
-        ? [whole, before, command(before, "touch"), blockOnly(before, applied, argument)]
+        ? [whole, from, command(from, "touch"), halfSaved(from, applied, value)]
         : whole;
     });
 
@@ -238,6 +241,7 @@ async function play(steps) {
       expect(app.blocks()).toEqual(expect.arrayContaining(saved));
     }
 
+    checkRecords(name, before, app);
     const distinct = [...new Map(outcomes.map((each) => [JSON.stringify(each), each])).values()];
     const views = distinct.map(viewOfReference);
     const view = viewOfApp(app);
@@ -258,6 +262,18 @@ const TWO_WRITES = [
   ],
   [[["pocket", 20 * MINUTE], ["pause"], ["pocket", 600 * MINUTE]], ["resume"]],
   [[["pocket", 20 * MINUTE]], ["finishNow"]],
+  [
+    [
+      ["pocket", 20 * MINUTE],
+      ["switchNow", "Art"],
+      ["pocket", 10_000],
+    ],
+    ["finishNow"],
+  ],
+  [
+    [["autoStart", true], ["pocket", 20 * MINUTE], ["pause"], ["pocket", 600 * MINUTE]],
+    ["finishNow"],
+  ],
   [[["extend"], ["pocket", 27 * MINUTE]], ["stop"]],
   [[["pocket", 40 * MINUTE]], ["keptWorking"]],
   [
@@ -282,5 +298,8 @@ test.each(TWO_WRITES)("after %j, %j survives a kill at each write", async (befor
 
 test("through any kills, the app matches a timer that ticked every second", async () => {
   const runs = fc.array(fc.tuple(action, death), { minLength: 12, maxLength: 30 });
-  await fc.assert(fc.asyncProperty(runs, play), { seed: 20270106, numRuns: 150 });
+  await fc.assert(fc.asyncProperty(runs, fc.constantFrom("21:00", "23:30", "23:55"), play), {
+    seed: 20270106,
+    numRuns: 150,
+  });
 });

@@ -176,7 +176,9 @@ describe("the clock", () => {
     expect(remainingMs(app.timer(), Date.now())).toBe(25 * MINUTE);
     expect(pendingTimes()).toEqual([at("06:25:01"), at("06:30:01")]);
     await wait(25 * MINUTE);
-    expect(app.blocks()).toMatchObject([{ focusSecs: 1500, endedAt: toIso(at("09:00")) }]);
+    expect(app.blocks()).toMatchObject([
+      { focusSecs: 1500, time: "06:00", endedAt: toIso(at("06:25:01")) },
+    ]);
   });
 
   test("set back, and killed between the block and the timer, the break starts on time", async () => {

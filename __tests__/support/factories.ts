@@ -42,6 +42,8 @@ export function finishedBlock(at: number, changes: Partial<Block> = {}): Block {
     breakMin: _breakMin,
     unattended: _unattended,
     partsSecs: _partsSecs,
+    pauses: _pauses,
+    bellLagMs: _bellLagMs,
     ...start
   } = liveBlock(plan, at, false);
   const focusSecs = changes.focusSecs ?? SPRINT.focusMin * 60;

@@ -50,6 +50,7 @@ function onAndroid(notification, maySound) {
   return {
     sound: (hasAlarmAudio || phone.ringer === "ring") && channel.sound,
     vibrates: channel.enableVibrate && phone.ringer !== "silent",
+    buzzes: channel.vibrationPattern?.length / 2,
   };
 }
 
@@ -73,13 +74,13 @@ export function present(notification, maySound = true) {
   }
   const at = Date.now();
   if (effects.sound) phone.heard.push({ at, from: "system", sound: effects.sound });
-  if (effects.vibrates) phone.felt.push({ at, from: "system" });
+  if (effects.vibrates) phone.felt.push({ at, from: "system", buzzes: effects.buzzes });
 }
 
 /** React Native's `Vibration.vibrate`. iOS buzzes after every number, Android for every second one. */
 export function vibrate(pattern) {
   phone.vibrations += 1;
-  if (Platform.OS === "ios" && phone.ringer === "silent") return;
+  if (Platform.OS === "ios" ? phone.ringer === "silent" : phone.isBatterySaverOn) return;
   const buzzes = Platform.OS === "ios" ? pattern.length : Math.floor(pattern.length / 2);
   phone.felt.push({ at: Date.now(), from: "app", buzzes });
 }

@@ -19,6 +19,7 @@ const fresh = () => ({
   /** "ring", "vibrate" or "silent". The last two are an iPhone's switch, with and without haptics. */
   ringer: "ring",
   doNotDisturb: false,
+  isBatterySaverOn: false,
   mediaVolume: 0.5,
   /** Every sound and every vibration that got past those, from the app or from the system. */
   heard: [],

@@ -25,21 +25,38 @@ const halt = (timer) => Object.assign(timer, { phase: "idle", isPaused: false })
 function begin(timer, isAuto) {
   const [focus, breakLength] = timer.lengths[timer.cadence].map((minutes) => minutes * MINUTE);
   Object.assign(timer, { phase: "focus", isPaused: false, left: focus, focus, planned: focus });
-  Object.assign(timer, { breakLength, isAuto, partsSecs: 0, isChainEnded: false });
+  Object.assign(timer, { breakLength, isAuto, partsSecs: 0, canRejoin: false });
+  if (!isAuto) timer.isChainEnded = false;
   Object.assign(timer, { startedAt: timer.now, discipline: timer.chosen, begun: timer.begun + 1 });
 }
 
+const isLongPause = (timer) => timer.isPaused && timer.now - timer.pausedAt > 60 * MINUTE;
+
 function record(timer, kind) {
-  const { discipline, begun, isAuto, startedAt } = timer;
-  const endedAt = Math.max(startedAt, timer.now);
-  timer.blocks.push({ secs: ownSecs(timer), kind, discipline, begun, isAuto, endedAt });
+  const { discipline, begun, isAuto } = timer;
+  const block = { secs: ownSecs(timer), kind, discipline, begun, isAuto, bellAt: timer.now };
+  const part = kind !== "part" && timer.canRejoin && block.secs < 60 && timer.blocks.pop();
+  timer.blocks.push(
+    part ? { ...block, secs: part.secs + block.secs, discipline: part.discipline } : block,
+  );
 }
 
-function split(timer) {
+/** A switch keeps the block on the day that it began. */
+function split(timer, isSwitch) {
   const secs = ownSecs(timer);
   if (secs > 0) record(timer, "part");
   timer.partsSecs += secs;
-  timer.startedAt = Math.max(timer.now, timer.startedAt);
+  timer.canRejoin = isSwitch;
+  if (!isSwitch) timer.startedAt = timer.now;
+}
+
+/** Ends the focus early, and says whether a break may follow. */
+function endFocus(timer, isFinished) {
+  const isStale = isFinished && isLongPause(timer);
+  record(timer, isFinished ? "finished" : "stopped");
+  if (isStale) timer.begun += 1;
+  halt(timer);
+  return !isStale;
 }
 
 function endBreak(timer) {
@@ -80,23 +97,31 @@ const COMMANDS = {
       Object.assign(timer, { isPaused: true, pausedAt: timer.now });
   },
   resume(timer) {
-    const isLong = timer.isPaused && timer.now - timer.pausedAt > 60 * MINUTE;
-    if (isLong && timer.phase === "focus" && dateOf(timer.now) > dateOf(timer.startedAt))
-      split(timer);
+    if (
+      isLongPause(timer) &&
+      timer.phase === "focus" &&
+      dateOf(timer.now) > dateOf(timer.startedAt)
+    )
+      split(timer, false);
     timer.isPaused = false;
   },
   stop(timer) {
-    if (timer.phase === "focus")
-      record(timer, elapsed(timer) >= timer.planned ? "finished" : "stopped");
-    if (isActive(timer)) halt(timer);
+    if (timer.phase === "focus") endFocus(timer, elapsed(timer) >= timer.planned);
+    else if (isActive(timer)) halt(timer);
   },
   skip(timer, { wasUntouched }) {
     if (!isActive(timer)) return;
     if (timer.phase === "focus" && wasUntouched && elapsed(timer) < 1000) return;
-    const hasBreak = timer.phase === "focus" && timer.breakLength > 0;
+    if (timer.phase === "focus" && timer.breakLength > 0) {
+      if (endFocus(timer, elapsed(timer) >= timer.planned)) startBreak(timer);
+      return;
+    }
     COMMANDS.stop(timer);
-    if (hasBreak) startBreak(timer);
-    else if (timer.autoStart) begin(timer, false);
+    if (timer.autoStart && !timer.isChainEnded) begin(timer, false);
+  },
+  startEarlier(timer, { value }) {
+    timer.left -= value * MINUTE;
+    timer.startedAt -= value * MINUTE;
   },
   extend(timer) {
     if (timer.phase !== "focus") return;
@@ -106,11 +131,10 @@ const COMMANDS = {
   },
   finishNow(timer) {
     if (timer.phase !== "focus" || elapsed(timer) < timer.planned / 2) return;
-    record(timer, "finished");
-    startBreak(timer);
+    if (endFocus(timer, true)) startBreak(timer);
   },
   switchNow(timer, { value }) {
-    if (timer.phase === "focus" && ownSecs(timer) >= 60) split(timer);
+    if (timer.phase === "focus" && ownSecs(timer) >= 60) split(timer, true);
     COMMANDS.switchWhole(timer, { value });
   },
   switchWhole(timer, { value }) {
@@ -120,11 +144,10 @@ const COMMANDS = {
   keptWorking(timer) {
     const last = timer.blocks.at(-1);
     if (timer.phase === "focus" || last?.kind !== "finished" || last.begun !== timer.begun) return;
-    const late = Math.floor((timer.now - last.endedAt) / 1000);
+    const late = Math.floor((timer.now - last.bellAt) / 1000);
     const secs = Math.min(late, 300 * 60 - last.secs);
     if (secs < 60 || late >= 121 * 60) return;
-    Object.assign(last, { secs: last.secs + secs, endedAt: timer.now });
-    if (!isActive(timer)) timer.isChainEnded = false;
+    Object.assign(last, { secs: last.secs + secs, bellAt: timer.now });
     startBreak(timer);
   },
   disown(timer) {
@@ -132,14 +155,15 @@ const COMMANDS = {
     if (!block) return;
     timer.blocks.splice(timer.blocks.indexOf(block), 1);
     if (isActive(timer) && block.begun === timer.begun) halt(timer);
-    else if (timer.isAuto) timer.isChainEnded = true;
+    timer.isChainEnded = true;
   },
   discardBlock: (timer) => timer.phase === "focus" && timer.isAuto && halt(timer),
   autoStart: (timer, { value }) => (timer.autoStart = value),
   cadence: (timer, { value }) => (timer.cadence = value),
-  clockBack(timer, { value: { by, lastShownAt } }) {
-    if (!timer.isPaused) timer.left += Math.min(by, timer.now - lastShownAt);
+  clockBack(timer, { value: by }) {
     timer.now -= by;
+    timer.pausedAt -= by;
+    if (!timer.canRejoin) timer.startedAt -= by;
   },
 };
 
@@ -150,19 +174,19 @@ export function command(from, name, value?) {
 }
 
 /** What is left of a command if the process dies between writing its block and its timer. */
-export function blockOnly(from, name, value) {
-  const { blocks } = command(from, name, value);
-  const timer = structuredClone({ ...from, blocks });
-  const added = blocks[from.blocks.length];
-  if (added?.kind === "stopped") halt(timer);
-  if (added?.kind === "part") {
-    timer.partsSecs += added.secs;
-    if (name === "switchNow") Object.assign(timer, { chosen: value, discipline: value });
-    timer.startedAt = Math.max(timer.now, timer.startedAt);
+export function halfSaved(from, name, value) {
+  const whole = command(from, name, value);
+  if (name === "disown") return { ...whole, blocks: from.blocks };
+  const timer = structuredClone({ ...from, blocks: whole.blocks });
+  const last = whole.blocks.at(-1);
+  const isNew =
+    name !== "keptWorking" && JSON.stringify(last) !== JSON.stringify(from.blocks.at(-1));
+  if (!isNew) return timer;
+  if (last.kind === "part") {
+    const { partsSecs, canRejoin, startedAt, chosen, discipline } = whole;
+    return { ...timer, partsSecs, canRejoin, startedAt, chosen, discipline };
   }
-  if (added?.kind === "finished") {
-    timer.now = timer.isPaused ? added.endedAt : Math.min(added.endedAt, timer.now + timer.left);
-    startBreak(timer);
-  }
+  if (last.kind === "stopped" || timer.isPaused) return { ...halt(timer), begun: timer.begun + 1 };
+  startBreak(timer);
   return timer;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -17,6 +17,12 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
   repeats?: boolean;
 }
 
+/** A second tap repeats only the control that got the first, not one that has taken its place. */
+let lastPressed: string | undefined;
+
+const isRepeat = (id: string): boolean => lastPressed === id;
+const notePress = (id: string): void => void (lastPressed = id);
+
 /** The base of every control: a role, a thumb-sized area and one press effect. */
 export function Touchable({
   onPress,
@@ -25,13 +31,16 @@ export function Touchable({
   role = "button",
   ...rest
 }: TouchableProps): ReactNode {
+  const id = useId();
   return (
     <Pressable
       {...rest}
       {...(role !== "button" && spaceBarProps(onPress))}
       role={role}
       onPress={(event) => {
-        if (!isSecondTap(event) || repeats) onPress();
+        if (isSecondTap(event) && !(repeats && isRepeat(id))) return;
+        notePress(id);
+        onPress();
       }}
       style={({ pressed }) => [styles.area, style, pressed && styles.pressed]}
     />

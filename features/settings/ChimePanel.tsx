@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Labelled } from "@/components/forms/Labelled";
 import { LevelSlider } from "@/components/forms/LevelSlider";
+import { ToggleRow } from "@/components/forms/ToggleRow";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { PillButton, PillChoice } from "@/components/ui/Pill";
@@ -14,7 +15,7 @@ const TONE_OPTIONS = TONES.map((value) => ({ value, label: t(`chime.tones.${valu
 
 export function ChimePanel(): ReactNode {
   const { commands, ringer } = useApp();
-  const { chimeTone, chimeVolume } = useData((data) => data.settings);
+  const { chimeTone, chimeVolume, longRing } = useData((data) => data.settings);
 
   function chooseTone(tone: Tone): void {
     commands.changeSettings({ chimeTone: tone });
@@ -49,6 +50,13 @@ export function ChimePanel(): ReactNode {
           testID="chime-volume"
         />
       </Labelled>
+      <ToggleRow
+        label={t("chime.longRing")}
+        hint={t("chime.longRingHint")}
+        value={longRing}
+        onChange={(isOn) => commands.changeSettings({ longRing: isOn })}
+        testID="long-ring"
+      />
     </Panel>
   );
 }

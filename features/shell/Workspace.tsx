@@ -39,7 +39,12 @@ export function Workspace(): ReactNode {
 
   return (
     // Touches bubble up to here from every screen and sheet.
-    <View style={layout.fill} onTouchStart={ringer.noteTouch} testID="workspace">
+    <View
+      style={layout.fill}
+      onTouchStart={ringer.noteTouch}
+      onPointerDown={ringer.noteTouch}
+      testID="workspace"
+    >
       <Notices />
       <StackNavigator />
       <NotePrompt />

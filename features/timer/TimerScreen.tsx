@@ -13,17 +13,20 @@ import { layout } from "@/components/ui/layout";
 import { gaps, sizes } from "@/constants/theme";
 import { AdviceLine } from "@/features/milestone/AdviceLine";
 import { MilestoneBanner } from "@/features/milestone/MilestoneBanner";
+import { isInFocus } from "@/lib/timer/state";
+import { useData } from "@/state/AppProvider";
 
 export function TimerScreen(): ReactNode {
   const isShort = useWindowDimensions().height < sizes.shortWindow;
+  const isFocusing = useData((data) => isInFocus(data.timer));
   return (
     <>
       {/* Its sheets are its children, so it would take their first tap to close the keyboard. */}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <MilestoneBanner />
-        <AdviceLine />
+        <Dial above={isFocusing ? <WorkTag /> : <AdviceLine />} />
+        <ScheduleLine />
         <AlertsBanner />
-        <Dial above={<WorkTag />} below={<ScheduleLine />} />
         <NextBlock compact={isShort} />
         {/* Where not everything fits, this gives way before the choices that Start needs. */}
         {isShort && <TodayCard />}

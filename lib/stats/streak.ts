@@ -26,7 +26,9 @@ function countDays(month: readonly Block[], settings: Settings): DayCount[] {
     const dateNumber = dayNumber(date);
     for (const block of blocks) {
       if (!block.completed) continue;
-      const day = isBeforeDayStart(block.time, settings) ? dateNumber - 1 : dateNumber;
+      const day = isBeforeDayStart(block.firstTime ?? block.time, settings)
+        ? dateNumber - 1
+        : dateNumber;
       let count = counts.get(day);
       if (!count) counts.set(day, (count = { day, completed: 0, hasMilestone: false }));
       count.completed += 1;

@@ -1,16 +1,20 @@
-// What makes the running block match the work: more time, an early finish, or another task.
+// What makes the running block match the work: its length, its task and its start.
 import { MINUTE, SECOND, toIso } from "../calendar";
+import type { Data, Records } from "../data";
+import { timeWithin } from "../focusTime";
+import { blocksAround } from "../history";
 import type { Work } from "../records";
-import { afterFocus } from "./advance";
-import { recordOf } from "./blocks";
-import { type Control, split, touch, withoutBlocks } from "./controls";
+import { begunEarlier } from "./blocks";
+import { type Control, endFocus, split, touch, withoutBlocks } from "./controls";
 import {
   elapsedMs,
   focusedSecs,
   isActive,
   isInFocus,
+  isRunning,
   LONGEST_FOCUS,
   plannedMs,
+  remainingMs,
   type Timer,
 } from "./state";
 
@@ -37,9 +41,10 @@ export const canFinishNow = (timer: Timer, now: number): boolean =>
 export const finishNow: Control = (untouched, now, context) => {
   const timer = touch(untouched, now);
   if (!isActive(timer) || !canFinishNow(timer, now)) return withoutBlocks(untouched);
-  return { timer: afterFocus(timer, now, context), blocks: [recordOf(timer, now, true)] };
+  return endFocus(timer, now, context, { completed: true, takesBreak: true });
 };
 
+/** After a switch, "wholeBlock" reaches back only to that switch. */
 export type SwitchScope = "fromNow" | "wholeBlock";
 
 /** In a block's first minute a new task simply replaces the old one. */
@@ -52,12 +57,36 @@ export const switchWork =
   (from, now, context) => {
     const work = { taskId, discipline };
     if (!isInFocus(from)) return withoutBlocks({ ...from, ...work });
-    const { timer, blocks } =
-      scope === "fromNow" && canSplit(from, now)
-        ? split(from, now, context)
-        : { timer: from, blocks: [] };
-    return {
-      timer: { ...timer, ...work, block: { ...timer.block, ...work } },
-      blocks: blocks.map((part) => ({ ...part, switchedTo: work })),
-    };
+    if (scope === "fromNow" && canSplit(from, now)) return split(from, now, context, work);
+    return withoutBlocks({ ...from, ...work, block: { ...from.block, ...work } });
   };
+
+const EARLIER_MINUTES = [5, 10, 15, 20, 30];
+
+/** How much earlier the block may have started, with a minute left to run and no overlap. */
+export function earlierStarts(records: Records, now: number): number[] {
+  const { timer } = records;
+  if (timer.phase !== "focus" || timer.block.partsSecs > 0) return [];
+  const to = Date.parse(timer.block.startedAt);
+  const others = blocksAround(records, timer.block.day);
+  return EARLIER_MINUTES.filter(
+    (minutes) =>
+      remainingMs(timer, now) >= (minutes + 1) * MINUTE &&
+      others.every((other) => timeWithin(other, { from: to - minutes * MINUTE, to }) === 0),
+  );
+}
+
+export function startEarlier(data: Data, minutes: number, now: number): Data {
+  const { timer } = data;
+  if (!isRunning(timer) || !earlierStarts(data, now).includes(minutes)) return data;
+  const by = minutes * MINUTE;
+  const pauses = timer.block.pauses.map(([before, secs]): [number, number] => [
+    before + by / SECOND,
+    secs,
+  ]);
+  const block = { ...begunEarlier(timer.block, by), pauses };
+  return {
+    ...data,
+    timer: { ...timer, block, phaseEndsAt: toIso(Date.parse(timer.phaseEndsAt) - by) },
+  };
+}

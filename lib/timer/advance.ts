@@ -1,6 +1,13 @@
-import { HOUR, MINUTE, toIso } from "../calendar";
+import { HOUR, MINUTE, SECOND, toIso } from "../calendar";
 import type { Block } from "../records";
-import { continuationOf, liveBlock, recordOf } from "./blocks";
+import {
+  begunEarlier,
+  carriedOn,
+  finalRecord,
+  type FindRecorded,
+  findRecordOf,
+  liveBlock,
+} from "./blocks";
 import {
   type ActiveTimer,
   type BlockSetup,
@@ -23,7 +30,7 @@ export interface TimerContext {
   /** The block that follows a break by itself, or null when auto-start is off. */
   autoStart: BlockSetup | null;
   dayStartHour: number;
-  findRecorded: (id: string) => Block | undefined;
+  findRecorded: FindRecorded;
 }
 
 /** The end of a phase: one bell. */
@@ -65,27 +72,38 @@ export const afterFocus = (run: Run, at: number, context: TimerContext): Timer =
 
 /** A block is saved before the timer, so after a kill its record may be ahead. The record wins. */
 function resumeAfterRecorded(record: Block, timer: ActiveTimer, context: TimerContext): Timer {
-  if (record.continuedAt) {
-    const block = continuationOf(timer.block, Date.parse(record.continuedAt), record.focusSecs);
-    const work = record.switchedTo;
-    if (block.id > record.id) return { ...timer, ...work, block: { ...block, ...work } };
-  }
-  if (!record.completed) return idleTimer(timer, "idle", null);
+  // Each part uses up some of the phase, so even damaged records cannot lead round in a circle.
+  const fits = record.focusSecs > 0 && record.focusSecs * SECOND <= mostRemainingMs(timer);
+  if (record.continuedAt && fits) return carriedOn(timer, record, record.continuedAt);
+  // When a paused block was finished is not known, so no break is dated from it.
+  if (!record.completed || !isRunning(timer)) return idleTimer(timer, "idle", null);
   // A record never ends before it starts, so after the clock is set back its end may be too late.
-  const ends = [record.endedAt, timer.phaseEndsAt ?? record.endedAt].map(Date.parse);
-  return afterFocus(timer, Math.min(...ends), context);
+  return afterFocus(
+    timer,
+    Math.min(Date.parse(record.endedAt), Date.parse(timer.phaseEndsAt)),
+    context,
+  );
 }
 
-/** Follows a clock that was set back by so much, so that the time left stays as it was. */
+/** Follows a clock that was set back by so much: the time left stays, and the block moves with it. */
 export function setBack(timer: Timer, by: number): Timer {
-  if (!isRunning(timer) || by <= 0) return timer;
+  const block = isActive(timer) ? timer.block : timer.lastBlock;
+  if (!block || by <= 0) return timer;
   const earlier = (instant: string): string => toIso(Date.parse(instant) - by);
-  return {
-    ...timer,
+  const left = timer.leftAt ? { leftAt: earlier(timer.leftAt) } : {};
+  const moved = isInFocus(timer)
+    ? begunEarlier(block, by)
+    : { ...block, bellLagMs: block.bellLagMs - by };
+  if (!isActive(timer)) return { ...timer, ...left, lastBlock: moved };
+  const shifted = {
+    ...left,
+    block: moved,
     phaseStartedAt: earlier(timer.phaseStartedAt),
-    phaseEndsAt: earlier(timer.phaseEndsAt),
     touchedAt: earlier(timer.touchedAt),
   };
+  return isRunning(timer)
+    ? { ...timer, ...shifted, phaseEndsAt: earlier(timer.phaseEndsAt) }
+    : { ...timer, ...shifted };
 }
 
 /** A phase never has more time left than it is long, though the clock was set back unseen. */
@@ -104,7 +122,7 @@ export function advance(
   const boundaries: Boundary[] = [];
   let timer = from;
   while (isActive(timer)) {
-    const recorded = isInFocus(timer) && context.findRecorded(timer.block.id);
+    const recorded = isInFocus(timer) && findRecordOf(timer.block, context.findRecorded);
     if (recorded) {
       timer = resumeAfterRecorded(recorded, timer, context);
       continue;
@@ -112,7 +130,7 @@ export function advance(
     if (!isRunning(timer)) break;
     const at = Date.parse(timer.phaseEndsAt);
     if (at > now) break;
-    if (timer.phase === "focus") blocks.push(recordOf(timer, at, true));
+    if (timer.phase === "focus") blocks.push(finalRecord(timer, at, true, context.findRecorded));
     const after = (timer.phase === "focus" ? afterFocus : afterBreak)(timer, at, context);
     boundaries.push({ at, before: timer, after });
     timer = after;

@@ -1,13 +1,22 @@
 // Start, Pause, Resume, Stop and Skip.
 import { HOUR, MINUTE, SECOND, toIso, workdayAt, workdayOf } from "../calendar";
+import { withPause } from "../focusTime";
 import { byId, freeInstant } from "../lists";
-import type { Block } from "../records";
+import type { Block, Work } from "../records";
 import { afterFocus, type Outcome, type TimerContext } from "./advance";
-import { continuationOf, isPlanMet, liveBlock, recordOf } from "./blocks";
+import {
+  carriedOn,
+  finalRecord,
+  type FindRecorded,
+  isPlanMet,
+  liveBlock,
+  recordOf,
+} from "./blocks";
 import {
   type ActiveTimer,
   type BlockSetup,
   elapsedMs,
+  focusedSecs,
   idleTimer,
   isActive,
   isInFocus,
@@ -60,41 +69,62 @@ export const pause: Control = (timer, now) =>
       : timer,
   );
 
-/** Records the focus so far as a part, and carries on in a block that starts now. */
+/** Records the focus so far as a part, and carries on from now. The phase and its bell stay. */
 export function split(
   timer: ActiveTimer,
   now: number,
   context: TimerContext,
+  switchedTo?: Work,
 ): { timer: ActiveTimer; blocks: Block[] } {
-  const afterStart = Math.max(now, Date.parse(timer.block.startedAt) + 1);
-  const at = freeInstant(afterStart, (id) => context.findRecorded(id) !== undefined);
-  const part = { ...recordOf(timer, now, false), continuedAt: toIso(at) };
-  return {
-    timer: { ...timer, block: continuationOf(timer.block, at, part.focusSecs) },
-    blocks: part.focusSecs > 0 ? [part] : [],
-  };
+  const continuedAt = toIso(
+    freeInstant(now, (id) => id === timer.block.id || !!context.findRecorded(id)),
+  );
+  const part = { ...recordOf(timer, now, false), continuedAt, ...(switchedTo && { switchedTo }) };
+  return { timer: carriedOn(timer, part, continuedAt), blocks: part.focusSecs > 0 ? [part] : [] };
 }
 
-const wasLeftForAnotherDay = (timer: ActiveTimer, now: number, context: TimerContext): boolean =>
-  isInFocus(timer) &&
-  now - Date.parse(timer.phaseStartedAt) > HOUR &&
-  workdayAt(now, context) > workdayOf(timer.block, context);
+export const isLongPause = (timer: Timer, now: number): boolean =>
+  timer.phase === "paused" && now - Date.parse(timer.phaseStartedAt) > HOUR;
 
 export const resume: Control = (timer, now, context) => {
   if (timer.phase !== "paused") return withoutBlocks(timer);
-  const { timer: run, blocks } = wasLeftForAnotherDay(timer, now, context)
-    ? split(timer, now, context)
-    : { timer, blocks: [] };
-  const running = runningTimer(run, timer.pausedPhase, now, remainingMs(timer, now));
+  const isAnotherDay = workdayAt(now, context) > workdayOf(timer.block, context);
+  const { timer: run, blocks } =
+    isInFocus(timer) && isLongPause(timer, now) && isAnotherDay
+      ? split(timer, now, context)
+      : { timer, blocks: [] };
+  const pausedFor =
+    now - Math.max(Date.parse(timer.phaseStartedAt), Date.parse(run.block.startedAt));
+  const pauses = isInFocus(run)
+    ? withPause(run.block.pauses, focusedSecs(run, now), pausedFor)
+    : [];
+  const resumed = { ...run, block: { ...run.block, pauses } };
+  const running = runningTimer(resumed, timer.pausedPhase, now, remainingMs(timer, now));
   return { timer: { ...running, phaseLengthMs: timer.phaseLengthMs }, blocks };
 };
 
-export const stop: Control = (timer, now) => {
-  if (!isActive(timer)) return withoutBlocks(timer);
-  return {
-    timer: idleTimer(timer, "idle", timer.block),
-    blocks: isInFocus(timer) ? [recordOf(timer, now, isPlanMet(timer, now))] : [],
-  };
+/** Ends the focus before its bell. What is finished long after its pause gets no break or claim. */
+export function endFocus(
+  timer: ActiveTimer,
+  now: number,
+  context: TimerContext,
+  { completed, takesBreak }: { completed: boolean; takesBreak: boolean },
+): Outcome {
+  const record = finalRecord(timer, now, completed, context.findRecorded);
+  const blocks = [record];
+  if (completed && isLongPause(timer, now))
+    return { timer: idleTimer(timer, "idle", null), blocks };
+  const block = { ...timer.block, bellLagMs: now - Date.parse(record.endedAt) };
+  const next = takesBreak
+    ? afterFocus({ ...timer, block }, now, context)
+    : idleTimer(timer, "idle", block);
+  return { timer: next, blocks };
+}
+
+export const stop: Control = (timer, now, context) => {
+  if (isInFocus(timer))
+    return endFocus(timer, now, context, { completed: isPlanMet(timer, now), takesBreak: false });
+  return withoutBlocks(isActive(timer) ? idleTimer(timer, "idle", timer.block) : timer);
 };
 
 export const skip: Control = (timer, now, context) => {
@@ -102,12 +132,11 @@ export const skip: Control = (timer, now, context) => {
   // A tap this early in an auto-started block was aimed at the break before it.
   if (timer.autoStartsSinceTouch > 0 && isInFocus(timer) && elapsedMs(timer, now) < SECOND)
     return withoutBlocks(timer);
+  if (isInFocus(timer) && timer.block.breakMin > 0)
+    return endFocus(timer, now, context, { completed: isPlanMet(timer, now), takesBreak: true });
   const stopped = stop(timer, now, context);
-  if (isInFocus(timer) && timer.block.breakMin > 0) {
-    return { ...stopped, timer: afterFocus(timer, now, context) };
-  }
-  const findRecorded: TimerContext["findRecorded"] = (id) =>
-    byId(stopped.blocks, id) ?? context.findRecorded(id);
+  if (timer.chain !== "open") return stopped;
+  const findRecorded: FindRecorded = (id) => byId(stopped.blocks, id) ?? context.findRecorded(id);
   const next = start(context.autoStart)(stopped.timer, now, { ...context, findRecorded });
   return { ...stopped, timer: next.timer };
 };

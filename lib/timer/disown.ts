@@ -18,12 +18,10 @@ export const keep: Control = (timer) =>
   withoutBlocks(isActive(timer) ? { ...timer, chain: "ended" } : timer);
 
 function withChainEnded(timer: Timer, disownedId: string): Timer {
-  if (!isActive(timer)) return timer;
   // The break of a block that was never worked has no purpose.
-  if (timer.block.id === disownedId) return idleTimer(timer, "idle", null);
+  if (isActive(timer) && [timer.block.id, timer.block.partId].includes(disownedId))
+    return idleTimer({ ...timer, chain: "ended" }, "idle", null);
   if (timer.chain !== "open") return timer;
-  // A block that the user started has a chain of its own.
-  if (!timer.block.unattended) return timer;
   return { ...timer, chain: canDiscard(timer) ? "questioned" : "ended" };
 }
 

@@ -1,10 +1,12 @@
 // "I kept working": the time since the bell joins the block that it ended.
-import { MINUTE, SECOND, toIso, workdayAt, workdayOf } from "../calendar";
+import { MINUTE, SECOND, toIso } from "../calendar";
 import type { Data } from "../data";
-import { blocksOn } from "../history";
+import { pausesField, withPause } from "../focusTime";
+import { blocksAround, type History } from "../history";
 import { findById } from "../months";
 import type { Block } from "../records";
 import { afterFocus } from "./advance";
+import { findRecordOf } from "./blocks";
 import { touchedAt } from "./controls";
 import { press } from "./session";
 import { isActive, isInFocus, type LiveBlock, LONGEST_FOCUS, type Timer } from "./state";
@@ -16,28 +18,59 @@ function endedBlock(timer: Timer): LiveBlock | null {
   return isInFocus(timer) ? null : timer.block;
 }
 
-/** The seconds that the block may still claim, or 0 if it may claim none. */
-export function overtimeSecs(data: Data, block: Block, now: number): number {
-  if (!block.completed || endedBlock(data.timer)?.id !== block.id) return 0;
-  const sinceBell = now - Date.parse(block.endedAt);
-  const secs = Math.min(Math.floor(sinceBell / SECOND), LONGEST_FOCUS / SECOND - block.focusSecs);
-  if (secs < 60 || Math.floor(sinceBell / MINUTE) > LATEST_CLAIM_MIN) return 0;
-  const hasLaterBlock = [workdayOf(block, data.settings), workdayAt(now, data.settings)]
-    .flatMap((day) => blocksOn(data, day))
-    .some(({ startedAt }) => startedAt > block.startedAt && startedAt <= toIso(now));
-  return hasLaterBlock ? 0 : secs;
+/** The latest block, while it may still be said to have gone on. */
+export interface Claim {
+  block: LiveBlock;
+  record: Block;
+  bellAt: number;
+  /** The offer lapses then: after two hours, or where another block begins. */
+  until: number;
+}
+
+export function openClaim(history: History, timer: Timer): Claim | null {
+  const block = endedBlock(timer);
+  const record = block && findRecordOf(block, (id) => findById(history.blocks, id));
+  if (!block || !record?.completed) return null;
+  const bellAt = Date.parse(record.endedAt) + block.bellLagMs;
+  const laterStarts = blocksAround(history, record.day)
+    .filter(
+      (other) =>
+        other !== record &&
+        Date.parse(other.endedAt) > bellAt &&
+        other.startedAt > record.startedAt,
+    )
+    .map((other) => Date.parse(other.startedAt));
+  const until = Math.min(bellAt + (LATEST_CLAIM_MIN + 1) * MINUTE, ...laterStarts);
+  return { block, record, bellAt, until };
+}
+
+/** The seconds that may be claimed now, or 0 if none may. */
+export function overtimeSecs({ record, bellAt, until }: Claim, now: number): number {
+  const secs = Math.min(
+    Math.floor((now - bellAt) / SECOND),
+    LONGEST_FOCUS / SECOND - record.focusSecs,
+  );
+  return secs < 60 || now >= until ? 0 : secs;
 }
 
 export function claimOvertime(data: Data, blockId: string, now: number): Data {
-  const record = findById(data.blocks, blockId);
-  const block = endedBlock(data.timer);
-  const secs = record ? overtimeSecs(data, record, now) : 0;
-  if (!record || !block || secs === 0) return data;
-  const longer = { ...record, focusSecs: record.focusSecs + secs, endedAt: toIso(now) };
+  const claim = openClaim(data, data.timer);
+  const secs = claim?.record.id === blockId ? overtimeSecs(claim, now) : 0;
+  if (!claim || secs === 0) return data;
+  const { record } = claim;
+  // A lag is the pause before Finish now or, below 0, a clock that was set back since.
+  const lag = claim.block.bellLagMs;
+  const block = { ...claim.block, bellLagMs: Math.min(lag, 0) };
+  const longer = {
+    ...record,
+    focusSecs: record.focusSecs + secs,
+    endedAt: toIso(now - block.bellLagMs),
+    ...pausesField(withPause(record.pauses, record.focusSecs, lag)),
+  };
   return press(
     data,
     (timer, _now, context) => ({
-      timer: afterFocus({ chain: "open", ...timer, ...touchedAt(now), block }, now, context),
+      timer: afterFocus({ ...timer, ...touchedAt(now), block }, now, context),
       blocks: [longer],
     }),
     now,

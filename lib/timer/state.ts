@@ -8,6 +8,7 @@ import {
   instant,
   integer,
   LIMITS,
+  pausesSchema,
   type Work,
 } from "../records";
 
@@ -34,14 +35,30 @@ const liveBlockSchema = v.object({
   unattended: v.boolean(),
   /** The seconds of this focus phase that are already recorded as parts. */
   partsSecs: v.optional(integer({ min: 0, max: LONGEST_FOCUS / SECOND }), 0),
+  /** The part that a switch left before it. */
+  partId: v.optional(v.string()),
+  pauses: v.optional(pausesSchema, []),
+  /** Once recorded: how long after the record's end its focus was ended, by the clock as it is now. */
+  bellLagMs: v.optional(v.number(), 0),
 });
 export type LiveBlock = v.InferOutput<typeof liveBlockSchema>;
 
 const timedPhase = v.picklist(["focus", "break"]);
 export type TimedPhase = v.InferOutput<typeof timedPhase>;
 
-const activeEntries = {
+const commonEntries = {
   ...choiceSchema.entries,
+  /**
+   * Disowning a block ends the chain of auto-starts, until Start. It is "questioned" until the user
+   * has said what becomes of an auto-started block that was running then.
+   */
+  chain: v.optional(v.picklist(["open", "questioned", "ended"]), "open"),
+  /** When the user last left the app, which shows a clock that was set back while it was closed. */
+  leftAt: v.optional(instant),
+};
+
+const activeEntries = {
+  ...commonEntries,
   block: liveBlockSchema,
   /** While paused, when the pause began. */
   phaseStartedAt: instant,
@@ -49,15 +66,10 @@ const activeEntries = {
   phaseLengthMs: integer({ min: MINUTE, max: LONGEST_FOCUS }),
   touchedAt: instant,
   autoStartsSinceTouch: integer({ min: 0, max: ALERT_IDS.length }),
-  /**
-   * Disowning a block ends the chain of auto-starts. It is "questioned" until the user has said
-   * what becomes of an auto-started block that was running then.
-   */
-  chain: v.optional(v.picklist(["open", "questioned", "ended"]), "open"),
 };
 
 const idleSchema = v.object({
-  ...choiceSchema.entries,
+  ...commonEntries,
   phase: v.picklist(["idle", "breakDone"]),
   block: v.null(),
   /** The block that ran last, which the user may say went on after its bell. */
@@ -131,6 +143,12 @@ export const elapsedMs = (timer: ActiveTimer, now: number): number =>
 export const focusedSecs = (timer: ActiveTimer, now: number): number =>
   Math.floor(elapsedMs(timer, now) / SECOND) - timer.block.partsSecs;
 
+/** The latest time that the clock is known to have shown. */
+export function lastSeenAt(timer: Timer): number {
+  const instants = [timer.leftAt, timer.phaseStartedAt, isActive(timer) && timer.touchedAt];
+  return Math.max(...instants.map((seen) => (seen ? Date.parse(seen) : 0)));
+}
+
 export const plannedMs = ({ block }: ActiveTimer): number => block.plannedFocusMin * MINUTE;
 
 export const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => ({
@@ -140,11 +158,12 @@ export const choiceOf = ({ cadenceId, taskId, discipline }: Choice): Choice => (
 });
 
 export const idleTimer = (
-  choice: Choice,
+  from: Choice & Partial<Pick<Timer, "chain">>,
   phase: "idle" | "breakDone",
   lastBlock: LiveBlock | null,
 ): Timer => ({
-  ...choiceOf(choice),
+  ...choiceOf(from),
+  chain: from.chain ?? "open",
   phase,
   block: null,
   lastBlock,

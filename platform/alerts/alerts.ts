@@ -1,10 +1,10 @@
 import * as Notifications from "expo-notifications";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { logError, logged } from "../log";
 import type { AlertScheduler, AlertTray, Permission } from "../types";
 import { channelOf, createChannel, mutedSettingFor, soundFileOf } from "./alertSounds";
-import { VIBRATION_PATTERN } from "./vibration";
+import { vibrationPattern } from "./vibration";
 
 import { alertSoundOf, TONES } from "@/lib/records";
 import { t } from "@/locales/i18n";
@@ -33,18 +33,18 @@ function permissionOf(answer: Notifications.NotificationPermissionsStatus): Perm
 }
 
 export const alerts: AlertScheduler = {
-  async schedule(phaseEndsAt, tone, { id, title, body, volume, startsAfter }) {
+  async schedule(phaseEndsAt, tone, { id, title, body, volume, isLong, startsAfter }) {
     if ((await alerts.permissionStatus()) !== "granted") return null;
     const sound = alertSoundOf(tone, volume);
-    await Promise.all([createChannel(sound), startsAfter && createStartButton()]);
+    await Promise.all([createChannel(sound, isLong), startsAfter && createStartButton()]);
     return Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
-        sound: soundFileOf(sound),
+        sound: soundFileOf(sound, isLong),
         // With neither a sound nor this, Android would drop the channel's vibration too.
-        vibrate: VIBRATION_PATTERN,
+        vibrate: vibrationPattern(isLong && sound === "quiet"),
         priority: Notifications.AndroidNotificationPriority.MAX,
         interruptionLevel: "timeSensitive",
         // The Kotlin in patches/ reads `isAlarm`.
@@ -55,7 +55,7 @@ export const alerts: AlertScheduler = {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         // iOS drops the milliseconds, which would ring before the phase is over.
         date: Math.ceil(phaseEndsAt / 1000) * 1000,
-        channelId: channelOf(sound),
+        channelId: channelOf(sound, isLong),
       },
     });
   },
@@ -65,7 +65,7 @@ export const alerts: AlertScheduler = {
   permissionStatus: async () => permissionOf(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
-    await Promise.all(TONES.map(createChannel));
+    await Promise.all(TONES.map((tone) => createChannel(tone, false)));
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 };
@@ -78,7 +78,9 @@ export const tray: AlertTray = {
         return {
           shouldShowBanner: presentation !== "hidden",
           shouldShowList: presentation !== "hidden",
-          shouldPlaySound: presentation === "ring",
+          // Battery Saver drops the app's own vibration. Without this Android drops the channel's too.
+          shouldPlaySound:
+            presentation === "ring" || (presentation === "quiet" && Platform.OS === "android"),
           shouldSetBadge: false,
         };
       },
@@ -100,7 +102,7 @@ export const tray: AlertTray = {
     return typeof startsAfter === "string" ? startsAfter : null;
   },
 
-  mutedSetting: (tone, volume) => mutedSettingFor(alertSoundOf(tone, volume)),
+  mutedSetting: (tone, volume, isLong) => mutedSettingFor(alertSoundOf(tone, volume), isLong),
 
   // One by one, since Android's lock screen card is a notification too.
   async clear() {

@@ -16,10 +16,10 @@ function currentPermission(): Permission {
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 
-function ring(tone: Tone, { id, title, body, volume }: AlertMessage): void {
+function ring(tone: Tone, { id, title, body, volume, isLong }: AlertMessage): void {
   pending.delete(id);
   if (present(id) === "hidden") return;
-  if (volume > 0) bell.play(tone, volume).catch(logged("play the bell"));
+  if (volume > 0) bell.play(tone, volume, isLong).catch(logged("play the bell"));
   if (currentPermission() !== "granted") return;
   // The system's own sound ignores the chosen volume, so it only stands in for a bell that fails.
   const notification = new Notification(title, { body, silent: volume === 0 || canPlay(tone) });
@@ -27,6 +27,7 @@ function ring(tone: Tone, { id, title, body, volume }: AlertMessage): void {
     window.focus();
     openedListeners.forEach((listener) => listener());
   };
+  notification.onclose = bell.silence;
   shown.add(notification);
 }
 

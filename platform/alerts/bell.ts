@@ -6,8 +6,9 @@ import { stopVibrating, vibrate } from "./vibration";
 
 import { BELL_SOUNDS } from "@/assets/sounds";
 import { SECOND } from "@/lib/calendar";
+import { LONG_RING_BELLS } from "@/lib/records";
 
-/** A bell lasts 4 seconds. A player that has not finished by now never will. */
+/** A player that has not finished by now never will. */
 const STALLED_AFTER = 10 * SECOND;
 
 let isAudioModeSet = false;
@@ -27,10 +28,10 @@ async function setAudioMode(): Promise<void> {
 }
 
 /** Load and playback errors come only as status events. */
-function playToEnd(player: AudioPlayer, volume: number): Promise<void> {
+function playToEnd(player: AudioPlayer, volume: number, signal: AbortSignal): Promise<void> {
   let timeout: ReturnType<typeof setTimeout> | undefined;
   return new Promise<void>((resolve, reject) => {
-    cutOff = resolve;
+    signal.onabort = () => resolve();
     timeout = setTimeout(() => reject(new Error("The player has stalled")), STALLED_AFTER);
     player.addListener("playbackStatusUpdate", ({ error, didJustFinish }) => {
       if (error) reject(new Error(error));
@@ -62,14 +63,15 @@ async function mediaVolume(): Promise<number | null> {
 }
 
 export const bell: Bell = {
-  async play(tone, volume) {
+  async play(tone, volume, isLong) {
     cutOff?.();
-    let isCutOff = false;
-    cutOff = () => (isCutOff = true);
+    const chime = new AbortController();
+    cutOff = () => chime.abort();
     await setAudioMode();
-    if (isCutOff) return;
-    const player = createAudioPlayer(BELL_SOUNDS[tone]);
-    await playToEnd(player, volume).finally(() => release(player));
+    for (let left = isLong ? LONG_RING_BELLS : 1; left > 0 && !chime.signal.aborted; left--) {
+      const player = createAudioPlayer(BELL_SOUNDS[tone]);
+      await playToEnd(player, volume, chime.signal).finally(() => release(player));
+    }
   },
 
   async isMuted() {

@@ -3,7 +3,7 @@ import { Asset } from "expo-asset";
 import type { Bell } from "../types";
 
 import { BELL_SOUNDS } from "@/assets/sounds";
-import type { Tone } from "@/lib/records";
+import { LONG_RING_BELLS, type Tone } from "@/lib/records";
 
 // Not expo-audio, whose web player drops the promise that says whether the browser allowed the sound.
 const load = (sound: number): HTMLAudioElement => new Audio(Asset.fromModule(sound).uri);
@@ -20,8 +20,10 @@ export const canPlay = (tone: Tone): boolean =>
   !players[tone].error && navigator.userActivation?.hasBeenActive === true;
 
 export const bell: Bell = {
-  async play(tone, volume) {
+  async play(tone, volume, isLong) {
     const player = players[tone];
+    let left = isLong ? LONG_RING_BELLS : 1;
+    player.onended = () => --left > 0 && player.play();
     player.volume = volume;
     player.currentTime = 0;
     await player.play();
@@ -29,6 +31,6 @@ export const bell: Bell = {
 
   // A browser's alert comes from the same speaker, at the same volume.
   isMuted: async () => false,
-  silence: () => undefined,
+  silence: () => Object.values(players).forEach((player) => player.pause()),
   vibrate: () => undefined,
 };

@@ -36,10 +36,12 @@ export function createAlertPermission(
 
   async function accept(answer: Promise<Permission>): Promise<void> {
     const permission = await answer.catch(logged<Permission>("learn the permission", "denied"));
-    const { chimeTone, chimeVolume } = store.getState().data.settings;
+    const { chimeTone, chimeVolume, longRing } = store.getState().data.settings;
     const mutedSetting =
       permission === "granted"
-        ? await tray.mutedSetting(chimeTone, chimeVolume).catch(logged("check the alerts", null))
+        ? await tray
+            .mutedSetting(chimeTone, chimeVolume, longRing)
+            .catch(logged("check the alerts", null))
         : null;
 
     const before = store.getState();
@@ -67,7 +69,9 @@ export function createAlertPermission(
   // On Android each tone, and quiet, has a channel of its own that the user may have muted.
   store.subscribe(({ status, data: { settings } }, { data: { settings: old } }) => {
     const isSameChime =
-      settings.chimeTone === old.chimeTone && settings.chimeVolume === old.chimeVolume;
+      settings.chimeTone === old.chimeTone &&
+      settings.chimeVolume === old.chimeVolume &&
+      settings.longRing === old.longRing;
     if (status === "ready" && !isSameChime) void refresh();
   });
 
@@ -89,6 +93,7 @@ export function createAlertPermission(
         title: t("alerts.testTitle"),
         body: t("alerts.testBody"),
         volume: data.settings.chimeVolume,
+        isLong: data.settings.longRing,
       };
       return alerts
         .schedule(Date.now() + TEST_ALERT_DELAY, data.settings.chimeTone, message)

@@ -5,6 +5,7 @@ import { messageFor } from "./schedule";
 import { LEAD } from "./sync";
 
 import { SECOND } from "@/lib/calendar";
+import { BELL_SECONDS, LONG_RING_BELLS } from "@/lib/records";
 import type { Boundary } from "@/lib/timer/advance";
 import { logged } from "@/platform/log";
 import type { Device } from "@/platform/types";
@@ -14,6 +15,7 @@ export const REPLACEMENT_ID = "unheard-chime";
 
 /** Where the media volume cannot be read, only a touch shows that the chime was heard. */
 const TOUCH_WINDOW = 20 * SECOND;
+const LONG_TOUCH_WINDOW = LONG_RING_BELLS * BELL_SECONDS * SECOND + LEAD;
 
 export interface Ringer {
   /** For a boundary that has just passed, with the app in front. */
@@ -22,20 +24,20 @@ export interface Ringer {
   noteTouch: () => void;
   /** The app is leaving the front, or closing. */
   silence: () => void;
-  /** Resolves to whether the bell could be played. */
+  /** One bell. Resolves to whether it could be played. */
   chime: () => Promise<boolean>;
 }
 
-export function createRinger({ alerts, bell }: Device, store: Store): Ringer {
+export function createRinger({ alerts, bell, tray }: Device, store: Store): Ringer {
   const enqueue = createQueue();
   let touches = 0;
   // An earlier process may have left one.
   let mayHaveReplacement = true;
 
-  async function chime(): Promise<boolean> {
+  async function chime(isLong: boolean): Promise<boolean> {
     const { chimeTone, chimeVolume } = store.getState().data.settings;
     const hasPlayed = await bell
-      .play(chimeTone, chimeVolume)
+      .play(chimeTone, chimeVolume, isLong)
       .then(() => true, logged("play the chime", false));
     setToast(store, "bellFailed", !hasPlayed);
     return hasPlayed;
@@ -52,23 +54,30 @@ export function createRinger({ alerts, bell }: Device, store: Store): Ringer {
   }
 
   async function ring(boundary: Boundary): Promise<void> {
-    bell.vibrate();
-    if (store.getState().data.settings.chimeVolume === 0) return replace(boundary, LEAD);
+    const { chimeVolume, longRing } = store.getState().data.settings;
+    bell.vibrate(longRing && chimeVolume === 0);
+    if (chimeVolume === 0) return replace(boundary, LEAD);
 
     const touchesBefore = touches;
     const isMuted = await bell.isMuted().catch(logged("read the media volume", null));
     if (isMuted) return replace(boundary, LEAD);
-    if (isMuted === null && touches === touchesBefore) replace(boundary, TOUCH_WINDOW);
+    const isUntouched = touches === touchesBefore;
+    if (isMuted === null && isUntouched)
+      replace(boundary, longRing ? LONG_TOUCH_WINDOW : TOUCH_WINDOW);
     // Under the same id, so that the system rings once at most.
-    if (!(await chime())) replace(boundary, LEAD);
+    if (!(await chime(longRing && isUntouched))) replace(boundary, LEAD);
   }
 
   function noteTouch(): void {
     touches += 1;
+    const { longRing } = store.getState().data.settings;
+    if (longRing) bell.silence();
     if (!mayHaveReplacement) return;
     mayHaveReplacement = false;
     enqueue(() => alerts.cancel(REPLACEMENT_ID)).catch(logged("cancel the chime's replacement"));
+    // An alert sounds until it is dismissed.
+    if (longRing) enqueue(tray.clear).catch(logged("end the long ring"));
   }
 
-  return { ring, chime, noteTouch, silence: bell.silence };
+  return { ring, chime: () => chime(false), noteTouch, silence: bell.silence };
 }

@@ -34,6 +34,7 @@ export function messageFor(state: WordingState, boundary: Boundary): AlertMessag
         : t("alerts.breakOver"),
     body: joinWithDot(whatComesNext(state, boundary), deadlineLine(data, block, boundary.at)),
     volume: data.settings.chimeVolume,
+    isLong: data.settings.longRing,
     startsAfter: isRunning(boundary.after) ? undefined : block.id,
   };
 }

@@ -9,7 +9,13 @@ import { changeSettings } from "@/lib/data";
 import { choose, chooseCadence, chooseTask } from "@/lib/edits/choice";
 import { setTaskStatus } from "@/lib/edits/tasks";
 import type { Discipline, Work } from "@/lib/records";
-import { extend, finishNow, type SwitchScope, switchWork } from "@/lib/timer/adjustments";
+import {
+  extend,
+  finishNow,
+  startEarlier,
+  type SwitchScope,
+  switchWork,
+} from "@/lib/timer/adjustments";
 import { type Control, pause, resume, skip, start, stop } from "@/lib/timer/controls";
 import { discard, disown, keep } from "@/lib/timer/disown";
 import { claimOvertime } from "@/lib/timer/overtime";
@@ -22,6 +28,7 @@ export interface TimerCommands {
   skip: () => CommandResult;
   stop: () => CommandResult;
   extend: () => CommandResult;
+  startEarlier: (minutes: number) => CommandResult;
   finishNow: () => CommandResult;
   /** `doneTaskId` is a task to complete with the switch. */
   switchWork: (work: Work, scope: SwitchScope, doneTaskId?: string | null) => CommandResult;
@@ -76,6 +83,10 @@ export function createTimerCommands(
       setToast(store, "full", error === "full");
       return error;
     },
+    startEarlier: (minutes) =>
+      run((data, { now, phaseJustEnded }) =>
+        phaseJustEnded ? data : startEarlier(data, minutes, now),
+      ),
     claimOvertime: (id) => run((data, { now }) => claimOvertime(data, id, now)),
     disownBlock: (id) => run((data) => disown(data, id)),
 

@@ -8,13 +8,13 @@ import { setToast, type Store } from "../store";
 import { type Commit, createStorageSync, type StorageSync } from "./storageSync";
 import { createTicker } from "./ticker";
 
-import { dayOf, SECOND, workdayAt } from "@/lib/calendar";
+import { dayOf, SECOND, toIso, workdayAt } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
 import { restoreInvariants } from "@/lib/invariants";
 import { setBack } from "@/lib/timer/advance";
 import { touch } from "@/lib/timer/controls";
 import { catchUp } from "@/lib/timer/session";
-import { isRunning, type Timer } from "@/lib/timer/state";
+import { isActive, isRunning, type Timer } from "@/lib/timer/state";
 import { logged } from "@/platform/log";
 import type { Device } from "@/platform/types";
 
@@ -59,6 +59,8 @@ export interface Engine {
   dispatch: (action?: Action) => CommandResult;
   /** Stops ticking, silences the bell and lets the screen sleep, until the next action in front. */
   suspend: () => void;
+  /** Suspends, and saves with the time of leaving. It does not catch up, which could cancel a bell. */
+  leave: () => void;
   syncAlerts: SyncAlerts;
 }
 
@@ -102,6 +104,15 @@ export function createEngine(
     keepAwake(false);
   }
 
+  function leave(): void {
+    suspend();
+    const { data } = store.getState();
+    const { timer } = data;
+    const leftAt = toIso(Math.max(clock.getState(), Date.now()));
+    if (isActive(timer) || timer.lastBlock) commit(withTimer(data, { ...timer, leftAt }));
+    void storage.save();
+  }
+
   function dispatch({
     change,
     isTouch,
@@ -135,5 +146,5 @@ export function createEngine(
     return typeof result === "string" ? result : null;
   }
 
-  return { clock, slowClock, storage, dispatch, suspend, syncAlerts };
+  return { clock, slowClock, storage, dispatch, suspend, leave, syncAlerts };
 }

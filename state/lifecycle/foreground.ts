@@ -39,15 +39,13 @@ export function createForeground(
     wasInFront = !wasInFront;
     if (wasInFront) return onForeground();
     // From here the scheduled alerts ring; a tick could cancel one just before it does.
-    engine.suspend();
-    void engine.storage.save();
+    engine.leave();
   }
 
   function presentAlert(id: string): Presentation {
     const { status, data } = store.getState();
     if (!wasInFront || status !== "ready") return "ring";
-    // The app has vibrated already, and a quiet alert has nothing to add but its words.
-    if (id === REPLACEMENT_ID && data.settings.chimeVolume === 0) return "silent";
+    if (id === REPLACEMENT_ID && data.settings.chimeVolume === 0) return "quiet";
     if (!ALERT_IDS.includes(id)) return "ring";
     engine.dispatch();
     return "hidden";

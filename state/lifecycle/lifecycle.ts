@@ -6,6 +6,7 @@ import { NOTHING_LOADED, setToast, type Store } from "../store";
 import type { Foreground } from "./foreground";
 import { isEssentialUnread, loadMonths, monthsNeededAtLaunch } from "./loading";
 
+import { lastSeenAt } from "@/lib/timer/state";
 import { logError, logged } from "@/platform/log";
 import type { Device } from "@/platform/types";
 
@@ -54,6 +55,8 @@ export function createLifecycle(
     if (isCancelled() || store.getState().status === "ready") return;
     if (!despiteFaults && isEssentialUnread(store.getState()))
       return store.setState({ status: "blocked" });
+    // The first action sets the timer back by as much as the clock is behind this.
+    engine.clock.setState(Math.max(Date.now(), lastSeenAt(store.getState().data.timer)));
     store.setState({ status: "ready" });
     foreground.start();
   }

@@ -34,6 +34,12 @@ function movingOut(key: Key, onDisk: Data, data: Data): Identified[] {
 const dropsRecord = (key: Key, onDisk: Data, data: Data): boolean =>
   listAt(onDisk, key).some(({ id }) => !byId(listAt(data, key), id));
 
+/** A disowned block goes after the timer has ended its chain, so that no kill lets that run on. */
+const onlyLosesBlocks = (key: Key, onDisk: Data, data: Data): boolean =>
+  locate(key).collection === "blocks" &&
+  listAt(data, key).length < listAt(onDisk, key).length &&
+  listAt(data, key).every((block) => byId(listAt(onDisk, key), block.id) === block);
+
 /** Nothing is written ahead of the change that it follows from. */
 function prerequisitesOf(key: Key, onDisk: Data, data: Data): readonly Collection[] {
   const { collection } = locate(key);
@@ -55,7 +61,11 @@ export function writeOrder(keys: readonly Key[], onDisk: Data, data: Data): Writ
     const value = valueAt(data, key);
     const moving = changesMonths(key) ? movingOut(key, onDisk, data) : [];
     if (moving.length === 0) {
-      writes.push({ key, value, needs: prerequisitesOf(key, onDisk, data) });
+      (onlyLosesBlocks(key, onDisk, data) ? removals : writes).push({
+        key,
+        value,
+        needs: prerequisitesOf(key, onDisk, data),
+      });
     } else {
       inPlace.push({ key, value: [...listAt(data, key), ...moving], needs: [] });
       removals.push({ key, value, needs: [locate(key).collection] });

@@ -7,6 +7,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { layout } from "@/components/ui/layout";
 import { canExtend, EXTENSION_MIN } from "@/lib/timer/adjustments";
 import { needsConfirm } from "@/lib/timer/controls";
+import { canDiscard } from "@/lib/timer/disown";
 import { chosenDiscipline } from "@/lib/timer/session";
 import { type ActiveTimer, isActive, isInFocus, type Timer } from "@/lib/timer/state";
 import { t } from "@/locales/i18n";
@@ -38,7 +39,9 @@ function SideButtons({ timer }: { timer: ActiveTimer }): ReactNode {
   if (asked && !(isInFocus(timer) && asked.blockId === timer.block.id)) setAsked(null);
 
   function request(ending: Ending): void {
-    if (needsConfirm(timer, Date.now())) setAsked({ ending, blockId: timer.block.id });
+    const mayDiscard = ending === "stop" && canDiscard(timer);
+    if (mayDiscard || needsConfirm(timer, Date.now()))
+      setAsked({ ending, blockId: timer.block.id });
     else commands[ending]();
   }
 

@@ -1,13 +1,15 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Arc, ARC_WIDTH } from "./Arc";
 import { useFullSeconds, useSecondsLeft } from "../hooks/useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
-import { corners, gaps, palette } from "@/constants/theme";
+import { corners, gaps, palette, sizes } from "@/constants/theme";
 import { useProgressToday } from "@/features/stats/useGoal";
+import { canDiscard } from "@/lib/timer/disown";
 import { chosenCadence } from "@/lib/timer/session";
 import { isActive, timedPhaseOf } from "@/lib/timer/state";
 import { countdownText } from "@/lib/wording";
@@ -16,7 +18,9 @@ import { useData } from "@/state/AppProvider";
 
 const SMALLEST = 164;
 const LARGEST = 288;
-const REST_OF_SCREEN = 550;
+const REST_OF_SCREEN = 560;
+/** Three lines of advice, whose place the tag takes in focus. */
+const ADVICE_HEIGHT = 64;
 
 /** The dial cannot grow with the system's text size, so its text grows only this far. */
 const DIAL_TEXT_CAP = 1.2;
@@ -26,10 +30,11 @@ const ONE_LINE_SIZE = 216;
 
 function DialCaption({ size }: { size: number }): ReactNode {
   const cadenceName = useData((data) => data.timer.block?.cadenceName ?? chosenCadence(data).name);
+  const isUnattended = useData((data) => canDiscard(data.timer));
   const { completed, goal } = useProgressToday();
   const text = { variant: "small", color: "quiet", maxFontSizeMultiplier: DIAL_TEXT_CAP } as const;
   const isStacked = size < ONE_LINE_SIZE;
-  return (
+  const caption = (
     <View style={[isStacked ? styles.stack : styles.line, { maxWidth: size * 0.7 }]}>
       <AppText {...text} numberOfLines={1}>
         {cadenceName}
@@ -44,6 +49,16 @@ function DialCaption({ size }: { size: number }): ReactNode {
         <AppText {...text}>{t("timer.goalToday")}</AppText>
       </View>
     </View>
+  );
+  return (
+    <>
+      {caption}
+      {isUnattended && (
+        <AppText {...text} variant="tiny" color="soft" testID="dial-unattended">
+          {t("timer.unattended")}
+        </AppText>
+      )}
+    </>
   );
 }
 
@@ -90,24 +105,18 @@ function Face({ size }: { size: number }): ReactNode {
   );
 }
 
-/** Takes the height that the rest of the screen leaves, between the lines above and below it. */
-export function Dial({ above, below }: { above: ReactNode; below: ReactNode }): ReactNode {
-  // A close guess, so that the dial does not jump when the real measurement arrives.
-  const spareHeight = useWindowDimensions().height - REST_OF_SCREEN;
-  const [size, setSize] = useState(Math.min(Math.max(spareHeight, SMALLEST), LARGEST));
-
-  function fit({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab measures zero.
-    if (layout.width > 0) setSize(Math.floor(Math.min(layout.width, layout.height)));
-  }
-
+/** Its size and place go by the window alone, so that it stays where it is when a block starts. */
+export function Dial({ above }: { above: ReactNode }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const room = height - top - bottom - REST_OF_SCREEN;
+  const size = Math.floor(Math.min(Math.max(room, SMALLEST), LARGEST, width - 2 * gaps.md));
+  const minHeight =
+    (height < sizes.tinyWindow ? sizes.touch : ADVICE_HEIGHT) + Math.max(room - size, 0) / 2;
   return (
-    <View style={styles.group}>
-      {above}
-      <View onLayout={fit} style={styles.room}>
-        <Face size={size} />
-      </View>
-      {below}
+    <View>
+      <View style={[styles.above, { minHeight }]}>{above}</View>
+      <Face size={size} />
     </View>
   );
 }
@@ -115,16 +124,9 @@ export function Dial({ above, below }: { above: ReactNode; below: ReactNode }): 
 const DISC_INSET = ARC_WIDTH + gaps.smd;
 
 const styles = StyleSheet.create({
-  group: { flexGrow: 1, justifyContent: "center", gap: gaps.sm, paddingVertical: gaps.xs },
-  room: {
-    flexGrow: 1,
-    minHeight: SMALLEST,
-    maxHeight: LARGEST,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  above: { justifyContent: "center" },
   stack: { alignItems: "center" },
   line: { flexDirection: "row", gap: gaps.xs },
-  face: { position: "absolute", alignItems: "center", justifyContent: "center" },
+  face: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
   disc: { position: "absolute", inset: DISC_INSET, borderRadius: corners.pill },
 });

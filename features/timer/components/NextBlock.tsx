@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { NextTaskPicker } from "../sheets/NextTaskPicker";
-
 import { AppText } from "@/components/ui/AppText";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { Icon } from "@/components/ui/Icon";
@@ -11,6 +9,9 @@ import { PillButton } from "@/components/ui/Pill";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
 import { CadencePicker } from "@/features/cadences/CadencePicker";
+import { TaskPicker } from "@/features/tasks/TaskPicker";
+import { useTaskProgress } from "@/features/tasks/useTaskTotals";
+import type { Discipline } from "@/lib/records";
 import { chosenCadence, chosenTask } from "@/lib/timer/session";
 import { isActive } from "@/lib/timer/state";
 import { cadenceText, joinWithDot } from "@/lib/wording";
@@ -54,17 +55,48 @@ function Opener({ label, value, isQuiet, ...touchable }: OpenerProps): ReactNode
   );
 }
 
+/** Picks the task of the next block, and leaves a running one as it is. */
+function NextTaskPicker({ onClose }: { onClose: () => void }): ReactNode {
+  const commands = useCommands();
+  const chosen = useData(chosenTask);
+  const timer = useData((data) => data.timer);
+
+  function chooseDiscipline(discipline: Discipline): void {
+    commands.chooseDiscipline(discipline);
+    onClose();
+  }
+
+  return (
+    <TaskPicker
+      title={t(isActive(timer) ? "tasks.next" : "common.task")}
+      chosenId={chosen?.id ?? null}
+      onPick={(task) => {
+        commands.chooseTask(task?.id ?? null);
+        onClose();
+      }}
+      disciplines={
+        isActive(timer)
+          ? { value: timer.discipline, onChange: chooseDiscipline, testID: "next-discipline" }
+          : undefined
+      }
+      onNewTask={onClose}
+      onClose={onClose}
+    />
+  );
+}
+
 /** The task, cadence and discipline of the next block. */
 export function NextBlock({ compact }: { compact: boolean }): ReactNode {
   const commands = useCommands();
   const [open, setOpen] = useState<"tasks" | "cadences" | null>(null);
   const isQuiet = useData((data) => isActive(data.timer));
   const task = useData(chosenTask);
+  const progress = useTaskProgress(task);
   const cadence = useData(chosenCadence);
   const discipline = useData((data) => data.timer.discipline);
 
   return (
-    <View style={layout.tightStack}>
+    <View style={[layout.tightStack, styles.bottom]}>
       <View style={[layout.row, styles.openers]}>
         {isQuiet && (
           <AppText variant="small" color="quiet" style={styles.next}>
@@ -72,7 +104,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
           </AppText>
         )}
         <Opener
-          label={t("common.task")}
+          label={joinWithDot(t("common.task"), task?.discipline, progress)}
           value={task?.title ?? ((isQuiet && discipline) || t("tasks.none"))}
           isQuiet={isQuiet}
           onPress={() => setOpen("tasks")}
@@ -102,6 +134,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  bottom: { marginTop: "auto" },
   openers: { justifyContent: "center" },
   opener: { flex: 1, paddingVertical: gaps.sm, paddingHorizontal: gaps.smd },
   quietOpener: { maxWidth: "42%", flexShrink: 1 },

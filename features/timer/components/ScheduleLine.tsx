@@ -1,13 +1,22 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useClaim } from "../hooks/useClaim";
+import { EarlierStart } from "../sheets/EarlierStart";
 
 import { AppText } from "@/components/ui/AppText";
-import { dayOf, MINUTE, timeOf, startOfMinute } from "@/lib/calendar";
+import { Icon } from "@/components/ui/Icon";
+import { layout } from "@/components/ui/layout";
+import { TextLink } from "@/components/ui/TextLink";
+import { Touchable } from "@/components/ui/Touchable";
+import { gaps, sizes } from "@/constants/theme";
+import { dayOf, MINUTE, startOfMinute, timeOf } from "@/lib/calendar";
 import type { Cadence } from "@/lib/records";
 import { chosenCadence } from "@/lib/timer/session";
 import { isRunning, type Timer } from "@/lib/timer/state";
-import { dayText } from "@/lib/wording";
+import { dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useSlowClock, useClockText, useData } from "@/state/AppProvider";
+import { useClockText, useCommands, useData, useSlowClock } from "@/state/AppProvider";
 
 type TimeText = (instant: number) => string;
 
@@ -30,15 +39,66 @@ function scheduleText(timer: Timer, cadence: Cadence, now: number, timeText: Tim
     : focusText(endsAt, timer.block.breakMin, timeText);
 }
 
+/** While its note is being asked for, the note sheet has the offer. */
+function KeptWorking(): ReactNode {
+  const commands = useCommands();
+  const claim = useClaim();
+  if (!claim || claim.record.prompt) return null;
+  return (
+    <TextLink
+      label={t("timer.keptWorking", { minutes: claim.minutes })}
+      onPress={() => commands.claimOvertime(claim.record.id)}
+      testID="kept-working"
+    />
+  );
+}
+
+/** When the phase ends, and the ways to say that the work began earlier or went on longer. */
 export function ScheduleLine(): ReactNode {
   const timer = useData((data) => data.timer);
   const cadence = useData(chosenCadence);
   const clockText = useClockText();
   // A running phase's line does not move with the clock.
   const minute = useSlowClock((now) => (isRunning(timer) ? 0 : startOfMinute(now)));
+  const [openedFor, setOpenedFor] = useState<string | null>(null);
+  const text = scheduleText(timer, cadence, minute, (instant) => clockText(timeOf(instant)));
+
+  if (timer.phase !== "focus") {
+    return (
+      <View style={[layout.wrap, styles.line]}>
+        <AppText variant="small" color="quiet" centered testID="schedule">
+          {text}
+        </AppText>
+        <KeptWorking />
+      </View>
+    );
+  }
   return (
-    <AppText variant="small" color="quiet" centered testID="schedule">
-      {scheduleText(timer, cadence, minute, (instant) => clockText(timeOf(instant)))}
-    </AppText>
+    <>
+      <Touchable
+        onPress={() => setOpenedFor(timer.block.id)}
+        aria-label={joinWithDot(text, t("timer.earlier.title"))}
+        testID="schedule"
+        style={[layout.row, styles.line]}
+      >
+        <AppText variant="small" color="quiet" centered>
+          {text}
+        </AppText>
+        <Icon name="chevron-down" size={14} />
+      </Touchable>
+      {openedFor === timer.block.id && (
+        <EarlierStart timer={timer} onClose={() => setOpenedFor(null)} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: sizes.touch,
+    marginVertical: -gaps.xs,
+    justifyContent: "center",
+    alignItems: "center",
+    alignContent: "center",
+  },
+});

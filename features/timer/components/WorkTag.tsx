@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
-import { NextTaskPicker } from "../sheets/NextTaskPicker";
 import { WorkSwitcher } from "../sheets/WorkSwitcher";
 
 import { AppText } from "@/components/ui/AppText";
@@ -11,41 +9,19 @@ import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { corners, gaps } from "@/constants/theme";
-import type { Data } from "@/lib/data";
+import { useTaskProgress } from "@/features/tasks/useTaskTotals";
 import { findById } from "@/lib/months";
-import type { Task, Work } from "@/lib/records";
-import { totalsOnTask } from "@/lib/taskTotals";
-import { chosenTask, nextBlock } from "@/lib/timer/session";
-import { isActive, isInFocus } from "@/lib/timer/state";
+import { type ActiveTimer, isInFocus } from "@/lib/timer/state";
 import { taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useData, useStoreState } from "@/state/AppProvider";
-import { isLoaded, selectHistory } from "@/state/selectors";
+import { useData } from "@/state/AppProvider";
 
-/** The running block's work, or else the next block's. An idle Timer shows a discipline as chips. */
-function shownWork(data: Data): Work | null {
-  const { timer } = data;
-  if (!isActive(timer) && !chosenTask(data)) return null;
-  const work = isInFocus(timer) ? timer.block : nextBlock(data);
-  return work && { taskId: work.taskId, discipline: work.discipline };
-}
-
-function Progress({ task }: { task: Task }): ReactNode {
-  const done = useStoreState((state) => {
-    const history = selectHistory(state);
-    return isLoaded(history) ? totalsOnTask(history, task.id).completed : null;
-  });
-  if (done === null) return null;
-  return (
-    <AppText variant="small" color="quiet" capped style={styles.rigid}>
-      {`${done}/${task.estimateBlocks}`}
-    </AppText>
-  );
-}
-
-function Tag({ work, onPress }: { work: Work; onPress: () => void }): ReactNode {
-  const task = useData((data) => findById(data.tasks, work.taskId));
-  const title = useData((data) => work.taskId && taskTitle(data.tasks, work.taskId));
+function Tag({ timer, onPress }: { timer: ActiveTimer; onPress: () => void }): ReactNode {
+  const { taskId, discipline } = timer.block;
+  const task = useData((data) => findById(data.tasks, taskId));
+  const title = useData((data) => taskId && taskTitle(data.tasks, taskId));
+  const progress = useTaskProgress(task);
+  const isDone = task?.status === "done";
   return (
     <Touchable
       onPress={onPress}
@@ -54,40 +30,42 @@ function Tag({ work, onPress }: { work: Work; onPress: () => void }): ReactNode 
       style={styles.area}
     >
       <View style={[layout.card, layout.row, styles.tag]}>
-        <DisciplineDot discipline={work.discipline} />
+        {isDone ? (
+          <Icon name="check-circle" color="good" size={16} />
+        ) : (
+          <DisciplineDot discipline={discipline} />
+        )}
         <AppText variant="label" color="soft" capped style={styles.rigid}>
-          {work.discipline}
+          {isDone ? t("tasks.filter.done") : discipline}
         </AppText>
         {title && (
           <AppText variant="strong" numberOfLines={1} capped>
             {title}
           </AppText>
         )}
-        {task && <Progress task={task} />}
+        {task && (
+          <AppText variant="label" color={isDone ? "accent" : "quiet"} capped style={styles.rigid}>
+            {isDone ? t("timer.switch.invite") : progress}
+          </AppText>
+        )}
         <Icon name="chevron-down" size={16} />
       </View>
     </Touchable>
   );
 }
 
+/** What the running block is for. */
 export function WorkTag(): ReactNode {
-  const work = useData(useShallow(shownWork));
   const timer = useData((data) => data.timer);
-  const focusId = isInFocus(timer) ? timer.block?.id : undefined;
   // A switch lapses with the focus that it was meant for.
-  const [opened, setOpened] = useState<{ focusId?: string } | null>(null);
-  if (opened && opened.focusId !== focusId) setOpened(null);
-  const close = (): void => setOpened(null);
-
+  const [openedFor, setOpenedFor] = useState<string | null>(null);
+  if (!isInFocus(timer)) return null;
   return (
     <>
-      {work && <Tag work={work} onPress={() => setOpened({ focusId })} />}
-      {opened &&
-        (focusId && isActive(timer) ? (
-          <WorkSwitcher timer={timer} onClose={close} />
-        ) : (
-          <NextTaskPicker onClose={close} />
-        ))}
+      <Tag timer={timer} onPress={() => setOpenedFor(timer.block.id)} />
+      {openedFor === timer.block.id && (
+        <WorkSwitcher timer={timer} onClose={() => setOpenedFor(null)} />
+      )}
     </>
   );
 }

@@ -2,13 +2,16 @@ import type { ReactNode } from "react";
 
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { SECOND, workdayOf } from "@/lib/calendar";
 import { minutesOf } from "@/lib/history";
 import { canFinishNow } from "@/lib/timer/adjustments";
 import { isPlanMet } from "@/lib/timer/blocks";
+import { isLongPause } from "@/lib/timer/controls";
 import { canDiscard } from "@/lib/timer/disown";
-import { type ActiveTimer, focusedSecs } from "@/lib/timer/state";
+import { type ActiveTimer, elapsedMs } from "@/lib/timer/state";
+import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClock, useCommands } from "@/state/AppProvider";
+import { useClock, useCommands, useData, useToday } from "@/state/AppProvider";
 
 export type Ending = "skip" | "stop";
 
@@ -21,21 +24,29 @@ interface Props {
 /** What Stop and Skip ask in focus. The timer runs on beneath it. */
 export function EndingQuestion({ timer, ending, onClose }: Props): ReactNode {
   const commands = useCommands();
-  const minutes = useClock((now) => minutesOf({ focusSecs: focusedSecs(timer, now) }));
+  const minutes = useClock((now) => minutesOf({ focusSecs: elapsedMs(timer, now) / SECOND }));
   const canFinish = useClock((now) => canFinishNow(timer, now));
   const counts = useClock((now) => isPlanMet(timer, now));
+  const startsBreak = useClock((now) => canFinish && !isLongPause(timer, now));
+  const day = useData(({ settings }) => workdayOf(timer.block, settings));
+  const goal =
+    day === useToday()
+      ? t("timer.confirm.today")
+      : t("timer.confirm.day", { day: dayText(day, "EEEE d MMM") });
   const answer = (command: () => void) => (): void => {
     onClose();
     command();
   };
   const shortOfPlan = canFinish ? "canFinish" : "stopped";
+  const message = t(`timer.confirm.${counts ? "finished" : shortOfPlan}`, {
+    goal,
+    ending: t(`timer.${ending}`),
+  });
 
   return (
     <ConfirmSheet
       title={t(`timer.confirm.${ending}`)}
-      message={t(`timer.confirm.${counts ? "finished" : shortOfPlan}`, {
-        ending: t(`timer.${ending}`),
-      })}
+      message={startsBreak ? `${message} ${t("timer.confirm.startsBreak")}` : message}
       confirmLabel={t(`timer.${ending}`)}
       cancelLabel={t("timer.confirm.cancel")}
       onConfirm={answer(commands[ending])}

@@ -1,15 +1,16 @@
 // What the note sheet offers besides the note.
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+
+import { useClaim } from "../hooks/useClaim";
 
 import { Checkbox } from "@/components/forms/Checkbox";
 import { layout } from "@/components/ui/layout";
 import { PillButton } from "@/components/ui/Pill";
 import { findById } from "@/lib/months";
 import type { Block } from "@/lib/records";
-import { overtimeSecs } from "@/lib/timer/overtime";
 import { t } from "@/locales/i18n";
-import { useClock, useCommands, useData } from "@/state/AppProvider";
+import { useCommands, useData } from "@/state/AppProvider";
 
 /** It acts at once, so the task is done however the sheet is left. */
 function TaskDone({ taskId }: { taskId: string | null }): ReactNode {
@@ -35,12 +36,11 @@ function TaskDone({ taskId }: { taskId: string | null }): ReactNode {
 
 function KeptWorking({ block, onClaimed }: Pick<Props, "block" | "onClaimed">): ReactNode {
   const commands = useCommands();
-  const data = useData((all) => all);
-  const minutes = useClock((now) => Math.floor(overtimeSecs(data, block, now) / 60));
-  if (minutes === 0) return null;
+  const claim = useClaim();
+  if (claim?.record.id !== block.id) return null;
   return (
     <PillButton
-      label={t("note.keptWorking", { minutes })}
+      label={t("note.keptWorking", { minutes: claim.minutes })}
       icon="plus"
       onPress={() => {
         commands.claimOvertime(block.id);
@@ -68,7 +68,7 @@ export function NoteExtras({ block, waiting, hasNote, onDropped, onClaimed }: Pr
     command();
   };
   return (
-    <View style={[layout.wrap, styles.row]}>
+    <View style={[layout.wrap, layout.apart]}>
       <TaskDone taskId={block.taskId} />
       <KeptWorking block={block} onClaimed={onClaimed} />
       {!hasNote && block.prompt === "unattended" && (
@@ -88,7 +88,3 @@ export function NoteExtras({ block, waiting, hasNote, onDropped, onClaimed }: Pr
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: "center", justifyContent: "space-between" },
-});

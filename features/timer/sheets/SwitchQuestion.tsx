@@ -4,14 +4,15 @@ import { Checkbox } from "@/components/forms/Checkbox";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Sheet } from "@/components/ui/Sheet";
+import { SECOND } from "@/lib/calendar";
 import { minutesOf } from "@/lib/history";
 import { findById } from "@/lib/months";
 import type { Work } from "@/lib/records";
 import type { SwitchScope } from "@/lib/timer/adjustments";
-import { type ActiveTimer, focusedSecs } from "@/lib/timer/state";
+import { type ActiveTimer, elapsedMs, focusedSecs } from "@/lib/timer/state";
 import { workLabel } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClock, useCommands, useData } from "@/state/AppProvider";
+import { useClock, useClockText, useCommands, useData } from "@/state/AppProvider";
 
 interface Props {
   timer: ActiveTimer;
@@ -24,6 +25,9 @@ export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
   const commands = useCommands();
   const tasks = useData((data) => data.tasks);
   const minutes = useClock((now) => minutesOf({ focusSecs: focusedSecs(timer, now) }));
+  const whole = useClock((now) => minutesOf({ focusSecs: elapsedMs(timer, now) / SECOND }));
+  const clockText = useClockText();
+  const hasParts = timer.block.partsSecs > 0;
   const [isDone, setDone] = useState(false);
   const oldTask = findById(tasks, timer.block.taskId);
   const work = workLabel(tasks, timer.block);
@@ -42,7 +46,11 @@ export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
         testID="switch-now"
       />
       <ActionButton
-        label={t("timer.switch.wholeBlock")}
+        label={
+          hasParts
+            ? t("timer.switch.since", { time: clockText(timer.block.time) })
+            : t("timer.switch.wholeBlock")
+        }
         onPress={() => answer("wholeBlock")}
         testID="switch-whole"
       />
@@ -56,7 +64,7 @@ export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
       footer={buttons}
     >
       <AppText variant="small" color="quiet">
-        {t("timer.switch.spent", { minutes, work })}
+        {t(hasParts ? "timer.switch.spentOf" : "timer.switch.spent", { minutes, whole, work })}
       </AppText>
       {oldTask?.status === "open" && oldTask.id !== to.taskId && (
         <Checkbox

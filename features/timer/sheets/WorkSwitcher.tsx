@@ -33,7 +33,9 @@ export function WorkSwitcher({
   const [step, setStep] = useState<Step>({ name: "picking" });
   const { taskId, discipline } = timer.block;
 
-  function pick(to: Work): void {
+  function pick(picked: Work): void {
+    // Its own task is no switch, even if that has been given another discipline since.
+    const to = taskId !== null && picked.taskId === taskId ? { taskId, discipline } : picked;
     const isSame = to.taskId === taskId && to.discipline === discipline;
     if (!isSame && canSplit(timer, Date.now())) return setStep({ name: "asking", to });
     commands.switchWork(to, "wholeBlock");
@@ -58,7 +60,7 @@ export function WorkSwitcher({
           onPick={(task) => pick(task ? workOf(task) : { taskId: null, discipline })}
           disciplines={{
             value: discipline,
-            onChange: (picked) => pick({ taskId: null, discipline: picked }),
+            onChange: (other) => pick({ taskId: null, discipline: other }),
             testID: "discipline",
           }}
           onNewTask={() => setStep({ name: "addingTask", chosenBefore: chosen })}
