@@ -4,15 +4,16 @@ import { expect, test } from "./app";
 
 import { history } from "@/__tests__/support/factories";
 import { contentsOf } from "@/lib/backup/contents";
-import { writeBackup } from "@/state/backup/writer";
+import { writeBackup } from "@/state/backup/format";
 
 const TODAY = "2027-01-06";
 
 const backupWith = (blocks) =>
-  writeBackup(
-    { ...contentsOf(history(blocks, TODAY)), savedAt: "2027-01-05T12:30:00.000Z", missing: [] },
-    async () => {},
-  );
+  writeBackup({
+    ...contentsOf(history(blocks, TODAY)),
+    savedAt: "2027-01-05T12:30:00.000Z",
+    missing: [],
+  });
 
 const storedRecords = (app) =>
   app.page.evaluate(() =>
@@ -49,9 +50,7 @@ test("a downloaded backup brings everything back after Delete all", async ({ app
   await app.pickFile(await readFile(await download.path()), "stats-restore-backup");
   await expect(app.id("restore-blocks")).toHaveText("301 new");
   await app.press("confirm");
-  await expect(app.id("restore-blocks")).toHaveText("301 added");
-  await expect(app.id("toast")).toHaveCount(0);
-  await app.press("restore-done");
+  await expect(app.page.getByTestId("toast")).toHaveText(/Backup restored/);
   await expect(app.id("streak")).toBeVisible();
   expect(await storedRecords(app)).toEqual(before);
 });
@@ -64,14 +63,16 @@ test("ten years do not fit: the newest months come in, and the timer still saves
   await app.workBlock("Mine");
   const [mine] = await storedRecords(app);
   await app.press("tab-settings");
-  await app.pickFile(await backupWith(30_000));
-  await app.press("confirm");
-  await expect(app.id("restore-notice")).toContainText(/does not fit.*blocks from \w+ 202\d on/, {
+  await app.pickFile(backupWith(30_000));
+  await expect(app.id("restore-notice")).toContainText(/Not all of it fits.*from \w+ 202\d on/, {
     timeout: 30_000,
   });
-  await expect(app.id("restore-blocks")).toHaveText(/^[\d,]+ added · [\d,]+ left out$/);
+  await expect(app.id("restore-blocks")).toHaveText(/^[\d,]+ new · [\d,]+ left out$/);
 
-  await app.press("restore-done", "tab-timer");
+  await app.press("confirm");
+  await expect(app.id("toast")).toContainText("Backup restored.");
+  await app.page.evaluate(() => localStorage.setItem("a month", "x".repeat(110_000)));
+  await app.press("tab-timer");
   await app.workBlock("Still saved");
   await expect(app.id("toast")).toBeHidden();
   expect(await storedRecords(app)).toEqual(
@@ -87,7 +88,7 @@ test("a cancel shows nothing, and a bad file gets its cause and changes nothing"
   await app.settle();
   await expect(app.page.getByRole("dialog")).toBeHidden();
 
-  const text = await backupWith(20);
+  const text = backupWith(20);
   const nested = "[".repeat(100_000) + "]".repeat(100_000);
   for (const [content, cause] of [
     [text.slice(0, 2000), "cut off"],
@@ -109,10 +110,8 @@ test("a backup is restored by keyboard alone", async ({ app }) => {
   await keyboard.press("Enter");
   await (await chooser).setFiles("__tests__/fixtures/backup-schema-2.json");
 
-  for (const testID of ["confirm", "restore-done"]) {
-    await app.id(testID).waitFor();
-    await app.operate(testID);
-  }
+  await app.id("confirm").waitFor();
+  await app.operate("confirm");
   // The file's last block has no note yet.
   await expect(app.id("note-input")).toBeFocused();
   expect(await storedRecords(app)).not.toEqual([]);

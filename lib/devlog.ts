@@ -1,5 +1,6 @@
 import type { Day } from "./calendar";
 import { blocksOn, type History, minutesOf, totalMinutes } from "./history";
+import { oneLine } from "./text";
 import { taskTitle } from "./wording";
 
 /** Characters that are markup only where they stand, so that ordinary text gains no backslash. */
@@ -18,7 +19,7 @@ const MARKUP = new RegExp(
 
 /** Escapes one line of text so that, in the middle of a Markdown line, it renders as typed. */
 export function escapeMarkdown(text: string): string {
-  const escaped = text.replace(MARKUP, "\\$&");
+  const escaped = oneLine(text).replace(MARKUP, "\\$&");
   return text.includes("](") ? escaped.replace(/[[\]]/g, "\\$&") : escaped;
 }
 

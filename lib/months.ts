@@ -1,5 +1,5 @@
 import type { Day } from "./calendar";
-import { byId, type Identified, withoutRecord, withRecord } from "./lists";
+import { byId, type Identified, oldestFirst, withoutRecord, withRecord } from "./lists";
 import { memoizeWeak } from "./memoize";
 
 /**
@@ -87,6 +87,20 @@ export function upsert<T extends MonthlyRecord>(months: ByMonth<T>, record: T): 
   const old = findById(months, record.id);
   const hasMoved = old && homeMonthOf(old) !== homeMonthOf(record);
   return withAtHome(hasMoved ? remove(months, record.id) : months, record);
+}
+
+/** The same for many: `records` are filed by month, and take the place of those `replaced`. */
+export function upsertAll<T extends MonthlyRecord>(
+  months: ByMonth<T>,
+  records: ByMonth<T>,
+  replaced: readonly T[],
+): ByMonth<T> {
+  const result = { ...months };
+  for (const [month, old] of Object.entries(groupByMonth(replaced)))
+    result[month] = (months[month] ?? []).filter(({ id }) => !byId(old, id));
+  for (const [month, added] of Object.entries(records))
+    result[month] = result[month] ? [...result[month], ...added].sort(oldestFirst) : added;
+  return result;
 }
 
 function withStraysAtHome<T extends MonthlyRecord>(months: ByMonth<T>): ByMonth<T> {

@@ -6,7 +6,7 @@ import { bell } from "./alerts/bell";
 import { uses24HourClock } from "./clockStyle";
 import { backupFiles } from "./files/backupFile";
 import { lockScreen } from "./lockScreen/lockScreen";
-import { confirmBeforeClosing, storage } from "./storage";
+import { confirmBeforeClosing, storage, storageRoom } from "./storage";
 import type { Device } from "./types";
 
 const KEEP_AWAKE_TAG = "focus-timer";
@@ -15,6 +15,7 @@ export const device: Device = {
   alerts,
   tray,
   storage,
+  storageRoom,
   files: backupFiles,
   bell,
   lockScreen,

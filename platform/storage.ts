@@ -4,6 +4,9 @@ import type { KeyValueStorage, Unsubscribe } from "./types";
 
 export const storage: KeyValueStorage = AsyncStorage;
 
+/** The largest backup is half of what Android is allowed, and iOS has no limit. */
+export const storageRoom = (): number => Infinity;
+
 /** Takes the storage from any other copy of the app. A phone runs only one. */
 export const claimStorage = (): void => undefined;
 

@@ -48,6 +48,15 @@ export const storage: KeyValueStorage = {
   },
 };
 
+/** What browsers allow an origin, in characters. */
+const QUOTA = 5 * 1024 * 1024;
+
+export const storageRoom = (): number =>
+  Object.entries(localStorage).reduce(
+    (room, [key, value]) => room - key.length - value.length,
+    QUOTA,
+  );
+
 export const claimStorage = (): void => setOwner(Math.random().toFixed(12));
 
 export function watchStorageOwner(listener: (isOwner: boolean) => void): Unsubscribe {

@@ -1,5 +1,3 @@
-import type { BackupFiles } from "./files/backupTypes";
-
 import type { Tone } from "@/lib/records";
 
 export type Permission = "granted" | "denied" | "undetermined";
@@ -79,6 +77,24 @@ export interface LockScreen {
   show: (cards: readonly LockScreenCard[]) => Promise<void>;
 }
 
+export interface PickedFile {
+  /** In bytes. */
+  size: number;
+  /** Null if the system finds that it is no text. */
+  text: () => Promise<string | null>;
+  /** Removes any copy that picking has made. */
+  release: () => void;
+}
+
+export interface BackupFiles {
+  /** A phone writes the file itself. A browser starts a download, and never learns how it ends. */
+  confirmsSaving: boolean;
+  /** Saves `name`.json where the user says. Resolves to false if they cancel. */
+  save: (name: string, text: string) => Promise<boolean>;
+  /** Resolves to null if the user cancels. */
+  pick: () => Promise<PickedFile | null>;
+}
+
 export interface Presence {
   isInFront: () => boolean;
   onChange: (listener: () => void) => Unsubscribe;
@@ -89,6 +105,8 @@ export interface Device {
   alerts: AlertScheduler;
   tray: AlertTray;
   storage: KeyValueStorage;
+  /** How many more characters the storage holds. */
+  storageRoom: () => number;
   files: BackupFiles;
   bell: Bell;
   lockScreen: LockScreen;

@@ -5,9 +5,9 @@ import { type App, createApp } from "./app";
 import type { Commands } from "./commands";
 import type { StoreState } from "./store";
 
-import type { Day } from "@/lib/calendar";
+import { type Day, dayOf, timeOf } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
-import { clockText } from "@/lib/wording";
+import { clockText, dayText } from "@/lib/wording";
 import { device } from "@/platform/device";
 import { claimStorage, watchStorageOwner } from "@/platform/storage";
 
@@ -77,4 +77,10 @@ export const useSlowClock = <T,>(select: (now: number) => T): T =>
 export function useClockText(): (time: string) => string {
   const uses24HourClock = useStoreState((state) => state.uses24HourClock);
   return (time) => clockText(time, uses24HourClock);
+}
+
+/** Writes an instant as a date and a time in the phone's style. */
+export function useInstantText(): (instant: string) => string {
+  const timeText = useClockText();
+  return (instant) => `${dayText(dayOf(Date.parse(instant)))}, ${timeText(timeOf(instant))}`;
 }

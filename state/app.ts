@@ -1,8 +1,7 @@
 import { type AlertPermission, createAlertPermission } from "./alerts/permission";
 import { createRinger, type Ringer } from "./alerts/ringer";
 import { createSystemSync } from "./alerts/systemSync";
-import { createRestoreFlow, type RestoreFlow } from "./backup/restoreFlow";
-import { type BackupResult, saveBackup } from "./backup/save";
+import { type Backups, createBackups } from "./backup/backups";
 import { type Commands, createCommands } from "./commands";
 import { createEngine, type Engine } from "./engine/engine";
 import { createForeground } from "./lifecycle/foreground";
@@ -19,7 +18,7 @@ export interface App {
   permission: AlertPermission;
   ringer: Ringer;
   lifecycle: Lifecycle;
-  backups: { flow: RestoreFlow; save: (isAbandoned: () => boolean) => Promise<BackupResult> };
+  backups: Backups;
 }
 
 export function createApp(device: Device): App {
@@ -30,17 +29,6 @@ export function createApp(device: Device): App {
   const commands = createCommands(store, engine, permission);
   const foreground = createForeground(device, store, engine, permission, commands);
   const lifecycle = createLifecycle(device, store, engine, foreground);
-  const host = { store, engine, lifecycle };
-  return {
-    store,
-    engine,
-    commands,
-    permission,
-    ringer,
-    lifecycle,
-    backups: {
-      flow: createRestoreFlow(host, device.files),
-      save: (isAbandoned) => saveBackup(host, device.files, isAbandoned),
-    },
-  };
+  const backups = createBackups(device, store, engine, lifecycle);
+  return { store, engine, commands, permission, ringer, lifecycle, backups };
 }

@@ -31,6 +31,8 @@ export interface StoreState extends LoadState, AlertState {
   today: Day;
   calendarDay: Day;
   uses24HourClock: boolean;
+  /** How often all data was deleted. What a screen said of the earlier data goes with it. */
+  erasures: number;
 }
 
 export type Store = StoreApi<StoreState>;
@@ -55,10 +57,21 @@ export const createAppStore = (): Store =>
     today: dayOf(Date.now()),
     calendarDay: dayOf(Date.now()),
     uses24HourClock: true,
+    erasures: 0,
   }));
 
 export type Toast =
-  "saveFailed" | "storageFull" | "full" | "eraseFailed" | "erased" | "bellFailed" | "shareFailed";
+  | "saveFailed"
+  | "storageFull"
+  | "full"
+  | "eraseFailed"
+  | "erased"
+  | "restored"
+  | "bellFailed"
+  | "shareFailed";
+
+/** Good news, which the next change of the data outdates. */
+export const SUCCESS_TOASTS: readonly Toast[] = ["erased", "restored"];
 
 export function setToast(store: Store, toast: Toast, shown: boolean): void {
   const { toasts } = store.getState();

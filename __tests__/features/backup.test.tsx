@@ -1,12 +1,16 @@
 import { Buffer } from "node:buffer";
 
+import { Platform } from "react-native";
+
 import { backupOf, edited } from "../support/backups";
+import { A, crunch, worked } from "../support/crunch";
 import { byMonth, finishedBlock, history } from "../support/factories";
-import { cachedFiles, files, resetFiles, savedFiles } from "../support/files";
+import { cachedFiles, files, ownFiles, resetFiles, savedFiles } from "../support/files";
 import { phone } from "../support/phone";
-import { blocksOnDisk, kill, seed } from "../support/process";
+import { blocksOnDisk, kill, onDisk, seed } from "../support/process";
 import {
   dial,
+  get,
   has,
   openApp,
   press,
@@ -20,6 +24,9 @@ import {
 } from "../support/screens";
 import { at, TODAY } from "../support/time";
 
+import { saveNote } from "@/lib/edits/blocks";
+import { setTaskStatus } from "@/lib/edits/tasks";
+
 jest.mock("expo-file-system", () => jest.requireActual("../support/files").fileSystem);
 jest.mock("expo-document-picker", () => jest.requireActual("../support/files").documentPicker);
 
@@ -27,7 +34,7 @@ beforeEach(resetFiles);
 
 const NAME = "game-dev-focus-timer-backup-2027-01-06";
 
-/** Long work lets the screen draw between its slices. */
+/** Until a picker or a sheet has slid away. */
 async function finish() {
   for (let slice = 0; slice < 8; slice++) await wait(200);
 }
@@ -126,21 +133,22 @@ describe("Save a backup", () => {
 });
 
 describe("Restore from a backup", () => {
-  test.each(["tasks", "stats"])("the empty %s screen leads to preview and result", async (tab) => {
-    const text = await oldPhonesBackup(history(40, TODAY));
-    await openApp(`/${tab}`);
-    await pick(text, `${tab}-restore-backup`);
-    expect(textOf("restore-date")).toMatch(/^Saved Wed 6 Jan 2027, 09:00\./);
-    expect(tally()).toEqual(["40 new", "8 new", "From the backup"]);
-    expect([blocksOnDisk(), cachedFiles()]).toEqual([[], {}]);
+  test.each(["tasks", "stats"])(
+    "the empty %s screen leads to the preview, and to the data",
+    async (tab) => {
+      const text = await oldPhonesBackup(history(40, TODAY));
+      await openApp(`/${tab}`);
+      await pick(text, `${tab}-restore-backup`);
+      expect(textOf("restore-date")).toMatch(/^Saved Wed 6 Jan 2027, 09:00\./);
+      expect(tally()).toEqual(["40 new", "8 new", "8 the same"]);
+      expect([blocksOnDisk(), cachedFiles()]).toEqual([[], {}]);
 
-    await pressAndFinish("confirm");
-    expect(screen.getByText("Backup restored")).toBeOnTheScreen();
-    expect(tally()).toEqual(["40 added", "8 added", "From the backup"]);
-    await press("restore-done");
-    expect([has("sheet"), has(`${tab}-restore-backup`)]).toEqual([false, false]);
-    expect(has(tab === "tasks" ? "task-row" : "streak")).toBe(true);
-  });
+      await pressAndFinish("confirm");
+      expect([textOf("toast"), blocksOnDisk().length]).toEqual(["Backup restored.", 40]);
+      expect([has("sheet"), has(`${tab}-restore-backup`)]).toEqual([false, false]);
+      expect(has(tab === "tasks" ? "task-row" : "streak")).toBe(true);
+    },
+  );
 
   test("the preview counts what is new, here and unreadable, and Cancel changes nothing", async () => {
     const data = history(40, TODAY);
@@ -149,7 +157,7 @@ describe("Restore from a backup", () => {
     await openApp("/settings");
     const disk = new Map(phone.disk);
     await pick(edited(text, ({ blocks }) => (blocks[39].day = "2027-02-30")));
-    expect(tally()).toEqual(["29 new · 10 already here · 1 cannot be read", "8 new", "Yours stay"]);
+    expect(tally()).toEqual(["29 new · 10 the same · 1 cannot be read", "8 new", "8 the same"]);
     expect(textOf("restore-notice")).toMatch(/^Some records will be left out: a date/);
     await press("cancel");
     expect([has("sheet"), phone.disk]).toEqual([false, disk]);
@@ -160,7 +168,6 @@ describe("Restore from a backup", () => {
     await openApp("/settings");
     await pick(text);
     await pressAndFinish("confirm");
-    await press("restore-done");
     await pick(text);
     expect(screen.getByText("Nothing new to restore")).toBeOnTheScreen();
     await press("confirm");
@@ -175,27 +182,50 @@ describe("Restore from a backup", () => {
     for (const [content, cause] of [
       [Buffer.alloc(65 * 1024 * 1024), "The file is over 64 MB"],
       [new Error("The provider is offline"), "The file could not be opened."],
-      ["# Devlog 2027-01-06\n", "This is a day's devlog"],
+      ["# Devlog 2027-01-06\n", "This is a devlog"],
+      [
+        Buffer.from("ffd8ffe000104a464946", "hex"),
+        "This is not a backup. Look for a file with a name like game-dev",
+      ],
     ]) {
       await pick(content);
       expect(textOf("restore-notice")).toContain(cause);
       await press("restore-done");
     }
-    expect([files.reads, cachedFiles()]).toEqual([1, {}]);
+    expect([files.reads, cachedFiles()]).toEqual([2, {}]);
+    // Android reads the user's own file, and leaves it.
+    expect(Object.keys(ownFiles())).toHaveLength(Platform.OS === "android" ? 3 : 0);
   });
 
-  test("a full storage is named, with what was left out", async () => {
+  test("a later backup shows what differs, and the file's versions can be taken", async () => {
+    const later = setTaskStatus(
+      saveNote(crunch({ dueIn: 9 }), worked(A, 1, 100).id, "Later"),
+      A.id,
+      "done",
+      at("08:00"),
+    );
+    const text = await oldPhonesBackup(later);
+    seed(crunch());
+    await openApp("/settings");
+    await pick(text);
+    expect(screen.getByText("3 differ from what is here")).toBeOnTheScreen();
+    expect(get("restore-keep-mine")).toBeChecked();
+    await press("restore-keep-file");
+    await pressAndFinish("confirm");
+    expect(onDisk("projects")[0].milestoneDate).toBe("2027-01-15");
+    expect(blocksOnDisk().map(({ note }) => note)).toContain("Later");
+  });
+
+  test("a storage that turns out to be full gets the ordinary message", async () => {
     const text = await oldPhonesBackup(history(40, TODAY));
     await openApp("/settings");
     await pick(text);
     phone.isDiskFull = true;
     await pressAndFinish("confirm");
-    expect(screen.getByText("Nothing was restored")).toBeOnTheScreen();
-    expect(textOf("restore-notice")).toContain("does not fit");
-    expect([textOf("restore-blocks"), has("toast")]).toEqual(["40 left out", false]);
+    expect(textOf("toast")).toMatch(/^Storage is full/);
   });
 
-  test("a block that ends behind the picker, and a restored prompt, wait for the result", async () => {
+  test("a block that ends behind the picker, and a restored prompt, wait for the restore", async () => {
     const unanswered = finishedBlock(at("17:00", "2027-01-05"), { prompt: "note" });
     const text = await oldPhonesBackup({ blocks: byMonth([unanswered]) });
     await openApp();
@@ -208,9 +238,8 @@ describe("Restore from a backup", () => {
 
     await settle(() => answer(text));
     await finish();
+    expect([textOf("restore-blocks"), has("note-input")]).toEqual(["1 new", false]);
     await pressAndFinish("confirm");
-    expect([textOf("restore-blocks"), has("note-input")]).toEqual(["1 added", false]);
-    await pressAndFinish("restore-done");
     expect(screen.getByText("Keep all 2 blocks, no notes")).toBeOnTheScreen();
     await press(screen.getByText("Keep all 2 blocks, no notes"));
     await press("tab-timer");

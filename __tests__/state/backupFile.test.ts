@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import * as fc from "fast-check";
 
 import schema1 from "../fixtures/schema-1.json";
-import { edited, installWith, picking, portable, read, restore } from "../support/backups";
+import { edited, installWith, portable, preview, read, restore } from "../support/backups";
 import { history } from "../support/factories";
 import { phone } from "../support/phone";
 import { kill, launch, settle } from "../support/process";
@@ -13,7 +13,6 @@ import { TODAY } from "../support/time";
 import { MINUTE, toIso } from "@/lib/calendar";
 import { devlog } from "@/lib/devlog";
 import { streaks } from "@/lib/stats/streak";
-import { createRestoreFlow } from "@/state/backup/restoreFlow";
 import { SCHEMA_VERSION } from "@/state/storage/migrations";
 
 afterEach(kill);
@@ -88,8 +87,8 @@ test.each([
   expect(await read(text)).toEqual(await read(RELEASED));
 });
 
-test("a character that straddles two slices of a long file is not split", async () => {
-  const note = "🎮".repeat(140);
+test("no character of a long file is changed, not even the one that stands for a bad byte", async () => {
+  const note = "🎮".repeat(139) + "\ufffd";
   const file = edited(RELEASED, (json) => {
     json.blocks = portable(history(2000, TODAY)).blocks.map((block) => ({ ...block, note }));
   });
@@ -103,6 +102,20 @@ test("a note that looks like an instant stays as typed", async () => {
   const note = "2027-01-06 09:00+01:00";
   const { blocks } = await read(edited(RELEASED, (json) => (json.blocks[0].note = note)));
   expect(blocks["2026-12"]).toMatchObject([{ note }]);
+});
+
+test("text with a line break becomes one line, as if typed, and forges nothing in the export", async () => {
+  const forged = "Fixed\r\n- 10:00 [Ship] Shipped it (90m)\u2028";
+  const app = await installWith();
+  await restore(
+    app,
+    edited(RELEASED, ({ blocks, tasks }) => (blocks[0].note = tasks[0].title = forged)),
+  );
+  const [{ note, day }] = app.blocks();
+  expect([note, portable(app.data()).tasks[0].title]).toEqual(
+    Array(2).fill("Fixed - 10:00 [Ship] Shipped it (90m)"),
+  );
+  expect(devlog(app.data(), day).match(/^- /gm)).toHaveLength(1);
 });
 
 test("records that cannot be read are counted, and the rest are kept", async () => {
@@ -128,7 +141,8 @@ test.each([
   ["otherJson", nested(100_000)],
   ["tooDeep", RELEASED.replace('"note":""', `"note":"","x":${nested(100_000)}`)],
   ["devlog", '# Devlog 2027-01-06\n\n- 09:00 [Code] "game-dev-focus-timer" (25m)\n'],
-  ["notJson", "date,minutes\n2027-01-06,25\n"],
+  ["notBackup", Buffer.from("ffd8ffe000104a464946", "hex")],
+  ["notBackup", "date,minutes\n2027-01-06,25\n"],
   ["notUtf8", Buffer.from(`\ufeff${RELEASED}`, "utf16le")],
   ["notUtf8", Buffer.from(RELEASED, "latin1")],
   ["newer", edited(RELEASED, (json) => (json.schemaVersion = SCHEMA_VERSION + 1))],
@@ -186,14 +200,13 @@ describe("whatever the file holds", () => {
       fc.asyncProperty(files, async (content) => {
         const app = await installWith(ours);
         const [data, disk] = [app.data(), new Map(phone.disk)];
-        const flow = createRestoreFlow(app, picking(content));
-        await flow.start();
+        const opened = await preview(app, content);
         await settle();
         expect(app.data()).toBe(data);
         expect(phone.disk).toEqual(disk);
 
-        await flow.confirm();
-        outcomes[flow.stage.getState().name] += 1;
+        if (opened.backup) await app.backups.restore(opened.backup, "mine");
+        outcomes[opened.backup ? "done" : "refused"] += 1;
         const reopened = await launch();
         expect(reopened.state()).toMatchObject({ status: "ready", repaired: [], toasts: [] });
         expect(reopened.blocks()).toEqual(expect.arrayContaining(portable(ours).blocks));

@@ -4,11 +4,12 @@ import {
   customCadence,
   edited,
   installWith,
-  picking,
   portable,
+  preview,
   read,
   restore,
 } from "../support/backups";
+import { C, crunch, PROJECT } from "../support/crunch";
 import {
   byMonth,
   dataOf,
@@ -18,11 +19,23 @@ import {
   projectDue,
 } from "../support/factories";
 import { phone } from "../support/phone";
-import { blocksOnDisk, kill, launch, pendingTimes, settle, waitUntil } from "../support/process";
+import {
+  blocksOnDisk,
+  kill,
+  launch,
+  pendingTimes,
+  setAppState,
+  settle,
+  waitUntil,
+} from "../support/process";
 import { at, TODAY } from "../support/time";
 
 import { MINUTE } from "@/lib/calendar";
-import { createRestoreFlow } from "@/state/backup/restoreFlow";
+import { updateProject } from "@/lib/edits/projects";
+import { ship } from "@/lib/edits/shipping";
+import { setPutOff } from "@/lib/edits/tasks";
+import { planOf } from "@/lib/plan/plan";
+import { device } from "@/platform/device";
 
 afterEach(kill);
 
@@ -67,7 +80,7 @@ describe("saving", () => {
   });
 });
 
-describe("restoring only adds", () => {
+describe("restoring deletes nothing, and changes nothing unasked", () => {
   test("a record that is here stays as it is, even in another month", async () => {
     const block = finishedBlock(LAST_YEAR, { note: "Old note" });
     const text = await backupOf({
@@ -79,7 +92,8 @@ describe("restoring only adds", () => {
       tasks: byMonth([openTask(LAST_YEAR, { title: "Renamed" })]),
     };
     const app = await installWith(here);
-    expect((await restore(app, text)).added).toMatchObject({ blocks: 0, tasks: 0 });
+    const { tallies, hasNews } = await restore(app, text);
+    expect([tallies.blocks.different, tallies.tasks.different, hasNews]).toEqual([1, 1, true]);
     expect(app.data()).toMatchObject(here);
     expect(phone.writes.filter((key) => /blocks|tasks/.test(key))).toEqual([]);
   });
@@ -120,17 +134,48 @@ describe("restoring only adds", () => {
     ]);
   });
 
-  test("settings go only to an app with no blocks, and never what the phone was asked", async () => {
-    const text = edited(await backupOf(dataOf({}, { dailyGoal: 3 })), (json) => {
-      json.settings.alertsAsked = true;
+  test("a setting at its default is taken, one that was changed is kept, and the phone's own never come", async () => {
+    const text = edited(
+      await backupOf(dataOf({}, { dailyGoal: 3, dayStartHour: 4, chimeVolume: 1 })),
+      (json) => {
+        json.settings.alertsAsked = true;
+      },
+    );
+    const app = await installWith(
+      dataOf({ blocks: byMonth([finishedBlock(LAST_YEAR, { focusSecs: 3 })]) }, { chimeVolume: 0 }),
+    );
+    expect((await restore(app, text)).tallies.settings).toMatchObject({ fresh: 2, different: 1 });
+    expect(app.data().settings).toMatchObject({
+      dailyGoal: 3,
+      dayStartHour: 4,
+      chimeVolume: 0,
+      alertsAsked: false,
     });
-    const used = await installWith({ blocks: byMonth([finishedBlock(LAST_YEAR)]) });
-    expect((await restore(used, text)).tookSettings).toBe(false);
-    expect(used.data().settings.dailyGoal).toBe(8);
+    await restore(app, text, "file");
+    expect(app.data().settings.chimeVolume).toBe(1);
+  });
 
-    const unused = await installWith();
-    expect((await restore(unused, text)).tookSettings).toBe(true);
-    expect(unused.data().settings).toMatchObject({ dailyGoal: 3, alertsAsked: false });
+  test("a project that was made again is the same one, and takes what it lacks", async () => {
+    const week = [60, 0, 0, 0, 0, 0, 0];
+    const shipped = ship(crunch(), PROJECT.id, at("08:00"));
+    const next = updateProject(shipped, PROJECT.id, () => ({ milestoneDate: "2027-03-01", week }));
+    const text = await backupOf(setPutOff(next, C.id, true));
+    const again = projectDue(null, { id: "again", name: "moth LANTERN", milestoneName: null });
+    const app = await installWith({ projects: [again] });
+    await restore(app, text);
+    expect(app.data().projects).toMatchObject([
+      { id: "again", milestoneDate: "2027-03-01", week, shipped: [{ name: "Vertical Slice" }] },
+    ]);
+    const { included, putOff } = planOf(app.data(), app.data().projects[0], Date.now());
+    expect([included.length, putOff.length]).toEqual([2, 1]);
+  });
+
+  test("a deleted project comes back with its tasks", async () => {
+    const app = await installWith(crunch());
+    const text = await backupText(app);
+    app.commands.deleteProject(PROJECT.id);
+    expect((await restore(app, text)).tallies.tasks.different).toBe(0);
+    expect(portable((await launch()).data()).tasks).toEqual(portable(crunch()).tasks);
   });
 
   test("a running block runs on, even if the file has a record of it", async () => {
@@ -156,13 +201,7 @@ describe("restoring only adds", () => {
     const [first] = data.blocks["2026-11"];
     phone.unreadable.set("focus-timer:blocks:2026-11", 99);
     const app = await installWith({ blocks: byMonth([{ ...first, note: "Corrected" }]) });
-    const flow = createRestoreFlow(app, picking(text));
-    await flow.start();
-    expect(flow.stage.getState().preview).toMatchObject({
-      unreadHere: ["blocks:2026-11"],
-      settings: "kept",
-    });
-    await flow.confirm();
+    expect((await restore(app, text, "file")).unreadHere).toEqual(["blocks:2026-11"]);
 
     phone.unreadable.clear();
     phone.lostOnIos.clear();
@@ -176,78 +215,34 @@ describe("restoring only adds", () => {
     phone.disk.set("focus-timer:projects", '{"schemaVersion":99}');
     const app = await launch();
     await app.lifecycle.continueWithout();
-    const flow = createRestoreFlow(app, picking(text));
-    await flow.start();
-    expect(flow.stage.getState()).toEqual({ name: "refused", problem: "projectsUnread" });
+    expect(await preview(app, text)).toBe("projectsUnread");
   });
 });
 
-describe("when it cannot finish", () => {
-  /** As a browser does, this refuses a write that would pass the quota. */
-  function limitStorage(quota) {
-    const set = phone.disk.set.bind(phone.disk);
-    phone.disk.set = (key, value) => {
-      const others = [...phone.disk].filter(([other]) => other !== key);
-      if (others.reduce((sum, [, text]) => sum + text.length, value.length) > quota)
-        throw new Error("QuotaExceededError");
-      return set(key, value);
-    };
-  }
-
-  test("a small storage gets the newest months, and keeps room to work in", async () => {
+describe("when it does not all fit", () => {
+  test("a small storage gets the newest months, and keeps a month's room", async () => {
     const data = history(3000, TODAY);
     const text = await backupOf(data);
     const own = finishedBlock(at("03:00", "2026-02-10"), { note: "Mine" });
-    await installWith({ blocks: byMonth([own]) });
-    limitStorage(600_000);
-    let app = await launch();
+    let app = await installWith({ blocks: byMonth([own]) });
+    const room = () => 600_000 - [...phone.disk].flat().join("").length;
+    const limit = jest.spyOn(device, "storageRoom").mockImplementation(room);
 
-    const result = await restore(app, text);
-    expect(result).toMatchObject({ endedEarly: "storageFull", added: { tasks: 600 } });
-    const fitting = portable(data).blocks.filter(({ day }) => day >= result.oldestMonth);
+    const { tallies, fitsFrom } = await restore(app, text);
+    const fitting = portable(data).blocks.filter(({ day }) => day >= fitsFrom);
     expect(fitting.length).toBeGreaterThan(500);
-    expect([result.added.blocks, result.leftOut.blocks]).toEqual([
-      fitting.length,
-      3000 - fitting.length,
-    ]);
-    expect(app.blocks()).toEqual([own, ...fitting]);
-    expect(blocksOnDisk()).toEqual(app.blocks());
-    expect(app.state()).toMatchObject({ toasts: [], historyLoaded: true });
-    expect([...phone.disk.values()].join("").length).toBeLessThan(550_000);
+    expect(tallies).toMatchObject({
+      tasks: { fresh: 600 },
+      blocks: { fresh: fitting.length, leftOut: 3000 - fitting.length },
+    });
+    expect(blocksOnDisk()).toEqual([own, ...fitting]);
+    expect(app.state().toasts).toEqual(["restored"]);
+    expect(room()).toBeGreaterThan(JSON.stringify(data.blocks["2026-12"]).length);
 
     app = await launch();
-    expect((await restore(app, text)).added.blocks).toBe(0);
+    expect(await restore(app, text)).toMatchObject({ hasNews: false, fitsFrom });
     expect(blocksOnDisk()).toEqual([own, ...fitting]);
-  });
-
-  test("a failed write of the projects lets no task in without them", async () => {
-    const data = history(50, TODAY);
-    const text = await backupOf(data);
-    const app = await installWith();
-    phone.failsToWrite = (key) => key.endsWith("projects");
-    expect(await restore(app, text)).toMatchObject({
-      endedEarly: "saveFailed",
-      leftOut: { projects: 1, tasks: 10, blocks: 50 },
-    });
-    expect(portable(app.data())).toMatchObject({ projects: [], tasks: [] });
-
-    phone.failsToWrite = () => false;
-    await restore(app, text);
-    expect(portable(app.data())).toEqual(portable(data));
-  });
-
-  test("a block that ends during a write that fails is not taken back with it", async () => {
-    const text = await backupOf({ blocks: byMonth([finishedBlock(at("09:00", "2027-01-04"))]) });
-    const app = await installWith();
-    await startSprint(app);
-    phone.failsToWrite = (key) => {
-      if (!key.includes("blocks")) return false;
-      jest.setSystemTime(at("09:25"));
-      app.engine.dispatch();
-      return app.blocks().length > 1;
-    };
-    await restore(app, text);
-    expect(blocksOnDisk()).toMatchObject([{ day: TODAY, completed: true }]);
+    limit.mockRestore();
   });
 
   test("a month that would pass 1 MB is passed over, and the others come in", async () => {
@@ -256,40 +251,25 @@ describe("when it cannot finish", () => {
     const older = finishedBlock(at("09:00", "2026-01-05"));
     const text = await backupOf({ blocks: byMonth([older, ...crowd(LAST_YEAR)]) });
     const app = await installWith({ blocks: byMonth(crowd(at("09:00", "2026-03-10"))) });
-    expect(await restore(app, text)).toMatchObject({
-      tooLarge: ["blocks:2026-03"],
-      added: { blocks: 1 },
-      leftOut: { blocks: 2000 },
-    });
+    expect((await restore(app, text)).tallies.blocks).toMatchObject({ fresh: 1, leftOut: 2000 });
     expect(blocksOnDisk()).toHaveLength(2001);
   });
+});
 
-  test("progress only rises, and Stop ends it after the month in hand", async () => {
-    const text = await backupOf(history(900, TODAY));
-    const app = await installWith();
-    const flow = createRestoreFlow(app, picking(text));
-    const shares = [];
-    flow.stage.subscribe(({ share }) => {
-      if (share !== undefined) shares.push(share);
-      if (share > 0.4) flow.close();
-    });
-    await flow.start();
-    await flow.confirm();
-    const { result } = flow.stage.getState();
-    expect(shares).toEqual([...shares].sort());
-    expect(result.endedEarly).toBe("stopped");
-    expect(result.leftOut.blocks).toBeGreaterThan(0);
-    expect(blocksOnDisk()).toHaveLength(900 - result.leftOut.blocks);
-  });
+test("a failed write of the projects lets no task in without them, and is retried like any other", async () => {
+  const data = history(50, TODAY);
+  const text = await backupOf(data);
+  const app = await installWith();
+  phone.failsToWrite = (key) => key.endsWith("projects");
+  await restore(app, text);
+  expect([
+    app.state().toasts,
+    [...phone.disk.keys()].filter((key) => key.includes("tasks")),
+  ]).toEqual([["saveFailed"], []]);
 
-  test("it ends where it is when another tab takes over", async () => {
-    const text = await backupOf(history(900, TODAY));
-    const app = await installWith();
-    const onProgress = (share) => share > 0.4 && app.lifecycle.yieldToOtherTab();
-    const { endedEarly, added } = await restore(app, text, { onProgress });
-    expect(endedEarly).toBe("interrupted");
-    expect(blocksOnDisk()).toHaveLength(added.blocks);
-  });
+  phone.failsToWrite = () => false;
+  await setAppState("background");
+  expect(portable((await launch()).data())).toEqual(portable(data));
 });
 
 test("a chosen cadence that was made again by hand stays chosen", async () => {

@@ -1,6 +1,13 @@
 import * as fc from "fast-check";
 
-import { backupOf, customCadence, installWith, portable, restore } from "../support/backups";
+import {
+  backupOf,
+  backupText,
+  customCadence,
+  installWith,
+  portable,
+  restore,
+} from "../support/backups";
 import { byMonth, dataOf, history } from "../support/factories";
 import { phone } from "../support/phone";
 import { kill, launch, settle } from "../support/process";
@@ -15,19 +22,16 @@ import { multiplierOf } from "@/lib/stats/multiplier";
 import { streaks } from "@/lib/stats/streak";
 import { weekSplit } from "@/lib/stats/week";
 import { blocksByHour } from "@/lib/stats/wheel";
+import { LINE_BREAK } from "@/lib/text";
 
 afterEach(kill);
 
-const AWKWARD = [
-  '"},{\\n',
-  "<b>*hp*</b> {{count}} $t(x)",
-  "\u202eשלום\u2028",
-  "\ud83c",
-  "e\u0301\ufeff",
-];
+const AWKWARD = ['"},{\\n', "<b>*hp*</b> {{count}} $t(x)", "\u202eשלום", "\ud83c", "e\u0301\ufeff"];
 const text = fc.oneof(
   fc.constantFrom(...AWKWARD),
-  fc.string({ unit: "binary", minLength: 1, maxLength: 30 }),
+  fc
+    .string({ unit: "binary", minLength: 1, maxLength: 30 })
+    .filter((typed) => !LINE_BREAK.test(typed)),
 );
 
 const recipes = fc.record({
@@ -94,26 +98,139 @@ test("an empty app in another zone gets the same records, figures, plan and expo
     { seed: 1, numRuns: 20 },
   ));
 
-test("an app with other data keeps both, and twice is the same as once", () =>
-  fc.assert(
-    fc.asyncProperty(recipes, recipes, async (theirRecipe, ourRecipe) => {
-      const [theirs, ours] = [dataFrom(theirRecipe), dataFrom(ourRecipe)];
-      const file = await backupOf(theirs);
-      const app = await installWith(ours);
-      await restore(app, file);
+describe("two phones that share an old backup, and both carry on", () => {
+  const KINDS = ["blocks", "tasks", "projects", "cadences"];
+  const pick = (list, n) => list[n % list.length];
+  const projectFields = (name, n) => ({
+    name,
+    milestoneName: null,
+    milestoneDate: shiftDay(TODAY, n),
+    active: n % 2 === 0,
+  });
+  const isFree = (records, name) => records.every((record) => record.name !== name);
 
-      const once = portable(app.data());
-      for (const kind of ["blocks", "tasks", "projects", "cadences"]) {
-        const byId = (...lists) => new Map(lists.flat().map((record) => [record.id, record]));
-        const both = byId(portable(theirs)[kind], portable(ours)[kind]);
-        expect(once[kind]).toHaveLength(both.size);
-        expect(Object.fromEntries(byId(once[kind]))).toEqual(Object.fromEntries(both));
+  const EDITS = {
+    note: ({ commands }, { blocks }, n) => commands.saveNote(pick(blocks, n).id, `Note ${n}`),
+    deleteBlock: ({ commands }, { blocks }, n) => commands.deleteBlock(pick(blocks, n).id),
+    moveBlock({ commands }, { blocks }, n) {
+      const { id, taskId, discipline, cadenceId, day, time, completed, note } = pick(blocks, n);
+      commands.saveBlock(id, {
+        taskId,
+        discipline,
+        cadenceId,
+        day: shiftDay(day, -40),
+        time,
+        minutes: 25,
+        completed,
+        note,
+      });
+    },
+    tick: ({ commands }, { tasks }, n) => commands.setTaskStatus(pick(tasks, n).id, "done"),
+    putOff: ({ commands }, { tasks }, n) => commands.setPutOff(pick(tasks, n).id, true),
+    addTask: ({ commands }, { tasks, projects }, n) =>
+      commands.saveTask(null, {
+        title: `Task ${n}`,
+        discipline: pick(tasks, n).discipline,
+        estimateBlocks: 2,
+        status: "open",
+        projectId: pick(projects, n)?.id ?? null,
+      }),
+    addProject: ({ commands }, { projects }, n) =>
+      isFree(projects, `Game ${n % 2}`) &&
+      commands.saveProject(null, projectFields(`Game ${n % 2}`, n)),
+    moveDate: ({ commands }, { projects }, n) =>
+      projects[0] && commands.saveProject(projects[0].id, projectFields(projects[0].name, n)),
+    ship: ({ commands }, { projects }, n) => commands.ship(pick(projects, n)?.id),
+    deleteProject: ({ commands }, { projects }, n) =>
+      projects[0] && commands.deleteProject(pick(projects, n).id),
+    addCadence: ({ commands }, { cadences }, n) =>
+      isFree(cadences, "Jam") &&
+      commands.saveCadence(null, { name: "Jam", focusMin: 40 + (n % 2), breakMin: 8 }),
+    goal: ({ commands }, _records, n) => commands.changeSettings({ dailyGoal: 1 + (n % 12) }),
+  };
+  const edits = fc.array(fc.tuple(fc.constantFrom(...Object.keys(EDITS)), fc.nat(60)), {
+    minLength: 3,
+    maxLength: 12,
+  });
+
+  async function carryOn(steps) {
+    const app = await installWith(history(40, "2027-01-03"));
+    for (const [name, n] of steps) {
+      jest.setSystemTime(Date.now() + 1000);
+      EDITS[name](app, portable(app.data()), n);
+    }
+    await settle();
+    return app;
+  }
+
+  const holds = (check, numRuns = 60) =>
+    fc.assert(
+      fc.asyncProperty(
+        edits,
+        edits,
+        fc.constantFrom("mine", "file"),
+        async (theirSteps, ourSteps, side) => {
+          const other = await carryOn(theirSteps);
+          const [theirs, file] = [portable(other.data()), await backupText(other)];
+          const app = await carryOn(ourSteps);
+          await check({ app, ours: portable(app.data()), theirs, file, side });
+        },
+      ),
+      { seed: 2, numRuns },
+    );
+
+  const find = (records, { id }) => records.find((record) => record.id === id);
+
+  test("nothing is deleted, and the side that was chosen keeps its records", () =>
+    holds(async ({ app, ours, theirs, file, side }) => {
+      await restore(app, file, side);
+      const after = portable((await launch()).data());
+      for (const kind of KINDS)
+        expect(ours[kind].filter((record) => !find(after[kind], record))).toEqual([]);
+      for (const { shipped, ...project } of ours.projects)
+        expect(find(after.projects, project).shipped).toEqual(expect.arrayContaining(shipped));
+      for (const kind of ["projects", "cadences"])
+        expect(new Set(after[kind].map(({ name }) => name)).size).toBe(after[kind].length);
+
+      const winner = side === "mine" ? ours : theirs;
+      const joined = theirs.projects.filter((project) => !find(after.projects, project));
+      const projectName = ({ projects }, task) => find(projects, { id: task.projectId })?.name;
+      expect(after.blocks).toEqual(expect.arrayContaining(winner.blocks));
+      for (const task of winner.tasks) {
+        const kept = find(after.tasks, task);
+        const mayMove =
+          side === "mine" ? task.projectId === null : find(joined, { id: task.projectId });
+        expect(kept).toEqual(
+          mayMove ? { ...task, projectId: kept.projectId, putOffFrom: kept.putOffFrom } : task,
+        );
+        if (task.projectId) expect(projectName(after, kept)).toBe(projectName(winner, task));
       }
-      await restore(app, file);
-      expect(portable((await launch()).data())).toEqual(once);
-    }),
-    { seed: 2, numRuns: 15 },
-  ));
+      for (const project of winner.projects.filter(({ name }) => isFree(joined, name))) {
+        const { active: _active, shipped: _shipped, canUndoShipping: _canUndo, ...rest } = project;
+        expect(find(after.projects, project)).toMatchObject(side === "mine" ? project : rest);
+      }
+      if (side === "file") expect(after.settings.dailyGoal).toBe(theirs.settings.dailyGoal);
+      else expect(after.cadences).toEqual(expect.arrayContaining(ours.cadences));
+    }));
+
+  test("twice is once, also with a kill between any two writes", () =>
+    holds(async ({ app, file, side }) => {
+      const disk = new Map(phone.disk);
+      await restore(app, file, side);
+      const once = portable(app.data());
+      for (let effects = 0, wasKilled = true; wasKilled; effects++) {
+        await kill();
+        phone.disk = new Map(disk);
+        const doomed = await launch();
+        phone.effectsUntilKill = effects;
+        void restore(doomed, file, side);
+        await settle();
+        wasKilled = phone.isDead;
+        await restore(await launch(), file, side);
+        expect(portable((await launch()).data())).toEqual(once);
+      }
+    }, 40));
+});
 
 test("a kill between any two writes, then a second restore, is the same as one restore", () =>
   fc.assert(

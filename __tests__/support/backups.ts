@@ -5,30 +5,34 @@ import { phone } from "./phone";
 import { kill, launch, seed } from "./process";
 
 import { inOrder } from "@/lib/months";
+import { device } from "@/platform/device";
 import { readBackup } from "@/state/backup/reader";
-import { restoreBackup } from "@/state/backup/restore";
-import { saveBackup } from "@/state/backup/save";
-
-const yieldToUi = async () => {};
 
 export function fileOf(content) {
   const bytes = Buffer.from(content);
-  return { size: bytes.length, read: async () => new Uint8Array(bytes), release() {} };
+  return { size: bytes.length, text: async () => bytes.toString(), release() {} };
 }
 
-/** A picker whose user always picks this. */
-export const picking = (content) => ({ pick: async () => fileOf(content), yieldToUi });
-
-export const read = (content) => readBackup(fileOf(content), yieldToUi);
+export const read = (content) => readBackup(fileOf(content));
 
 export async function backupText(app) {
   let saved;
-  await saveBackup(app, { yieldToUi, save: async (_name, text) => !!(saved = text) });
+  jest.spyOn(device.files, "save").mockImplementationOnce(async (_name, text) => !!(saved = text));
+  await app.backups.save();
   return saved;
 }
 
-export const restore = async (app, content, options = {}) =>
-  restoreBackup(app, await read(content), { yieldToUi, ...options });
+export function preview(app, content) {
+  jest.spyOn(device.files, "pick").mockResolvedValueOnce(fileOf(content));
+  return app.backups.open();
+}
+
+/** Restores as a user would, and gives what the preview showed. */
+export async function restore(app, content, side = "mine") {
+  const opened = await preview(app, content);
+  await app.backups.restore(opened.backup, side);
+  return opened;
+}
 
 /** Opens the app on a phone that holds this data and nothing else. */
 export async function installWith(data = {}, options?) {

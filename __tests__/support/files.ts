@@ -1,5 +1,5 @@
 // Stands in for expo-file-system and expo-document-picker, and for the user in their dialogs.
-import { Buffer } from "node:buffer";
+import { Buffer, isUtf8 } from "node:buffer";
 
 import { Platform } from "react-native";
 
@@ -33,6 +33,7 @@ const filesIn = (folder) =>
   );
 
 export const savedFiles = () => filesIn(FOLDER);
+export const ownFiles = () => filesIn("content://cloud");
 export const cachedFiles = () => filesIn(CACHE);
 
 const coded = (code) => Object.assign(new Error(code), { code });
@@ -70,10 +71,13 @@ class File {
     return files.stored.get(this.uri)?.length ?? null;
   }
 
-  async bytes() {
+  /** Android replaces a byte that is not UTF-8, and iOS rejects the file. */
+  async text() {
     if (!this.exists) throw coded("ERR_FILE_NOT_FOUND");
     files.reads += 1;
-    return new Uint8Array(files.stored.get(this.uri));
+    const bytes = files.stored.get(this.uri);
+    if (!isAndroid && !isUtf8(bytes)) throw new Error("The text encoding could not be determined");
+    return bytes.toString();
   }
 
   write(text) {
@@ -117,7 +121,7 @@ export const documentPicker = {
     const content = await showDialog(type === "*/*" ? files.fileAnswer : null);
     if (content === null) return { canceled: true, assets: null };
     const uri = `${copyToCacheDirectory ? CACHE : "content://cloud"}/${files.dialogsShown}`;
-    if (copyToCacheDirectory) files.stored.set(uri, Buffer.from(content));
+    files.stored.set(uri, Buffer.from(content));
     const mimeType = "application/octet-stream";
     return { canceled: false, assets: [{ uri, name: "Untitled", mimeType, lastModified: 0 }] };
   },

@@ -6,7 +6,7 @@ import { Notice, type NoticeAction } from "../ui/Notice";
 
 import { t } from "@/locales/i18n";
 import { useCommands, useStoreState } from "@/state/AppProvider";
-import type { Toast } from "@/state/store";
+import { SUCCESS_TOASTS, type Toast } from "@/state/store";
 
 /** They stay until they are mended or dismissed. */
 export function Toasts({ actions }: { actions?: Partial<Record<Toast, NoticeAction>> }): ReactNode {
@@ -18,8 +18,8 @@ export function Toasts({ actions }: { actions?: Partial<Record<Toast, NoticeActi
       {toasts.map((toast) => (
         <Notice
           key={toast}
-          kind={toast === "erased" ? "success" : "problem"}
-          icon={toast === "erased" ? "check" : "alert-circle"}
+          kind={SUCCESS_TOASTS.includes(toast) ? "success" : "problem"}
+          icon={SUCCESS_TOASTS.includes(toast) ? "check" : "alert-circle"}
           text={toast === "full" ? t("refusal.full") : t(`toast.${toast}`)}
           action={actions?.[toast]}
           onDismiss={() => setToast(toast, false)}

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { Platform } from "react-native";
 
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
@@ -6,12 +7,11 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { Sheet } from "@/components/ui/Sheet";
-import { LastBackup } from "@/features/backup/LastBackup";
 import { RestoreButton } from "@/features/backup/RestoreButton";
-import { SaveBackupButton } from "@/features/backup/SaveBackupButton";
+import { SaveBackupButton, SAVED_AS } from "@/features/backup/SaveBackupButton";
 import { eraseForm } from "@/lib/forms/settings";
 import { t } from "@/locales/i18n";
-import { useApp, useStoreState } from "@/state/AppProvider";
+import { useApp, useData, useInstantText } from "@/state/AppProvider";
 
 function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { lifecycle } = useApp();
@@ -47,15 +47,20 @@ function EraseSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function ErasePanel(): ReactNode {
   const [isAsking, setAsking] = useState(false);
-  const wasErased = useStoreState((state) => state.toasts.includes("erased"));
+  const lastBackupAt = useData((data) => data.settings.lastBackupAt);
+  const instantText = useInstantText();
   return (
     <Panel title={t("settings.data")}>
       <AppText variant="small" color="quiet">
         {t("settings.dataHint")} {t("backup.hint")}
+        {Platform.OS === "android" && ` ${t("backup.folders")}`}
       </AppText>
-      {/* What it last said is about data that is gone. */}
-      <SaveBackupButton key={String(wasErased)} />
-      <LastBackup />
+      <SaveBackupButton />
+      <AppText variant="small" color="quiet" testID="last-backup">
+        {lastBackupAt
+          ? t(`backup.last.${SAVED_AS}`, { date: instantText(lastBackupAt) })
+          : t("backup.never")}
+      </AppText>
       <RestoreButton />
       <ActionButton
         kind="danger"

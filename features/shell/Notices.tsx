@@ -7,9 +7,7 @@ import { Toasts } from "@/components/states/Toasts";
 import { layout } from "@/components/ui/layout";
 import { useIsSheetOpen } from "@/components/ui/ModalLock";
 import { Notice } from "@/components/ui/Notice";
-import { RestoreSheet } from "@/features/backup/RestoreSheet";
-import { SaveNotice } from "@/features/backup/SaveNotice";
-import { useSaveBackup } from "@/features/backup/useSaveBackup";
+import { useSaveBackup } from "@/features/backup/SaveBackupButton";
 import { t } from "@/locales/i18n";
 import { useApp, useStoreState } from "@/state/AppProvider";
 
@@ -49,17 +47,12 @@ function StorageNotices(): ReactNode {
 /** A full storage cannot keep the latest changes, but a backup can. */
 function ToastsWithBackup(): ReactNode {
   const isSheetOpen = useIsSheetOpen();
-  const saving = useSaveBackup();
+  const { label, save, notice } = useSaveBackup();
   if (isSheetOpen) return null;
-  const label = t(saving.isSaving ? "backup.saving" : "backup.save");
   return (
     <>
-      <Toasts actions={{ storageFull: { label, onPress: saving.save } }} />
-      {saving.result && (
-        <View style={layout.content}>
-          <SaveNotice saving={saving} />
-        </View>
-      )}
+      <Toasts actions={{ storageFull: { label, onPress: save } }} />
+      {notice && <View style={layout.content}>{notice}</View>}
     </>
   );
 }
@@ -69,8 +62,7 @@ export function Notices(): ReactNode {
   return (
     <>
       <StorageNotices />
-      <ToastsWithBackup />
-      <RestoreSheet />
+      <ToastsWithBackup key={useStoreState((state) => state.erasures)} />
     </>
   );
 }

@@ -6,15 +6,18 @@ import { faultyKeys, type StoreState } from "@/state/store";
 
 const MOST_NAMED = 3;
 
-export function keyText(key: Key): string {
+function keyText(key: Key): string {
   const { collection, month } = locate(key);
   return month === null
     ? t(`storage.keys.${collection}`)
     : t(`storage.keys.${collection}`, { month: dayText(`${month}-01`, "MMMM yyyy") });
 }
 
+/** Every one by name: the user may have no other record of what a file lacks. */
+export const allKeysText = (keys: readonly Key[]): string => keys.map(keyText).join(", ");
+
 export function keysText(keys: readonly Key[]): string {
-  const named = keys.slice(0, MOST_NAMED).map(keyText).join(", ");
+  const named = allKeysText(keys.slice(0, MOST_NAMED));
   return keys.length > MOST_NAMED
     ? t("storage.andMore", { named, more: keys.length - MOST_NAMED })
     : named;

@@ -9,6 +9,7 @@ const DEVICE_SETTINGS = [
   "alertsBannerDismissed",
   "lastBackupAt",
   "deletedProjectIds",
+  "timerReplacedAt",
 ] as const;
 type DeviceSetting = (typeof DEVICE_SETTINGS)[number];
 
@@ -23,12 +24,6 @@ export interface BackupContents extends Omit<Data, "settings" | "timer"> {
 
 export const RECORD_KINDS = ["blocks", "tasks", "projects", "cadences"] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
-export type Counts = Record<RecordKind, number>;
-
-export const noCounts = (): Counts => ({ blocks: 0, tasks: 0, projects: 0, cadences: 0 });
-
-export const totalOf = (counts: Counts): number =>
-  RECORD_KINDS.reduce((sum, kind) => sum + counts[kind], 0);
 
 export const portableSettings = (settings: Settings): PortableSettings =>
   Object.fromEntries(

@@ -3,16 +3,10 @@ import { Directory, File } from "expo-file-system";
 import { Platform } from "react-native";
 
 import { MODAL_EXIT_MS } from "../input/modals";
-import { logError } from "../log";
-import type { BackupFiles } from "./backupTypes";
+import { logError, logged } from "../log";
+import type { BackupFiles } from "../types";
 
 const CANCELLED = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
-
-const FRAME_MS = 16;
-let lastYield = 0;
-
-const pause = (duration: number): Promise<void> =>
-  new Promise((resolve) => setTimeout(resolve, duration));
 
 /** Not the share sheet: it may offer no way to keep a file, and does not say whether one was kept. */
 const pickFolder = (): Promise<Directory | null> =>
@@ -55,18 +49,20 @@ export const backupFiles: BackupFiles = {
   },
 
   async pick() {
-    // Any type, as cloud folders mislabel JSON. Copying also makes them download the file.
-    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+    // Any type, as cloud folders mislabel JSON. Android would copy the file on its UI thread.
+    const isCopy = Platform.OS === "ios";
+    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: isCopy });
     if (!assets?.[0]) return null;
-    if (Platform.OS === "ios") await pause(MODAL_EXIT_MS);
-    const copy = new File(assets[0].uri);
-    return { size: copy.size, read: () => copy.bytes(), release: () => discard(copy) };
-  },
-
-  async yieldToUi() {
-    // A timeout waits for the next frame, so one for every small slice would add up.
-    if (Math.abs(Date.now() - lastYield) < FRAME_MS) return;
-    await pause(0);
-    lastYield = Date.now();
+    const file = new File(assets[0].uri);
+    const size = assets[0].size ?? file.size;
+    // Without a copy it is the user's own file, which must never be deleted.
+    if (!isCopy) return { size, text: () => file.text(), release: () => undefined };
+    await new Promise((resolve) => setTimeout(resolve, MODAL_EXIT_MS));
+    // iOS rejects what is not text.
+    return {
+      size,
+      text: () => file.text().catch(logged("read the file", null)),
+      release: () => discard(file),
+    };
   },
 };

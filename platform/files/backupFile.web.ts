@@ -1,10 +1,9 @@
-import type { BackupFiles, PickedFile } from "./backupTypes";
+import type { BackupFiles, PickedFile } from "../types";
 import { download } from "./download";
-import { nextTask } from "../nextTask";
 
 const pickedFile = (file: File): PickedFile => ({
   size: file.size,
-  read: async () => new Uint8Array(await file.arrayBuffer()),
+  text: () => file.text(),
   release: () => undefined,
 });
 
@@ -29,6 +28,4 @@ export const backupFiles: BackupFiles = {
       };
       input.click();
     }),
-
-  yieldToUi: nextTask,
 };

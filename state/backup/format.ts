@@ -1,7 +1,9 @@
-// What the writer and the reader of a backup file agree on.
+// A backup as JSON with one record to a line, which a person can read and search.
 import type { Key } from "../storage/keys";
+import { SCHEMA_VERSION } from "../storage/migrations";
 
 import type { BackupContents } from "@/lib/backup/contents";
+import { inOrder } from "@/lib/months";
 
 /** The value of a backup's `app`, and the start of its file's name. */
 export const APP_ID = "game-dev-focus-timer";
@@ -17,4 +19,24 @@ export interface Backup extends BackupContents {
   missing: readonly Key[];
 }
 
-export type YieldToUi = () => Promise<void>;
+const listText = (records: readonly unknown[]): string =>
+  records.length === 0
+    ? "[]"
+    : `[\n    ${records.map((record) => JSON.stringify(record)).join(",\n    ")}\n  ]`;
+
+export function writeBackup(backup: Backup): string {
+  const { savedAt, missing, settings, choice, cadences, projects, drafts } = backup;
+  const header = { schemaVersion: SCHEMA_VERSION, savedAt, missing, settings, choice };
+  const lists = {
+    cadences,
+    projects,
+    drafts,
+    tasks: inOrder(backup.tasks).flat(),
+    blocks: inOrder(backup.blocks).flat(),
+  };
+  const fields = [
+    ...Object.entries(header).map(([name, value]) => [name, JSON.stringify(value)]),
+    ...Object.entries(lists).map(([name, records]) => [name, listText(records)]),
+  ];
+  return [OPENING, ...fields.map(([name, text]) => `,\n  "${name}": ${text}`), "\n}\n"].join("");
+}

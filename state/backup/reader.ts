@@ -1,110 +1,196 @@
-// Reads a backup's contents through the migration and validation that storage uses.
+// Judges a file by its content, and reads a backup through the validation that storage uses.
+import { isValid } from "date-fns/isValid";
+import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
 
-import { type Envelope, type FileProblem, openEnvelope } from "./envelope";
-import type { Backup, YieldToUi } from "./format";
-import { respellInstants } from "./instants";
+import { APP_ID, type Backup, MOST_MEGABYTES, OPENING } from "./format";
 import { readCollection } from "../storage/codec";
 import { type Collection, type Key, keyNamed, nameOf } from "../storage/keys";
+import { SCHEMA_VERSION } from "../storage/migrations";
 
-import { type Counts, portableSettings } from "@/lib/backup/contents";
+import { portableSettings, type RecordKind } from "@/lib/backup/contents";
 import { type Identified, oldestFirst } from "@/lib/lists";
 import { groupByMonth } from "@/lib/months";
 import {
-  blockSchema,
-  cadenceSchema,
-  DEFAULT_SETTINGS,
-  draftSchema,
-  projectSchema,
+  type Block,
+  type Cadence,
+  type Draft,
+  instant,
+  integer,
+  type Project,
   type Settings,
-  taskSchema,
+  type Task,
 } from "@/lib/records";
-import { type Choice, choiceOf, idleTimer } from "@/lib/timer/state";
-import type { PickedFile } from "@/platform/files/backupTypes";
+import { LINE_BREAK, oneLine } from "@/lib/text";
+import { choiceOf, idleTimer, type Timer } from "@/lib/timer/state";
+import { logged } from "@/platform/log";
+import type { PickedFile } from "@/platform/types";
+
+export type FileProblem =
+  | "unopened"
+  | "tooLarge"
+  | "notBackup"
+  | "notUtf8"
+  | "empty"
+  | "devlog"
+  | "otherJson"
+  | "broken"
+  | "tooDeep"
+  | "newer"
+  | "noHeader";
 
 export interface ReadBackup extends Backup {
   /** The records that were invalid, or in the file twice. */
-  unreadable: Counts;
+  unreadable: Record<RecordKind, number>;
 }
 
-const SLICE_RECORDS = 250;
+/** A backup goes 8 levels deep. */
+const MOST_LEVELS = 32;
 
 /** The limit on a month's size counts on every field of a record having a limit. */
 const LONGEST_ID = 64;
 
-const hasShortIds = (record: Record<string, unknown>): boolean =>
-  [record.id, record.taskId, record.projectId, record.cadenceId].every(
-    (id) => typeof id !== "string" || id.length <= LONGEST_ID,
-  );
+/** Without a zone it would be a guess. */
+const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 
-async function readList<T extends Identified & Record<string, unknown>>(
+/** Tools that know dates write them again in their own way: without ".000", or in the local zone. */
+function normalizeInstant(text: string): string {
+  if ((text[10] === "T" && text[23] === "Z") || !WITH_ZONE.test(text)) return text;
+  const date = parseISO(text);
+  return isValid(date) ? date.toISOString() : text;
+}
+
+/** Users' text is one line, as if it had been typed. */
+const asTyped = (text: string): string => (LINE_BREAK.test(text) ? oneLine(text) : text);
+
+const shortId = (id: string): string | false => id.length <= LONGEST_ID && id;
+
+const TIDIERS = new Map<string, (text: string) => unknown>([
+  ...[
+    "savedAt",
+    "createdAt",
+    "completedAt",
+    "startedAt",
+    "endedAt",
+    "continuedAt",
+    "shippedAt",
+    "saidAt",
+  ].map((name) => [name, normalizeInstant] as const),
+  ...["note", "title", "name", "milestoneName", "cadenceName"].map(
+    (name) => [name, asTyped] as const,
+  ),
+  ...["id", "taskId", "projectId", "cadenceId"].map((name) => [name, shortId] as const),
+]);
+
+/** Tidies freshly parsed JSON in place. It throws as Hermes does on parsing what is nested too deep. */
+function tidy(json: Record<string, unknown>, levelsLeft: number, isDraft = false): void {
+  if (levelsLeft === 0) throw new RangeError("Nested too deep");
+  for (const name in json) {
+    const value = json[name];
+    if (typeof value === "string") {
+      const tidier = !isDraft && TIDIERS.get(name);
+      if (tidier) json[name] = tidier(value);
+    } else if (typeof value === "object" && value !== null)
+      tidy(value as typeof json, levelsLeft - 1, name === "fields");
+  }
+}
+
+const ownSchema = v.looseObject({ app: v.literal(APP_ID) });
+
+const envelopeSchema = v.looseObject({
+  schemaVersion: integer({ min: 1, max: SCHEMA_VERSION }),
+  // The calendar cannot write a year of other than four digits.
+  savedAt: v.pipe(instant, v.regex(/^[1-8]/)),
+});
+type Envelope = v.InferOutput<typeof envelopeSchema>;
+
+/** Names a text that does not so much as mention the app, without the cost of parsing it. */
+function foreignProblem(text: string): FileProblem {
+  if (text === "") return "empty";
+  if (OPENING.startsWith(text)) return "broken";
+  // UTF-16, read as UTF-8.
+  if (text.includes([...APP_ID].join("\0"))) return "notUtf8";
+  return /^[[{]/.test(text) ? "otherJson" : "notBackup";
+}
+
+function parse(text: string): Envelope | FileProblem {
+  if (text.startsWith("# Devlog ")) return "devlog";
+  if (!text.includes(`"${APP_ID}"`)) return foreignProblem(text);
+  try {
+    const json: unknown = JSON.parse(text);
+    if (!v.is(ownSchema, json)) return "otherJson";
+    if (typeof json.schemaVersion === "number" && json.schemaVersion > SCHEMA_VERSION)
+      return "newer";
+    tidy(json, MOST_LEVELS);
+    return v.is(envelopeSchema, json) ? json : "noHeader";
+  } catch (cause) {
+    return cause instanceof RangeError ? "tooDeep" : "broken";
+  }
+}
+
+async function openEnvelope(file: PickedFile): Promise<Envelope | FileProblem> {
+  if (file.size > MOST_MEGABYTES * 1024 * 1024) return "tooLarge";
+  const text = await file.text().catch(logged("read the file"));
+  if (typeof text !== "string") return text === null ? "notBackup" : "unopened";
+  // A byte that is not UTF-8 becomes this character, which is longer. A note may hold one too, and
+  // a file that is cut off may end in one.
+  const isGarbled =
+    text.slice(0, -1).includes("\ufffd") && new TextEncoder().encode(text).length > file.size;
+  return isGarbled && text.includes(`"${APP_ID}"`) ? "notUtf8" : parse(text.trim());
+}
+
+function readList<T extends Identified>(
   envelope: Envelope,
   collection: Collection,
-  schema: v.GenericSchema<unknown, T>,
-  yieldToUi: YieldToUi,
-): Promise<{ records: T[]; unreadable: number }> {
-  const listed = envelope[collection] ?? [];
-  const all: unknown[] = Array.isArray(listed) ? listed : [listed];
-  const valid = new Map<string, T>();
-  for (let at = 0; at < all.length; at += SLICE_RECORDS) {
-    const slice = all.slice(at, at + SLICE_RECORDS);
-    respellInstants(slice);
-    for (const record of readCollection(collection, envelope.schemaVersion, slice).value as T[]) {
-      // Parsing drops the fields that the app does not know, which could be of any size.
-      if (hasShortIds(record) && !valid.has(record.id))
-        valid.set(record.id, v.parse(schema, record));
-    }
-    await yieldToUi();
-  }
-  return { records: [...valid.values()].sort(oldestFirst), unreadable: all.length - valid.size };
+): { records: T[]; invalid: number } {
+  const { value, invalidCount } = readCollection(
+    collection,
+    envelope.schemaVersion,
+    envelope[collection] ?? [],
+  );
+  return { records: (value as T[]).sort(oldestFirst), invalid: invalidCount };
 }
 
 /** All or none: a default in place of one of them could not be told from the user's choice. */
-function readSettings({ settings, schemaVersion }: Envelope): Backup["settings"] {
-  if (!v.is(v.looseObject({}), settings)) return null;
-  const whole = { ...DEFAULT_SETTINGS, ...settings };
-  const { value, invalidCount } = readCollection("settings", schemaVersion, whole);
-  return invalidCount === 0 ? portableSettings(value as Settings) : null;
+function readWhole<T>(
+  { schemaVersion }: Envelope,
+  collection: Collection,
+  json: unknown,
+): T | null {
+  const { value, invalidCount } = readCollection(collection, schemaVersion, json);
+  return invalidCount === 0 ? (value as T) : null;
 }
 
-function readChoice({ choice, schemaVersion }: Envelope): Backup["choice"] {
-  const timer = idleTimer(Object(choice), "idle", null);
-  const { value, invalidCount } = readCollection("timer", schemaVersion, timer);
-  return invalidCount === 0 && hasShortIds(timer) ? choiceOf(value as Choice) : null;
-}
-
-const readMissing = ({ missing }: Envelope): Key[] =>
-  v.is(v.array(v.string()), missing)
-    ? missing.flatMap((key) => keyNamed(nameOf(key as Key)) ?? [])
-    : [];
-
-export async function readBackup(
-  file: PickedFile,
-  yieldToUi: YieldToUi,
-): Promise<ReadBackup | FileProblem> {
-  const envelope = await openEnvelope(file, yieldToUi);
+export async function readBackup(file: PickedFile): Promise<ReadBackup | FileProblem> {
+  const envelope = await openEnvelope(file);
   if (typeof envelope === "string") return envelope;
 
-  const cadences = await readList(envelope, "cadences", cadenceSchema, yieldToUi);
-  const projects = await readList(envelope, "projects", projectSchema, yieldToUi);
-  const drafts = await readList(envelope, "drafts", draftSchema, yieldToUi);
-  const tasks = await readList(envelope, "tasks", taskSchema, yieldToUi);
-  const blocks = await readList(envelope, "blocks", blockSchema, yieldToUi);
+  const cadences = readList<Cadence>(envelope, "cadences");
+  const projects = readList<Project>(envelope, "projects");
+  const tasks = readList<Task>(envelope, "tasks");
+  const blocks = readList<Block>(envelope, "blocks");
+  const settings = readWhole<Settings>(envelope, "settings", envelope.settings);
+  const timer = readWhole<Timer>(
+    envelope,
+    "timer",
+    idleTimer(choiceOf(Object(envelope.choice)), "idle", null),
+  );
+  const missing = v.is(v.array(v.string()), envelope.missing) ? envelope.missing : [];
   return {
     savedAt: envelope.savedAt,
-    missing: readMissing(envelope),
-    settings: readSettings(envelope),
-    choice: readChoice(envelope),
+    missing: missing.flatMap((key) => keyNamed(nameOf(key as Key)) ?? []),
+    settings: settings && portableSettings(settings),
+    choice: timer && choiceOf(timer),
     cadences: cadences.records,
     projects: projects.records,
-    drafts: drafts.records,
+    drafts: readList<Draft>(envelope, "drafts").records,
     tasks: groupByMonth(tasks.records),
     blocks: groupByMonth(blocks.records),
     unreadable: {
-      blocks: blocks.unreadable,
-      tasks: tasks.unreadable,
-      projects: projects.unreadable,
-      cadences: cadences.unreadable,
+      blocks: blocks.invalid,
+      tasks: tasks.invalid,
+      projects: projects.invalid,
+      cadences: cadences.invalid,
     },
   };
 }

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Ringer } from "../alerts/ringer";
 import type { SyncAlerts } from "../alerts/sync";
 import { createQueue } from "../queue";
-import { setToast, type Store } from "../store";
+import { setToast, type Store, SUCCESS_TOASTS } from "../store";
 import { type Commit, createStorageSync, type StorageSync } from "./storageSync";
 import { createTicker } from "./ticker";
 
@@ -133,7 +133,7 @@ export function createEngine(
     clock.setState(now);
     slowClock.setState(now);
     commit(data);
-    if (data !== before) setToast(store, "erased", false);
+    if (data !== before) SUCCESS_TOASTS.forEach((toast) => setToast(store, toast, false));
     if (data !== before || force) void storage.save().then(() => syncAlerts(force));
 
     if (isTouch) ringer.noteTouch();

@@ -101,7 +101,11 @@ export function createLifecycle(
     async eraseAll() {
       epoch += 1;
       const erased = storage.erase();
-      store.setState({ ...NOTHING_LOADED, historyLoaded: true });
+      store.setState(({ erasures }) => ({
+        ...NOTHING_LOADED,
+        historyLoaded: true,
+        erasures: erasures + 1,
+      }));
       engine.dispatch({ force: true, isTouch: true });
       device.alerts.cancel(TEST_ALERT_ID).catch(logged("cancel the test alert"));
       device.tray.clear().catch(logged("clear the alerts"));

@@ -20,14 +20,14 @@ const KEY_PATTERN = new RegExp(
   `^${PREFIX}(${CORE_KEYS.join("|")}|(?:${MONTHLY.join("|")}):\\d{4}-(?:0[1-9]|1[0-2]))$`,
 );
 
-/** Blocks go before the timer that has moved past them, and a draft outlives its record's save. */
+/** A record follows what it names, the timer the blocks that it has moved past, and a draft its record. */
 export const WRITE_ORDER: readonly Collection[] = [
-  "blocks",
-  "timer",
   "settings",
   "cadences",
   "projects",
   "tasks",
+  "blocks",
+  "timer",
   "drafts",
 ];
 

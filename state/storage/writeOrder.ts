@@ -44,7 +44,7 @@ const onlyLosesBlocks = (key: Key, onDisk: Data, data: Data): boolean =>
 function prerequisitesOf(key: Key, onDisk: Data, data: Data): readonly Collection[] {
   const { collection } = locate(key);
   if (collection === "timer") return ["blocks"];
-  if (collection === "tasks" && dropsRecord("projects", onDisk, data)) return ["projects"];
+  if (collection === "tasks") return ["projects"];
   return collection === "drafts" && dropsRecord(key, onDisk, data) ? WRITE_ORDER : [];
 }
 
