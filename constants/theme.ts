@@ -41,7 +41,6 @@ export const sizes = {
   column: 480,
   /** Below this window height the Timer packs its controls tighter. */
   shortWindow: 740,
-  tinyWindow: 620,
 } as const;
 
 /** How far large or tightly packed text follows the system's text size. All other text has no cap. */

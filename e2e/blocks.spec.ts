@@ -58,7 +58,7 @@ for (const viewport of [
       await app.fill({ "block-time": "08:00" });
       await see("save");
       await expect(app.page.getByTestId("log-row")).toHaveText([
-        /08:00No task.*Admin · Added · 45 min/,
+        /08:00No task.*Admin · Milestone · Added · 45 min/,
         /09:00Crypt, second half.*Level · Milestone · part, 40 min/,
         /09:40Boss music.*Audio · Milestone · 80 minTwo layers of drums/,
         /11:20Boss music.*Audio · Milestone · 85 min/,

@@ -64,3 +64,29 @@ for (const name of ["הדגמה", "عرض", "\u202eDemo"]) {
     expect(positions).toEqual([...positions].sort((a, b) => a - b));
   });
 }
+
+test("another filter starts from the top of its list", async ({ app }) => {
+  const done = { status: "done", completedAt: "2027-01-05T09:00:00.000Z" };
+  const tasks = Object.values(backlog(160))
+    .flat()
+    .map((task, n) => (n % 2 ? { ...task, ...done } : task));
+  await app.context.clock.resume();
+  await app.seed({ projects: [project], tasks: byMonth(tasks) });
+  await app.open("/tasks");
+  await rowOf(app, "task-row", "Room 40").scrollIntoViewIfNeeded();
+  await app.press("filter-done");
+  await expect(app.page.getByTestId("task-row").first()).toBeInViewport({ ratio: 1 });
+});
+
+test("after a reload, a form closes to its own screen", async ({ app }) => {
+  await app.seed({ projects: [project], tasks: backlog(1) });
+  await app.open();
+  await app.press("milestone-banner", "plan-open-task");
+  await app.page.reload();
+  await app.press("save");
+  await expect(app.id("plan-verdict")).toBeVisible();
+  await app.press("close", "open-today", "previous-day", "add-block");
+  await app.page.reload();
+  await app.press("close");
+  await expect(app.id("log-date")).toHaveValue("2027-01-05");
+});

@@ -37,7 +37,13 @@ export function crowdedData() {
     note: longest(140),
   });
   return {
-    projects: [projectDue("2027-01-08", { name: longest(40), milestoneName: longest(40) })],
+    projects: [
+      projectDue("2027-01-08", {
+        name: longest(40),
+        milestoneName: longest(40),
+        week: [960, 80, 960, 0, 960, 960, 960],
+      }),
+    ],
     cadences: [cadence],
     timer: { ...data.timer, cadenceId: cadence.id, taskId: task.id },
     tasks: {
@@ -49,6 +55,7 @@ export function crowdedData() {
       ...byMonth([task]),
     },
     blocks: upsert(data.blocks, block),
+    settings: { ...data.settings, chimeVolume: 0.5, dailyGoal: 24 },
   };
 }
 
@@ -65,6 +72,8 @@ export async function tour(app, visit) {
   await see("task picker", "close", "close", "open-tasks");
   await see("discipline chips", "no-task");
   await see("focus", "open-tasks", "task-row", "start");
+  await see("started earlier", "schedule");
+  await app.press("close");
   await app.awayFor("01:40:00");
   await see("confirm", "stop");
   await see("switch picker", "cancel", "dial-work");
@@ -75,7 +84,8 @@ export async function tour(app, visit) {
   await see("note");
   await see("break", "note-dismiss");
   await see("plan", "milestone-banner");
-  await see("tasks", "close", "tab-tasks");
+  await see("week editor", "edit-week");
+  await see("tasks", "close", "close", "tab-tasks");
   await see("task edit", "task-row");
   await see("new task", "close", "add-task", "save");
   await see("projects", "close", "open-projects");
@@ -86,7 +96,11 @@ export async function tour(app, visit) {
   await see("day log", "heat-2027-01-06");
   await see("note edit", "log-note");
   await see("block edit", "cancel", "edit-block");
-  await see("settings", "close", "close", "tab-settings");
+  await see("block cadence", "block-cadence");
+  await app.press("close", "close", "add-block");
+  await app.fill({ "block-time": "09:30", "block-minutes": "25" });
+  await see("overlap", "save");
+  await see("settings", "close", "confirm", "close", "tab-settings");
   await app.pickFile("# Devlog 2027");
   await app.id("restore-done").waitFor();
   await see("restore refused");

@@ -77,7 +77,7 @@ test.describe(() => {
       await app.press("save");
       await expect(message).toBeInViewport({ ratio: 1 });
     }
-    await app.press("cancel", "previous-day", "next-day");
+    await app.press("cancel", "confirm", "previous-day", "next-day");
     await expect(app.id("log-summary")).toBeInViewport();
   });
 
@@ -95,7 +95,7 @@ test.describe(() => {
     await app.press("save");
     await expect(app.id("cadence-Fresh")).toBeInViewport({ ratio: 1 });
     await app.press("close", "open-today", "add-block", "save");
-    await expect(app.text("Art · Added · 25 min")).toBeInViewport({ ratio: 1 });
+    await expect(app.text("Art · Sprint · Added · 25 min")).toBeInViewport({ ratio: 1 });
   });
 
   test("a long unbroken word pushes nothing off the screen", async ({ app }) => {

@@ -1,7 +1,7 @@
-// When a block that is entered by hand starts and ends.
+// Where a block that is entered by hand lies in time, and which time is free for it.
 import {
   type Day,
-  daysFrom,
+  HOUR,
   instantOf,
   isBeforeDayStart,
   type LocalTime,
@@ -9,56 +9,150 @@ import {
   MINUTE,
   SECOND,
   shiftDay,
+  startOfMinute,
+  timeOf,
   toIso,
+  twoDigits,
   workdayAt,
   workdayOf,
 } from "./calendar";
-import type { Data } from "./data";
-import { blocksOn, minutesOf } from "./history";
-import type { Block, Settings } from "./records";
-import { isInFocus } from "./timer/state";
+import type { Records } from "./data";
+import { focusIntervals, type Interval, pausesField, type Span } from "./focusTime";
+import { blocksAround, blocksOn, type History, minutesOf } from "./history";
+import { sum } from "./lists";
+import type { Block } from "./records";
+import { runningRecord } from "./timer/blocks";
 
-export type Span = Pick<Block, "startedAt" | "endedAt" | "focusSecs">;
+/** As the editor has it. `day` is the log's day, whatever the time. */
+export type Slot = LocalTime & { minutes: number };
 
-/** What the user left alone stays exact: the seconds, the pauses and the zone of the start. */
-export function spanOf(fields: LocalTime & { minutes: number }, old?: Block): Span {
-  const keepsStart = old?.day === fields.day && old.time === fields.time;
-  const keepsLength = old && minutesOf(old) === fields.minutes;
-  const start = keepsStart ? Date.parse(old.startedAt) : instantOf(fields);
-  const focusSecs = keepsLength ? old.focusSecs : (fields.minutes * MINUTE) / SECOND;
-  const endedAt = keepsStart && keepsLength ? old.endedAt : toIso(start + focusSecs * SECOND);
-  return { startedAt: toIso(start), endedAt, focusSecs };
+type Placement = Span & Pick<Block, "day" | "time" | "firstTime">;
+
+interface Zone {
+  instantOf: (local: LocalTime) => number;
+  localTimeOf: (instant: number) => LocalTime;
 }
 
-/** The start of a block that ends at this time of day, on the given day. */
-export function startOfMissedBlock(
-  day: Day,
-  minutes: number,
-  now: number,
-  settings: Settings,
-): LocalTime {
-  const start = localTimeOf(now - minutes * MINUTE);
-  if (day >= workdayAt(now, settings)) return start;
-  return { day: isBeforeDayStart(start.time, settings) ? shiftDay(day, 1) : day, time: start.time };
+const NOON = "12:00";
+const FURTHEST_ZONE = 14 * HOUR;
+
+const asUtc = ({ day, time }: LocalTime): number => Date.parse(`${day}T${time}Z`);
+
+/** The calendar's date and time at its start. A switch after midnight keeps the `day` before. */
+function localStartOf({ day, time, firstTime = time, startedAt }: Block): LocalTime {
+  const next = { day: shiftDay(day, 1), time };
+  return time < firstTime && asUtc(next) - Date.parse(startedAt) <= FURTHEST_ZONE
+    ? next
+    : { day, time };
 }
 
-/** Another block, recorded or running, that has a minute or more of this span too. */
-export function overlapping(
-  data: Data,
-  fields: LocalTime & { minutes: number },
+/** The zone in which a block was recorded: the phone's own, or else one with that block's offset. */
+function zoneOf(block: Block | undefined): Zone {
+  const start = block ? startOfMinute(Date.parse(block.startedAt)) : 0;
+  const offset = block ? asUtc(localStartOf(block)) - start : 0;
+  if (!block || offset === asUtc(localTimeOf(start)) - start) return { instantOf, localTimeOf };
+  return {
+    instantOf: (local) => asUtc(local) - offset,
+    localTimeOf: (instant) => ({
+      day: toIso(instant + offset).slice(0, 10),
+      time: toIso(instant + offset).slice(11, 16),
+    }),
+  };
+}
+
+/** A block that is added to a past day is read in the zone where that day was spent. */
+const zoneFor = (history: History, day: Day, now: number, old?: Block): Zone =>
+  zoneOf(
+    old ?? (day < workdayAt(now, history.settings) ? blocksOn(history, day).at(-1) : undefined),
+  );
+
+function startOfSlot(
+  history: History,
+  { day, time }: Slot,
   now: number,
   old?: Block,
-): LocalTime | undefined {
-  const { startedAt, endedAt } = spanOf(fields, old);
-  const { timer, settings } = data;
-  const running = isInFocus(timer) ? [{ ...timer.block, endedAt: toIso(now) }] : [];
-  const sharedTime = (other: Pick<Span, "startedAt" | "endedAt">): number =>
-    Math.min(Date.parse(endedAt), Date.parse(other.endedAt)) -
-    Math.max(Date.parse(startedAt), Date.parse(other.startedAt));
-  const nearby = daysFrom(shiftDay(workdayOf(fields, settings), -1), 3).flatMap((day) =>
-    blocksOn(data, day),
+): Omit<Placement, "endedAt" | "focusSecs"> {
+  const { settings } = history;
+  const isSameDay = old && workdayOf(old, settings) === day;
+  const piece = old?.firstTime && { day: old.day, firstTime: old.firstTime };
+  if (isSameDay && old.time === time)
+    return { day: old.day, time, startedAt: old.startedAt, ...piece };
+  // What a switch carried past the day's end stays there, and still counts for that day.
+  const staysPastEnd = isSameDay && workdayOf(localStartOf(old), settings) !== day && time < NOON;
+  const local = {
+    day: staysPastEnd || isBeforeDayStart(time, settings) ? shiftDay(day, 1) : day,
+    time,
+  };
+  const zone = zoneFor(history, day, now, old);
+  const start = zone.instantOf(local);
+  return { ...zone.localTimeOf(start), startedAt: toIso(start), ...(staysPastEnd && piece) };
+}
+
+/** What the user left alone stays exact: the seconds, the pauses and the zone. */
+export function placementOf(history: History, slot: Slot, now: number, old?: Block): Placement {
+  const start = startOfSlot(history, slot, now, old);
+  const keepsLength = old && minutesOf(old) === slot.minutes;
+  const focusSecs = keepsLength ? old.focusSecs : slot.minutes * 60;
+  const pauses = (old?.pauses ?? []).filter(
+    ([focusBefore]) => keepsLength || focusBefore < focusSecs,
   );
-  return [...nearby, ...running].find(
-    (other) => other.id !== old?.id && sharedTime(other) >= MINUTE,
+  const length = keepsLength
+    ? Date.parse(old.endedAt) - Date.parse(old.startedAt)
+    : (focusSecs + sum(pauses.map(([, secs]) => secs))) * SECOND;
+  return {
+    ...start,
+    focusSecs,
+    ...pausesField(pauses),
+    endedAt: toIso(Date.parse(start.startedAt) + length),
+  };
+}
+
+/** The other blocks that a slot could meet, the running one included. */
+export const neighboursOf = (records: Records, day: Day, now: number, old?: Block): Block[] =>
+  blocksAround(records, day)
+    .concat(runningRecord(records.timer, now) ?? [])
+    .filter(({ id }) => id !== old?.id);
+
+/** The stretches of a day, up to now, in which no block has its focus. In whole minutes, earliest first. */
+function freeGaps(records: Records, day: Day, now: number, old?: Block): Interval[] {
+  const zone = zoneFor(records, day, now, old);
+  const edgeOf = (date: Day): number =>
+    zone.instantOf({ day: date, time: `${twoDigits(records.settings.dayStartHour)}:00` });
+  const end = Math.min(edgeOf(shiftDay(day, 1)), now);
+  const busy = neighboursOf(records, day, now, old)
+    .flatMap(focusIntervals)
+    .sort((a, b) => a.from - b.from);
+  let from = edgeOf(day);
+  return [...busy, { from: end, to: end }].flatMap((next) => {
+    const gap = { from: startOfMinute(from), to: startOfMinute(Math.min(next.from, end)) };
+    from = Math.max(from, next.to);
+    return gap.to > gap.from ? gap : [];
+  });
+}
+
+/** The first and last time of the gap that holds an instant, or else of the next, or else of the last. */
+export function freeTimeNear(
+  records: Records,
+  day: Day,
+  instant: number,
+  now: number,
+  old?: Block,
+): string[] | undefined {
+  const gaps = freeGaps(records, day, now, old);
+  const gap = gaps.find(({ to }) => to > instant) ?? gaps.at(-1);
+  return (
+    gap && [gap.from, gap.to].map((edge) => zoneFor(records, day, now, old).localTimeOf(edge).time)
   );
+}
+
+/** In the latest gap that holds it: as late as can be today, and nearest to noon on a past day. */
+export function freeSlot(records: Records, day: Day, minutes: number, now: number): Slot {
+  const gaps = freeGaps(records, day, now);
+  const gap = gaps.findLast(({ from, to }) => to - from >= minutes * MINUTE) ?? gaps.at(-1);
+  if (!gap) return { day, time: timeOf(now), minutes };
+  const zone = zoneFor(records, day, now);
+  const length = Math.min(minutes * MINUTE, gap.to - gap.from);
+  const wanted = day < workdayAt(now, records.settings) ? zone.instantOf({ day, time: NOON }) : now;
+  const start = Math.max(gap.from, Math.min(wanted, gap.to - length));
+  return { day, time: zone.localTimeOf(start).time, minutes: length / MINUTE };
 }

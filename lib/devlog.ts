@@ -1,5 +1,8 @@
-import type { Day } from "./calendar";
-import { blocksOn, type History, minutesOf, totalMinutes } from "./history";
+import { type Day, mondayOf, shiftDay, workdayAt } from "./calendar";
+import { append, blocksOn, type History, minutesOf, totalMinutes } from "./history";
+import { findById } from "./months";
+import type { Block } from "./records";
+import { blocksOfWeek, disciplineSplit } from "./stats/week";
 import { oneLine } from "./text";
 import { taskTitle } from "./wording";
 
@@ -23,6 +26,15 @@ export function escapeMarkdown(text: string): string {
   return text.includes("](") ? escaped.replace(/[[\]]/g, "\\$&") : escaped;
 }
 
+/** At the start of a list item, more is markup: a heading, a quote, a rule, a list or a link's definition. */
+const escapeItem = (text: string): string =>
+  escapeMarkdown(text)
+    .replace(/^(?:#(?=#*(?: |$))|[-+*](?=[- *]|$)|[>[]|~(?=\\?~))/, "\\$&")
+    .replace(/^(\d+)([.)])(?= |$)/, "$1\\$2");
+
+const page = (title: string, lines: string[], blocks: Block[]): string =>
+  `# Devlog ${title}\n\n${lines.join("\n")}\n\nTotal: ${totalMinutes(blocks)} min\n`;
+
 /** A day's blocks as Markdown. */
 export function devlog(history: History, day: Day): string {
   const logged = blocksOn(history, day);
@@ -31,5 +43,31 @@ export function devlog(history: History, day: Day): string {
     const note = block.note && ` — ${escapeMarkdown(block.note)}`;
     return `- ${block.time} [${block.discipline}] ${title} (${minutesOf(block)}m)${note}`;
   });
-  return `# Devlog ${day}\n\n${lines.join("\n")}\n\nTotal: ${totalMinutes(logged)} min\n`;
+  return page(day, lines, logged);
+}
+
+/** A week as Markdown: by task, or else by discipline, most minutes first. */
+export function weekDevlog(history: History, monday: Day): string {
+  const { tasks, settings } = history;
+  const logged = blocksOfWeek(history, monday);
+  const groups = new Map<string, Block[]>();
+  for (const block of logged) append(groups, block.taskId ?? block.discipline, block);
+
+  function linesOf(blocks: Block[]): string[] {
+    const [{ taskId, discipline }] = blocks as [Block];
+    const completedAt = findById(tasks, taskId)?.completedAt;
+    const isDone = completedAt && mondayOf(workdayAt(Date.parse(completedAt), settings)) === monday;
+    const tag = disciplineSplit(blocks)[0]?.discipline ?? discipline;
+    const title = escapeMarkdown(taskTitle(tasks, taskId));
+    const notes = new Set(blocks.map(({ note }) => note).filter(Boolean));
+    return [
+      `- [${tag}] ${title} (${totalMinutes(blocks)}m)${isDone ? ", done" : ""}`,
+      ...[...notes].map((note) => `  - ${escapeItem(note)}`),
+    ];
+  }
+
+  const lines = [...groups.values()]
+    .sort((a, b) => totalMinutes(b) - totalMinutes(a))
+    .flatMap(linesOf);
+  return page(`${monday} to ${shiftDay(monday, 6)}`, lines, logged);
 }

@@ -39,3 +39,23 @@ export const timeWithin = (span: Span, { from, to }: Interval): number =>
   sum(
     focusIntervals(span).map((own) => Math.max(0, Math.min(own.to, to) - Math.max(own.from, from))),
   );
+
+const sharedTime = (span: Span, other: Span): number =>
+  sum(focusIntervals(span).map((own) => timeWithin(other, own)));
+
+/** The whole minutes of pause whose place is not known, as in the records of earlier releases. */
+const unplacedPause = (span: Span): number =>
+  MINUTE * Math.max(Math.floor((sharedTime(span, span) - span.focusSecs * SECOND) / MINUTE), 0);
+
+/** The first of `others` whose focus has a minute or more in common with that of `span`. */
+export function firstOverlap<Other extends Span>(
+  span: Span,
+  others: readonly Other[],
+): Other | undefined {
+  return others.find((other) => {
+    const shared = sharedTime(span, other) - unplacedPause(span);
+    if (shared < MINUTE) return false;
+    const filled = sum(others.map((rest) => (rest === other ? 0 : sharedTime(rest, other))));
+    return shared - Math.max(unplacedPause(other) - filled, 0) >= MINUTE;
+  });
+}

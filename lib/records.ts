@@ -231,6 +231,8 @@ const typedFields = v.objectWithRest(
 export const draftSchema = v.object({
   id: v.string(),
   fields: typedFields,
+  /** What the record had in those fields then. A field that has been saved since wins. */
+  base: v.optional(typedFields),
 });
 export type Draft = v.InferOutput<typeof draftSchema>;
 

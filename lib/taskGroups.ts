@@ -14,12 +14,26 @@ export interface TaskGroup {
 export const byStatus = memoizeWeak((tasks: readonly Task[]) => ({
   open: tasks.filter((task) => task.status === "open"),
   done: tasks.filter((task) => task.status === "done"),
-  all: tasks,
 }));
 
 export const openTasks = memoizeWeak((tasks: ByMonth<Task>) =>
   inOrder(tasks).flatMap((month) => byStatus(month).open),
 );
+
+const latestDoneFirst = (a: Task, b: Task): number =>
+  (a.completedAt ?? "") < (b.completedAt ?? "") ? 1 : -1;
+
+/** Open tasks are a queue, oldest first. The other lists are history. */
+const LISTS: Record<TaskFilter, (tasks: ByMonth<Task>) => Task[]> = {
+  open: openTasks,
+  done: memoizeWeak((tasks) =>
+    inOrder(tasks)
+      .flatMap((month) => byStatus(month).done)
+      .reverse()
+      .sort(latestDoneFirst),
+  ),
+  all: (tasks) => inOrder(tasks).flat().reverse(),
+};
 
 export const activeFirst = memoizeWeak((projects: readonly Project[]): readonly Project[] =>
   [...projects].sort((a, b) => Number(b.active) - Number(a.active)),
@@ -32,8 +46,8 @@ function withPutOffLast({ project, tasks }: TaskGroup): TaskGroup {
 }
 
 /**
- * The active project's tasks come first and those with no project last. Open tasks are a queue,
- * oldest first; the other lists are history, newest first. Tasks put off end their group.
+ * The active project's tasks come first and those with no project last. Tasks put off end their
+ * group.
  */
 export function groupTasks(
   tasks: ByMonth<Task>,
@@ -44,13 +58,7 @@ export function groupTasks(
   const groups = new Map<string | null, TaskGroup>(
     activeFirst(projects).map((project) => [project.id, { project, tasks: [] }]),
   );
-  const listed =
-    filter === "open"
-      ? openTasks(tasks)
-      : inOrder(tasks)
-          .flatMap((month) => byStatus(month)[filter])
-          .reverse();
-  for (const task of listed) {
+  for (const task of LISTS[filter](tasks)) {
     (groups.get(task.projectId) ?? loose).tasks.push(task);
   }
   return [...groups.values(), loose].filter((group) => group.tasks.length > 0).map(withPutOffLast);

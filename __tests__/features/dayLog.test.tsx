@@ -60,12 +60,14 @@ describe("the Day log", () => {
     expect([blocksOnDisk()[1].note, onDisk("drafts")]).toEqual(["Half a", []]);
   });
 
-  test("Cancel keeps the old note, though the app was left with it cleared", async () => {
+  test("Cancel asks, and keeps the old note, though the app was left with it cleared", async () => {
     await openApp("/day/2025-03-01");
     await press("log-note");
     await type("log-note-input", "");
     await awayUntil(at("09:01"));
-    await press("cancel");
+    await pressAll("cancel", "cancel");
+    expect(has("log-note-input")).toBe(true);
+    await pressAll("cancel", "confirm");
     expect([textOf("log-note"), blocksOnDisk()[0].note]).toEqual(["Long ago", "Long ago"]);
   });
 
@@ -130,7 +132,7 @@ describe("the block editor", () => {
     await pressAll("open-today", "add-block", "save");
     expect(screen.getByText("Pick a discipline.")).toBeOnTheScreen();
     await pressAll("block-discipline-Art", "save");
-    expect(textOf("log-row")).toBe("08:35No taskArt · Added · 25 minAdd a note");
+    expect(textOf("log-row")).toBe("08:35No taskArt · Sprint · Added · 25 minAdd a note");
     await press("close");
     expect([textOf("goal-count"), has("note-input")]).toEqual(["2/8", false]);
   });
@@ -161,18 +163,57 @@ describe("the block editor", () => {
     expect(textOf("week-Level")).toBe("Level40 min");
   });
 
-  test("a new block's minutes move its start until that is set, and an overlap is named", async () => {
+  test("a new block keeps to a free gap until its start is set, and an overlap is refused", async () => {
     await openApp(`/day/${TODAY}`);
     await pressAll("add-block", "block-discipline-Art");
-    expect(has("block-remarks")).toBe(false);
     await type("block-minutes", "50");
-    expect([textOf("block-time"), textOf("block-remarks")]).toEqual([
-      "08:10",
-      "It overlaps the block at 08:00, and both will count.",
-    ]);
+    expect(textOf("block-time")).toBe("07:10");
     await pickTime("07:00");
+    await type("block-minutes", "61");
+    await press("save");
+    expect(
+      screen.getByText("It overlaps the 08:00 block on Code. Free: 00:00–08:00."),
+    ).toBeOnTheScreen();
     await type("block-minutes", "60");
-    expect([textOf("block-time"), has("block-remarks")]).toEqual(["07:00", false]);
+    await press("save");
+    expect(blocksOnDisk()[1]).toMatchObject({ time: "07:00", focusSecs: 3600 });
+  });
+
+  test("a new block's cadence is shown, and can be changed", async () => {
+    await openApp();
+    await pressAll("open-cadences", "cadence-Milestone", "open-today", "add-block");
+    expect(textOf("block-cadence")).toBe("Sprint");
+    await pressAll("block-cadence", "cadence-Bug Hunt", "block-discipline-Art", "save");
+    expect(blocksOnDisk()[1]).toMatchObject({
+      cadenceId: "bug-hunt",
+      cadenceName: "Bug Hunt",
+      plannedFocusMin: 15,
+    });
+  });
+
+  test("a block's own task leaves a corrected discipline as it is", async () => {
+    await openApp(`/day/${TODAY}`);
+    await pressAll(
+      "edit-block",
+      "block-task",
+      "task-row",
+      "block-discipline-Art",
+      "block-task",
+      "task-row",
+      "save",
+    );
+    expect(blocksOnDisk()).toMatchObject([{ taskId: task.id, discipline: "Art" }]);
+  });
+
+  test("a draft yields to a note that was saved later, and keeps its other changes", async () => {
+    await openApp(`/day/${TODAY}`);
+    await pressAll("edit-block", "block-discipline-Art");
+    await type("block-note", "Abandoned");
+    await openApp(`/day/${TODAY}`);
+    await press("log-note");
+    await type("log-note-input", "Newer");
+    await pressAll("save", "edit-block", "save");
+    expect(blocksOnDisk()).toMatchObject([{ note: "Newer", discipline: "Art" }]);
   });
 
   test("a field that was only emptied leaves no draft", async () => {

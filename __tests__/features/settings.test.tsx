@@ -106,3 +106,16 @@ describe("Settings", () => {
     expect(has("toast")).toBe(false);
   });
 });
+
+test("Delete all takes a refused goal and a test alert's notice with it", async () => {
+  await openApp("/settings");
+  await type("daily-goal", "99");
+  await pressAll("test-alert", "delete-all");
+  await type("erase-input", "delete");
+  await press("confirm");
+  expect([get("daily-goal").props.value, screen.queryByText("Must be from 1 to 24.")]).toEqual([
+    "8",
+    null,
+  ]);
+  expect(textOf("test-alert-result")).toMatch(/^It rings after 10 seconds/);
+});

@@ -1,7 +1,10 @@
+import { Share } from "react-native";
+
 import { byMonth, finishedBlock, history, openTask } from "../support/factories";
 import { seed } from "../support/process";
 import {
   get,
+  has,
   openApp,
   press,
   pressAll,
@@ -12,6 +15,8 @@ import {
   workBlock,
 } from "../support/screens";
 import { at, TODAY } from "../support/time";
+
+import { shiftDay, toIso } from "@/lib/calendar";
 
 test("Stats moves by week, and future cells are inert", async () => {
   seed(history(300, TODAY));
@@ -77,4 +82,34 @@ test("Stats shows what changed in the Day log above it, and on another tab", asy
   await workBlock();
   await press("tab-stats");
   expect(textOf("week-total")).toBe("Total 1 h 5 min");
+});
+
+test("the week's card writes hours as its total does, and exports the week that it shows", async () => {
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  const long = [0, 1, 2, 3, 4].map((n) =>
+    finishedBlock(at("09:00", shiftDay("2026-12-28", n)), { focusSecs: 211 * 60 }),
+  );
+  seed({ blocks: byMonth(long) });
+  await openApp("/stats");
+  expect(has("export-week")).toBe(false);
+  await pressAll("previous-week", "export-week");
+  expect([textOf("week-Code"), textOf("week-total")]).toEqual([
+    "Code17 h 35 min",
+    "Total 17 h 35 min",
+  ]);
+  expect(share.mock.calls[0][0].message).toMatch(
+    /^# Devlog 2026-12-28 to 2027-01-03\n\n- \[Code] No task \(1055m\)/,
+  );
+});
+
+test("a multiplier that would round to 0.0 is not given", async () => {
+  const tasks = [1, 2, 3].map((n) =>
+    openTask(n, { estimateBlocks: 8, status: "done", completedAt: toIso(at("08:00")) }),
+  );
+  seed({
+    tasks: byMonth(tasks),
+    blocks: byMonth([finishedBlock(at("07:00"), { taskId: tasks[0].id })]),
+  });
+  await openApp("/stats");
+  expect(textOf("estimate-card")).toMatch(/Not enough dataYour finished tasks have hardly any/);
 });

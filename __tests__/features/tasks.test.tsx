@@ -15,6 +15,8 @@ import {
 } from "../support/screens";
 import { at } from "../support/time";
 
+import { toIso } from "@/lib/calendar";
+
 const titles = () =>
   screen.queryAllByTestId("task-row").map((row) => row.props.accessibilityLabel.split(" · ")[0]);
 
@@ -66,7 +68,7 @@ describe("Tasks", () => {
     await type("task-title", "Fresh");
     await type("task-estimate", "2");
     await pressAll("task-discipline-Ship", "save");
-    expect([textOf("open-tasks"), has("dial-work")]).toEqual(["Task · Ship · 0/2Fresh", false]);
+    expect([textOf("open-tasks"), has("dial-work")]).toEqual(["Ship · 0/2Fresh", false]);
   });
 
   test("a deleted task's blocks stay", async () => {
@@ -165,4 +167,37 @@ test("among many projects, Task edit shows a few and finds the rest in a list", 
   expect(get("task-project-p7")).toBeChecked();
   await press("save");
   expect(onDisk("tasks:1970-01")[0].projectId).toBe("p7");
+});
+
+test("done tasks are listed latest first, and a picker has the chosen one first, then the open ones", async () => {
+  const done = ["10", "12", "11"].map((day, n) =>
+    openTask(n, {
+      title: `Done ${day}`,
+      status: "done",
+      completedAt: toIso(at("09:00", `2026-12-${day}`)),
+    }),
+  );
+  const block = finishedBlock(at("08:00"), { taskId: done[0].id });
+  seed({ tasks: byMonth([...done, openTask(5, { title: "Open" })]), blocks: byMonth([block]) });
+  await openApp("/tasks");
+  await press("filter-done");
+  expect(titles()).toEqual(["Done 12", "Done 11", "Done 10"]);
+  await openApp(`/block/${block.id}`);
+  await press("block-task");
+  expect(titles()).toEqual(["Done 10", "Open", "Done 12", "Done 11"]);
+});
+
+test("a task that is added from a plan is that project's, whatever an abandoned draft says", async () => {
+  seed({
+    projects: [
+      projectDue("2027-02-01", { id: "a" }),
+      projectDue("2027-02-01", { id: "b", name: "Jam", active: false }),
+    ],
+  });
+  await openApp("/task/new");
+  await type("task-title", "Credits");
+  await type("task-estimate", "2");
+  await openApp("/plan/b");
+  await pressAll("plan-add-task", "task-discipline-Art", "save");
+  expect(onDisk("tasks:2027-01")).toMatchObject([{ title: "Credits", projectId: "b" }]);
 });

@@ -154,7 +154,9 @@ test.each(CASES)(
           ? "tooFewTasks"
           : actual === 0
             ? "noBlocks"
-            : expect.objectContaining({ tenths, samples: recent.length }),
+            : tenths === 0
+              ? "tooFewBlocks"
+              : expect.objectContaining({ tenths, samples: recent.length }),
       );
     });
     fc.assert(property, { seed: 18 + dayStartHour, numRuns: 12 });

@@ -108,6 +108,7 @@ describe("I kept working", () => {
     expect(offeredMinutes(app)).toBe(34);
     app.commands.saveBlock(null, {
       ...ART,
+      cadenceId: "sprint",
       day: TODAY,
       time: "10:00",
       minutes: 20,

@@ -25,8 +25,8 @@ import { nameOf } from "@/state/storage/keys";
 
 const store = (key, value) => phone.disk.set(nameOf(key), encode(value));
 const backups = () => [...phone.disk.keys()].filter((name) => name.startsWith("backup:"));
-const movedTo = (day, { taskId, discipline, time, note }) => ({
-  ...{ taskId, discipline, day, time, note },
+const movedTo = (day, { taskId, discipline, cadenceId, time, note }) => ({
+  ...{ taskId, discipline, cadenceId, day, time, note },
   minutes: 25,
   completed: true,
 });

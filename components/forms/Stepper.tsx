@@ -47,6 +47,6 @@ export function Stepper({ hint, onLower, onRaise, ...box }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: "center" },
-  label: { flexGrow: 1, flexBasis: 100 },
-  box: { width: 72, minHeight: 44, paddingHorizontal: gaps.xs, textAlign: "center" },
+  label: { flexGrow: 1, flexBasis: 84 },
+  box: { width: 64, minHeight: 44, paddingHorizontal: gaps.xs, textAlign: "center" },
 });

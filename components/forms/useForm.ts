@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { createStore, useStore } from "zustand";
 
+import { unsavedFields } from "@/lib/drafts";
 import { type FieldErrors, type Form, readForm } from "@/lib/forms/fields";
 import { byId } from "@/lib/lists";
 import type { Draft } from "@/lib/records";
@@ -53,12 +54,17 @@ const failedSubmits = createStore(() => 0);
 /** Rises with every Save that a form turns down, so that its message can be shown again. */
 export const useFailedSubmits = (): number => useStore(failedSubmits);
 
-function begin<Typed>(initial: Typed, draft?: Draft): Progress<Typed> {
-  const typed = { ...initial, ...draft?.fields };
-  return { initial, typed, isRestored: !!draft, wasTried: false, error: null };
-}
-
 type Entries = Draft["fields"];
+
+function begin<Typed extends Entries>(
+  initial: Typed,
+  draft?: Draft,
+  fixed?: Partial<Typed>,
+): Progress<Typed> {
+  const restored = unsavedFields(draft, initial);
+  const typed = { ...initial, ...restored, ...fixed };
+  return { initial, typed, isRestored: !!restored, wasTried: false, error: null };
+}
 
 const changedFields = (typed: Entries, initial: Entries): Entries =>
   Object.fromEntries(Object.entries(typed).filter(([name, value]) => value !== initial[name]));
@@ -70,24 +76,25 @@ const holdsSomething = (changed: Entries, errors: object): boolean =>
 /**
  * With a `draftId`, every change is stored until it is saved or discarded, so that it outlives a
  * kill, a reload or a browser's Back. Give the component a new `key` when the id changes.
- * The draft of a new record keeps every field, since its defaults may differ next time.
+ * The draft of a new record keeps every field, since its defaults may differ next time, but it
+ * yields to what the screen that opened the form has `fixed`.
  */
 export function useForm<Typed extends Draft["fields"], Fields>(
   form: Form<Typed, Fields>,
   first: Typed,
   draftId?: string,
-  { isNew = false } = {},
+  { isNew, fixed }: { isNew?: boolean; fixed?: Partial<Typed> } = {},
 ): FormState<Typed, Fields> {
   const { store, commands } = useApp();
   const [progress, setProgress] = useState(() =>
-    begin(first, byId(store.getState().data.drafts, draftId ?? null)),
+    begin(first, byId(store.getState().data.drafts, draftId ?? null), fixed),
   );
   const { initial, typed, isRestored, wasTried, error } = progress;
   const { fields, errors: found } = readForm(form, typed);
   const errors: FieldErrors<Typed> = wasTried ? found : {};
 
   function keepDraft(entries: Entries | null): void {
-    if (draftId) commands.saveDraft(draftId, entries);
+    if (draftId) commands.saveDraft(draftId, entries, isNew ? undefined : initial);
   }
 
   function change(changes: Partial<Typed>): void {

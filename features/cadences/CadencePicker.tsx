@@ -20,10 +20,11 @@ import { useCommands, useData } from "@/state/AppProvider";
 const FIRST_ROWS = 14;
 
 interface ListProps {
-  /** The cadence that was just saved. */
-  savedId: string | null;
-  onEdit: (cadence: Cadence | null) => void;
+  chosenId: string;
+  onChoose: (id: string) => void;
   onClose: () => void;
+  /** On the Timer, where cadences can be made and edited. `savedId` is the one that was just saved. */
+  editing?: { savedId: string | null; onEdit: (cadence: Cadence | null) => void };
 }
 
 function Legend({ children }: { children: string }): ReactNode {
@@ -34,15 +35,14 @@ function Legend({ children }: { children: string }): ReactNode {
   );
 }
 
-function CadenceList({ savedId, onEdit, onClose }: ListProps): ReactNode {
-  const commands = useCommands();
+export function CadenceList({ chosenId, onChoose, onClose, editing }: ListProps): ReactNode {
+  const savedId = editing?.savedId;
   const custom = useData((data) => data.cadences);
-  const chosen = useData(chosenCadence);
-  const isForNextBlock = useData((data) => isActive(data.timer));
+  const isForNextBlock = useData((data) => !!editing && isActive(data.timer));
   const cadences = [...BUILT_IN_CADENCES, ...[...custom].reverse()];
 
   function choose({ id }: Cadence): void {
-    commands.chooseCadence(id);
+    onChoose(id);
     onClose();
   }
 
@@ -52,12 +52,14 @@ function CadenceList({ savedId, onEdit, onClose }: ListProps): ReactNode {
       onClose={onClose}
       holdsList
       footer={
-        <ActionButton
-          icon="plus"
-          label={t("cadences.new")}
-          onPress={() => onEdit(null)}
-          testID="new-cadence"
-        />
+        editing && (
+          <ActionButton
+            icon="plus"
+            label={t("cadences.new")}
+            onPress={() => editing.onEdit(null)}
+            testID="new-cadence"
+          />
+        )
       }
     >
       <FlatList
@@ -67,9 +69,9 @@ function CadenceList({ savedId, onEdit, onClose }: ListProps): ReactNode {
             {index === BUILT_IN_CADENCES.length && <Legend>{t("cadences.yours")}</Legend>}
             <CadenceRow
               cadence={item}
-              isChosen={item === chosen}
+              isChosen={item.id === chosenId}
               isFresh={item.id === savedId}
-              onEdit={() => onEdit(item)}
+              onEdit={editing && (() => editing.onEdit(item))}
               onChoose={() => choose(item)}
             />
           </View>
@@ -90,6 +92,8 @@ function CadenceList({ savedId, onEdit, onClose }: ListProps): ReactNode {
 }
 
 export function CadencePicker({ onClose }: { onClose: () => void }): ReactNode {
+  const commands = useCommands();
+  const chosen = useData(chosenCadence);
   const [editing, setEditing] = useState<{ cadence: Cadence | null } | null>(null);
   const [savedId, setSavedId] = useState<string | null>(null);
 
@@ -104,8 +108,9 @@ export function CadencePicker({ onClose }: { onClose: () => void }): ReactNode {
         <CadenceEditor {...editing} onSaved={showList} onClose={() => showList(null)} />
       ) : (
         <CadenceList
-          savedId={savedId}
-          onEdit={(cadence) => setEditing({ cadence })}
+          chosenId={chosen.id}
+          onChoose={commands.chooseCadence}
+          editing={{ savedId, onEdit: (cadence) => setEditing({ cadence }) }}
           onClose={onClose}
         />
       )}

@@ -60,7 +60,8 @@ interface Props {
   /** It was just saved, and so is scrolled into view. */
   isFresh: boolean;
   onChoose: () => void;
-  onEdit: () => void;
+  /** Only on the Timer. */
+  onEdit?: () => void;
 }
 
 export function CadenceRow({ cadence, isChosen, isFresh, onChoose, onEdit }: Props): ReactNode {
@@ -88,9 +89,9 @@ export function CadenceRow({ cadence, isChosen, isFresh, onChoose, onEdit }: Pro
             {lengthsText(cadence)}
           </AppText>
         </View>
-        {isMilestone && <MilestoneFacts />}
+        {isMilestone && onEdit && <MilestoneFacts />}
       </Touchable>
-      {!cadence.builtIn && (
+      {!cadence.builtIn && onEdit && (
         <IconAction
           icon="edit-2"
           label={t("common.editNamed", { name: cadence.name })}

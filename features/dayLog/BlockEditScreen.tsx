@@ -2,10 +2,10 @@ import { type Href, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { SpanFields } from "./SpanFields";
-import { TaskField } from "./TaskField";
 
 import { FormPage } from "@/components/forms/FormPage";
 import { Labelled } from "@/components/forms/Labelled";
+import { PickerField } from "@/components/forms/PickerField";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { HistoryGate } from "@/components/states/HistoryGate";
@@ -13,14 +13,16 @@ import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { PillChoice } from "@/components/ui/Pill";
-import { startOfMissedBlock } from "@/lib/blockSpan";
+import { CadenceList } from "@/features/cadences/CadencePicker";
+import { TaskPicker } from "@/features/tasks/TaskPicker";
+import { freeSlot } from "@/lib/blockSpan";
+import { findCadence, SPRINT } from "@/lib/cadences";
 import { type Day, isDay, MINUTE, startOfMinute, workdayOf } from "@/lib/calendar";
-import type { Data } from "@/lib/data";
-import { blockForm, type TypedBlock } from "@/lib/forms/block";
+import { blockForm, missedBlock, type TypedBlock } from "@/lib/forms/block";
 import { minutesOf } from "@/lib/history";
 import { findById } from "@/lib/months";
-import type { Block } from "@/lib/records";
-import { chosenCadence, chosenDiscipline, chosenTask } from "@/lib/timer/session";
+import type { Block, Settings } from "@/lib/records";
+import { taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import {
   useApp,
@@ -33,36 +35,29 @@ import {
 import type { Saved } from "@/state/engine/engine";
 import { selectReadableHistory } from "@/state/selectors";
 
-function typedOf(block: Block): TypedBlock {
-  const { taskId, discipline, day, time, completed, note } = block;
-  return { taskId, discipline, day, time, completed, note, minutes: String(minutesOf(block)) };
-}
-
-function missedBlock(data: Data, day: Day, now: number): TypedBlock {
-  const { focusMin } = chosenCadence(data);
-  return {
-    ...startOfMissedBlock(day, focusMin, now, data.settings),
-    taskId: chosenTask(data)?.id ?? null,
-    discipline: chosenDiscipline(data),
-    minutes: String(focusMin),
-    completed: true,
-    note: "",
-  };
+function typedOf(block: Block, settings: Settings): TypedBlock {
+  const { taskId, discipline, cadenceId, time, completed, note } = block;
+  const [day, minutes] = [workdayOf(block, settings), String(minutesOf(block))];
+  return { taskId, discipline, cadenceId, day, time, minutes, completed, note };
 }
 
 /** Without a block it adds one, on `day`. */
 function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
   const { commands, store } = useApp();
   const clockText = useClockText();
+  const records = useData((data) => data);
   const [first] = useState(() =>
-    block ? typedOf(block) : missedBlock(store.getState().data, day, Date.now()),
+    block ? typedOf(block, records.settings) : missedBlock(records, day, Date.now()),
   );
   // The form knows whole minutes, so an end within this one is not in the future.
-  const endOfMinute = useSlowClock((now) => startOfMinute(now) + MINUTE - 1);
-  const form = useForm(blockForm(endOfMinute, block), first, `block:${block?.id ?? `new:${day}`}`, {
-    isNew: !block,
-  });
+  const now = useSlowClock((time) => startOfMinute(time) + MINUTE - 1);
+  const rules = blockForm({ records, now, old: block, timeText: clockText });
+  const form = useForm(rules, first, `block:${block?.id ?? `new:${day}`}`, { isNew: !block });
   const { typed, errors } = form;
+  const cadenceName =
+    typed.cadenceId === block?.cadenceId
+      ? block.cadenceName
+      : (findCadence(records.cadences, typed.cadenceId) ?? SPRINT).name;
   const outcomes = [
     { value: "finished", label: t("block.finished") },
     { value: "stopped", label: t(block?.continuedAt ? "block.part" : "block.stopped") },
@@ -89,15 +84,27 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
         }
       }
     >
-      <TaskField
-        taskId={typed.taskId}
-        onPick={(task) =>
-          form.change({
-            taskId: task?.id ?? null,
-            discipline: task?.discipline ?? typed.discipline,
-          })
-        }
-      />
+      <PickerField
+        label={t("common.task")}
+        value={taskTitle(records.tasks, typed.taskId)}
+        testID="block-task"
+      >
+        {(close) => (
+          <TaskPicker
+            title={t("common.task")}
+            filters={["open", "done"]}
+            chosenId={typed.taskId}
+            onPick={(task) => {
+              // Its own task leaves a discipline that was corrected as it is.
+              const discipline =
+                task && task.id !== typed.taskId ? task.discipline : typed.discipline;
+              form.change({ taskId: task?.id ?? null, discipline });
+              close();
+            }}
+            onClose={close}
+          />
+        )}
+      </PickerField>
       <Labelled label={t("common.discipline")} error={errors.discipline}>
         <DisciplineChoice
           compact
@@ -106,7 +113,19 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
           testID="block-discipline"
         />
       </Labelled>
-      <SpanFields form={form} block={block} day={day} now={endOfMinute} />
+      <SpanFields
+        form={form}
+        slotFor={block ? undefined : (minutes) => freeSlot(records, day, minutes, now)}
+      />
+      <PickerField label={t("common.cadence")} value={cadenceName} testID="block-cadence">
+        {(close) => (
+          <CadenceList
+            chosenId={typed.cadenceId}
+            onChoose={form.set("cadenceId")}
+            onClose={close}
+          />
+        )}
+      </PickerField>
       <Labelled hint={t("block.outcomeHint")}>
         <PillChoice
           label={t("block.outcome")}

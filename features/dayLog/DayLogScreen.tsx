@@ -5,11 +5,13 @@ import { View } from "react-native";
 
 import { DaySelector } from "./DaySelector";
 import { LogList } from "./LogList";
-import { useNoteEditing } from "./useNoteEditing";
+import { type NoteEditing, useNoteEditing } from "./NoteField";
+import { useShareDevlog } from "./useShareDevlog";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { DiscardQuestion } from "@/components/ui/ConfirmButtons";
 import { layout } from "@/components/ui/layout";
 import { useModalLock } from "@/components/ui/ModalLock";
 import { ModalPage } from "@/components/ui/Page";
@@ -17,26 +19,12 @@ import { type Day, isDay } from "@/lib/calendar";
 import { devlog } from "@/lib/devlog";
 import { blocksOn } from "@/lib/history";
 import { t } from "@/locales/i18n";
-import { shareMarkdown } from "@/platform/files/share";
-import { logged } from "@/platform/log";
 import { useApp, useStoreState, useToday } from "@/state/AppProvider";
 import { isLoaded, selectHistoryOfDay } from "@/state/selectors";
 
 function DayButtons({ day, hasBlocks }: { day: Day; hasBlocks: boolean }): ReactNode {
-  const { commands, store } = useApp();
-  const [isSharing, setSharing] = useState(false);
-  useModalLock(isSharing);
-
-  async function share(): Promise<void> {
-    setSharing(true);
-    const hasFailed = await shareMarkdown(`devlog-${day}`, devlog(store.getState().data, day)).then(
-      () => false,
-      logged("share the log", true),
-    );
-    commands.setToast("shareFailed", hasFailed);
-    setSharing(false);
-  }
-
+  const { store } = useApp();
+  const share = useShareDevlog();
   return (
     <View style={layout.row}>
       <ActionButton
@@ -53,9 +41,21 @@ function DayButtons({ day, hasBlocks }: { day: Day; hasBlocks: boolean }): React
         icon="share"
         label={t("dayLog.export")}
         disabled={!hasBlocks}
-        onPress={share}
+        onPress={() => share(day, devlog(store.getState().data, day))}
         testID="export"
       />
+    </View>
+  );
+}
+
+function NoteButtons({ editing: { field, finish, cancel } }: { editing: NoteEditing }): ReactNode {
+  const [isAsking, setAsking] = useState(false);
+  if (isAsking) return <DiscardQuestion onDiscard={cancel} onKeep={() => setAsking(false)} />;
+  const askOrCancel = (): void => (field.current?.isDirty ? setAsking(true) : cancel());
+  return (
+    <View style={layout.row}>
+      <ActionButton fills label={t("common.cancel")} onPress={askOrCancel} testID="cancel" />
+      <ActionButton fills kind="main" label={t("common.save")} onPress={finish} testID="save" />
     </View>
   );
 }
@@ -75,24 +75,15 @@ function DayLog({ day, savedId }: { day: Day; savedId?: string }): ReactNode {
     if (editing.finish()) navigation.dispatch(data.action);
   });
 
-  const noteButtons = (
-    <View style={layout.row}>
-      <ActionButton fills label={t("common.cancel")} onPress={editing.cancel} testID="cancel" />
-      <ActionButton
-        fills
-        kind="main"
-        label={t("common.save")}
-        onPress={editing.finish}
-        testID="save"
-      />
-    </View>
-  );
-
   return (
     <ModalPage
       title={t("dayLog.title")}
       footer={
-        editing.blockId ? noteButtons : <DayButtons day={day} hasBlocks={blocks.length > 0} />
+        editing.blockId ? (
+          <NoteButtons key={editing.blockId} editing={editing} />
+        ) : (
+          <DayButtons day={day} hasBlocks={blocks.length > 0} />
+        )
       }
       holdsList
     >

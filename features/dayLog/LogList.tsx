@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { LogRow } from "./LogRow";
-import { NoteField } from "./NoteField";
-import type { NoteEditing } from "./useNoteEditing";
+import { type NoteEditing, NoteField } from "./NoteField";
 
 import { Placeholder } from "@/components/states/Placeholder";
 import { AppText } from "@/components/ui/AppText";
@@ -14,7 +13,7 @@ import { gaps } from "@/constants/theme";
 import type { Day } from "@/lib/calendar";
 import { countCompleted, type History, totalMinutes } from "@/lib/history";
 import type { Block } from "@/lib/records";
-import { dayText, durationText, joinWithDot, taskTitle } from "@/lib/wording";
+import { dayText, joinWithDot, taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useClockText, useToday } from "@/state/AppProvider";
 
@@ -29,13 +28,14 @@ interface Props {
   saved: Block | undefined;
 }
 
+/** In minutes, as its rows, the editor and the export are. */
 function Summary({ day, blocks }: Pick<Props, "day" | "blocks">): ReactNode {
   return (
     <AppText variant="small" color="quiet" centered testID="log-summary" style={styles.summary}>
       {joinWithDot(
         dayText(day, "EEEE"),
         t("dayLog.finished", { count: countCompleted(blocks) }),
-        t("timer.focused", { duration: durationText(totalMinutes(blocks)) }),
+        t("timer.focused", { duration: t("duration.minutes", { minutes: totalMinutes(blocks) }) }),
       )}
     </AppText>
   );

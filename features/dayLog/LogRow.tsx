@@ -34,7 +34,7 @@ interface Props extends RowPosition {
 
 export function LogRow(props: Props): ReactNode {
   const { block, time, title, noteField, onEdit, onEditNote, ...position } = props;
-  const origin = block.added ? t("dayLog.added") : isolate(block.cadenceName);
+  const details = [isolate(block.cadenceName), block.added && t("dayLog.added"), lengthText(block)];
   return (
     <GroupedRow {...position} testID="log-row">
       <Touchable
@@ -52,7 +52,7 @@ export function LogRow(props: Props): ReactNode {
           </AppText>
           <Icon name="chevron-right" />
         </View>
-        <DisciplineLine discipline={block.discipline} details={[origin, lengthText(block)]} />
+        <DisciplineLine discipline={block.discipline} details={details} />
       </Touchable>
       {noteField || (
         <Touchable

@@ -5,62 +5,36 @@ import { DateBox } from "@/components/forms/DateBox";
 import { Labelled } from "@/components/forms/Labelled";
 import { TextField } from "@/components/forms/TextField";
 import type { FormState } from "@/components/forms/useForm";
-import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { gaps } from "@/constants/theme";
-import { overlapping, startOfMissedBlock } from "@/lib/blockSpan";
-import { type Day, type LocalTime, workdayOf } from "@/lib/calendar";
+import type { Slot } from "@/lib/blockSpan";
+import type { LocalTime } from "@/lib/calendar";
 import { type BlockFields, blockMinutes, type TypedBlock } from "@/lib/forms/block";
 import { readForm } from "@/lib/forms/fields";
-import { type Block, LIMITS } from "@/lib/records";
-import { dayText } from "@/lib/wording";
+import { LIMITS } from "@/lib/records";
 import { t } from "@/locales/i18n";
-import { useApp, useCalendarDay, useClockText, useData } from "@/state/AppProvider";
+import { useToday } from "@/state/AppProvider";
 
 interface Props {
   form: FormState<TypedBlock, BlockFields>;
-  block: Block | undefined;
-  day: Day;
-  now: number;
-}
-
-/** What is allowed, but may not be what the user expects. */
-function SpanRemarks({
-  fields,
-  block,
-  now,
-}: Pick<Props, "block" | "now"> & { fields: BlockFields }): ReactNode {
-  const clockText = useClockText();
-  const overlapTime = useData((data) => overlapping(data, fields, now, block)?.time);
-  const workday = useData((data) => workdayOf(fields, data.settings));
-  const remarks = [
-    overlapTime && t("block.overlaps", { time: clockText(overlapTime) }),
-    workday !== fields.day && t("block.countsFor", { day: dayText(workday, "EEEE") }),
-  ].filter(Boolean);
-  if (remarks.length === 0) return null;
-  return (
-    <AppText variant="small" color="caution" testID="block-remarks">
-      {remarks.join(" ")}
-    </AppText>
-  );
+  /** For a new block: where one of so many minutes is free to go. */
+  slotFor?: (minutes: number) => Slot;
 }
 
 /** When a block started, and how long it was. */
-export function SpanFields({ form, block, day, now }: Props): ReactNode {
-  const { store } = useApp();
-  const { typed, errors, fields } = form;
-  // Until its start is set, a new block keeps ending now, whatever its length.
-  const [endsNow, setEndsNow] = useState(!block && !form.isRestored);
+export function SpanFields({ form, slotFor }: Props): ReactNode {
+  const { typed, errors } = form;
+  // Until its start is set, a new block keeps to a free gap, whatever its length.
+  const [isStartSet, setStartSet] = useState(form.isRestored);
 
   function changeStart(start: Partial<LocalTime>): void {
-    setEndsNow(false);
+    setStartSet(true);
     form.change(start);
   }
 
   function changeMinutes(text: string): void {
-    const minutes = endsNow && readForm(blockMinutes(), text).fields;
-    const { settings } = store.getState().data;
-    form.change({ minutes: text, ...(minutes && startOfMissedBlock(day, minutes, now, settings)) });
+    const minutes = !isStartSet && readForm(blockMinutes(), text).fields;
+    form.change({ minutes: text, time: (minutes && slotFor?.(minutes).time) || typed.time });
   }
 
   return (
@@ -69,7 +43,7 @@ export function SpanFields({ form, block, day, now }: Props): ReactNode {
         <DateBox
           label={t("block.date")}
           value={typed.day}
-          lastDay={useCalendarDay()}
+          lastDay={useToday()}
           onChange={(value) => changeStart({ day: value })}
           testID="block-date"
         />
@@ -98,7 +72,6 @@ export function SpanFields({ form, block, day, now }: Props): ReactNode {
           />
         </View>
       </View>
-      {fields && <SpanRemarks fields={fields} block={block} now={now} />}
     </>
   );
 }

@@ -6,8 +6,11 @@ import { DisciplineBars } from "@/components/ui/Disciplines";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
+import { PillButton } from "@/components/ui/Pill";
 import { gaps } from "@/constants/theme";
+import { useShareDevlog } from "@/features/dayLog/useShareDevlog";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
+import { weekDevlog } from "@/lib/devlog";
 import type { History } from "@/lib/history";
 import { weekSplit } from "@/lib/stats/week";
 import { dayText, durationText } from "@/lib/wording";
@@ -23,6 +26,7 @@ function weekText(monday: Day, today: Day): string {
 export function WeekCard({ history }: { history: History }): ReactNode {
   const today = useToday();
   const [weeksBack, setWeeksBack] = useState(0);
+  const share = useShareDevlog();
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
   const split = weekSplit(history, monday);
   const total = split.reduce((sum, { minutes }) => sum + minutes, 0);
@@ -58,9 +62,18 @@ export function WeekCard({ history }: { history: History }): ReactNode {
       </View>
       <DisciplineBars shares={split} testID="week" />
       {split.length > 0 && (
-        <AppText variant="small" color="soft" testID="week-total" style={styles.total}>
-          {t("stats.weekTotal", { duration: durationText(total) })}
-        </AppText>
+        <View style={[layout.wrap, layout.apart]}>
+          <PillButton
+            label={t("dayLog.export")}
+            aria-label={t("stats.exportWeek")}
+            icon="share"
+            onPress={() => share(`week-${monday}`, weekDevlog(history, monday))}
+            testID="export-week"
+          />
+          <AppText variant="small" color="soft" testID="week-total">
+            {t("stats.weekTotal", { duration: durationText(total) })}
+          </AppText>
+        </View>
       )}
       {split.length === 0 && (
         <AppText variant="small" color="quiet" centered>
@@ -72,6 +85,5 @@ export function WeekCard({ history }: { history: History }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  total: { textAlign: "right" },
   selector: { marginHorizontal: -gaps.smd, marginVertical: -gaps.sm },
 });

@@ -32,7 +32,7 @@ export function NewTaskForm(): ReactNode {
       minutesLeft: "",
     },
     "task:new",
-    { isNew: true },
+    { isNew: true, fixed: params.plan ? { projectId: project?.id ?? null } : {} },
   );
   const title = useRef<TextInput>(null);
   const [added, setAdded] = useState({ count: 0, title: "", id: "" });

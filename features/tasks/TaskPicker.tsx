@@ -19,9 +19,11 @@ import { t } from "@/locales/i18n";
 import { useStoreState } from "@/state/AppProvider";
 import { selectReadableHistory } from "@/state/selectors";
 
+const ONLY_OPEN = ["open"] as const;
+
 interface Props {
   title: string;
-  filter?: TaskFilter;
+  filters?: readonly TaskFilter[];
   chosenId: string | null;
   onPick: (task: Task | null) => void;
   /** For a screen that has no room for the disciplines itself. */
@@ -32,7 +34,7 @@ interface Props {
 }
 
 export function TaskPicker(props: Props): ReactNode {
-  const { title, filter = "open", chosenId, onPick, disciplines, onNewTask, onClose } = props;
+  const { title, filters = ONLY_OPEN, chosenId, onPick, disciplines, onNewTask, onClose } = props;
   const history = useStoreState(selectReadableHistory);
   const hasNone = chosenId === null;
 
@@ -73,7 +75,7 @@ export function TaskPicker(props: Props): ReactNode {
       <HistoryGate value={history}>
         {() => (
           <TaskList
-            filter={filter}
+            filters={filters}
             chosenId={chosenId ?? undefined}
             onPress={onPick}
             header={noTask}

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { TaskList } from "./TaskList";
@@ -56,6 +56,7 @@ export function TasksScreen(): ReactNode {
     setFreshId(added);
     setFilter("open");
   }
+  const filters = useMemo(() => [shown], [shown]);
   const [ticked, setTicked] = useState<Task | null>(null);
 
   function tick(task: Task): void {
@@ -103,7 +104,7 @@ export function TasksScreen(): ReactNode {
               </View>
             )}
             <TaskList
-              filter={shown}
+              filters={filters}
               freshId={freshId}
               onTick={tick}
               onPress={({ id }) => router.push(`/task/${id}`)}

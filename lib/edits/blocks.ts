@@ -1,32 +1,43 @@
 // Correcting the record in the Day log.
-import { type Span, spanOf } from "../blockSpan";
+import { placementOf } from "../blockSpan";
+import { findCadence, SPRINT } from "../cadences";
 import type { Data, Edited } from "../data";
 import { saveDraft } from "../drafts";
 import { type BlockFields, noteDraftId } from "../forms/block";
-import { identityAt } from "../lists";
+import { type Identified, identityAt } from "../lists";
 import { findById, remove, upsert } from "../months";
 import type { Block } from "../records";
-import { chosenCadence } from "../timer/session";
 
-function newBlock(data: Data, now: number): Omit<Block, keyof Span | keyof BlockFields> {
-  const { timer, blocks } = data;
+function newBlock({ timer, blocks }: Data, now: number): Pick<Block, "id" | "added"> {
   const { id } = identityAt(now, (free) =>
     free === timer.block?.id ? free : findById(blocks, free),
   );
-  const { id: cadenceId, name: cadenceName, focusMin: plannedFocusMin } = chosenCadence(data);
-  return { id, cadenceId, cadenceName, plannedFocusMin, prompt: null, added: true };
+  return { id, added: true };
+}
+
+/** A block keeps its cadence as it was then, unless another is picked. */
+function cadenceFields(
+  data: Data,
+  cadenceId: string,
+  old?: Block,
+): Pick<Block, "cadenceId" | "cadenceName" | "plannedFocusMin"> {
+  if (old?.cadenceId === cadenceId)
+    return { cadenceId, cadenceName: old.cadenceName, plannedFocusMin: old.plannedFocusMin };
+  const { id, name, focusMin } = findCadence(data.cadences, cadenceId) ?? SPRINT;
+  return { cadenceId: id, cadenceName: name, plannedFocusMin: focusMin };
 }
 
 export function saveBlock(data: Data, id: string | null, fields: BlockFields, now: number): Edited {
   const old = findById(data.blocks, id);
-  const { continuedAt, ...identity } = old ?? newBlock(data, now);
-  const { minutes: _minutes, ...changes } = fields;
+  const { taskId, discipline, completed, note } = fields;
+  const start: Partial<Block> & Identified = old ?? newBlock(data, now);
+  const { continuedAt, firstTime: _firstTime, pauses: _pauses, ...kept } = start;
   const block: Block = {
-    ...identity,
-    ...changes,
-    ...spanOf(fields, old),
-    prompt: null,
-    ...(continuedAt && !fields.completed && { continuedAt }),
+    ...kept,
+    ...{ taskId, discipline, completed, note, prompt: null },
+    ...cadenceFields(data, fields.cadenceId, old),
+    ...placementOf(data, fields, now, old),
+    ...(continuedAt && !completed && { continuedAt }),
   };
   return { data: { ...data, blocks: upsert(data.blocks, block) }, id: block.id };
 }

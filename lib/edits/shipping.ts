@@ -11,7 +11,7 @@ function withoutMilestoneDraft(data: Data, projectId: string): Data {
   const draft = byId(data.drafts, `project:${projectId}`);
   if (!draft) return data;
   const { milestoneName: _name, milestoneDate: _date, ...fields } = draft.fields;
-  return saveDraft(data, draft.id, Object.keys(fields).length > 0 ? fields : null);
+  return saveDraft(data, draft.id, Object.keys(fields).length > 0 ? fields : null, draft.base);
 }
 
 /** Ends the project's milestone. That brings back the tasks that were put off until after it. */

@@ -17,7 +17,7 @@ export interface Multiplier {
 }
 
 /** Why there is no multiplier. */
-export type NoMultiplier = "tooFewTasks" | "noBlocks";
+export type NoMultiplier = "tooFewTasks" | "noBlocks" | "tooFewBlocks";
 
 const roundHalfUp = (numerator: number, denominator: number): number =>
   Math.floor((2 * numerator + denominator) / (2 * denominator));
@@ -48,8 +48,10 @@ export function multiplierOf(history: History, today: Day): Multiplier | NoMulti
   if (actual === 0) return "noBlocks";
   const estimates = finished.map((task) => task.estimateBlocks).sort((a, b) => a - b);
   const estimated = estimates.reduce((sum, estimate) => sum + estimate);
+  const tenths = roundHalfUp(10 * actual, estimated);
+  if (tenths === 0) return "tooFewBlocks";
   return {
-    tenths: roundHalfUp(10 * actual, estimated),
+    tenths,
     samples: finished.length,
     typicalEstimate: estimates[Math.floor((estimates.length - 1) / 2)] ?? 0,
   };

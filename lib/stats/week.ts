@@ -15,5 +15,8 @@ export function disciplineSplit(blocks: readonly Block[]): DisciplineMinutes[] {
   }).sort((a, b) => b.minutes - a.minutes);
 }
 
+export const blocksOfWeek = (history: History, monday: Day): Block[] =>
+  daysFrom(monday, 7).flatMap((day) => blocksOn(history, day));
+
 export const weekSplit = (history: History, monday: Day): DisciplineMinutes[] =>
-  disciplineSplit(daysFrom(monday, 7).flatMap((day) => blocksOn(history, day)));
+  disciplineSplit(blocksOfWeek(history, monday));

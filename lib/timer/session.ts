@@ -24,7 +24,7 @@ export function chosenTask({ tasks, timer }: Records): Task | undefined {
   return task?.status === "open" ? task : undefined;
 }
 
-export const chosenDiscipline = (data: Data): Discipline | null =>
+export const chosenDiscipline = (data: Records): Discipline | null =>
   chosenTask(data)?.discipline ?? data.timer.discipline;
 
 export function nextBlock(data: Data): BlockSetup | null {

@@ -24,7 +24,7 @@ export interface Commands extends TimerCommands, PlanningCommands {
   deleteCadence: (id: string) => CommandResult;
   changeSettings: (changes: Partial<Settings>) => CommandResult;
   /** Keeps what is typed in a form, or with null forgets it. It is not a touch. */
-  saveDraft: (id: string, fields: Draft["fields"] | null) => CommandResult;
+  saveDraft: (id: string, fields: Draft["fields"] | null, base?: Draft["fields"]) => CommandResult;
   setToast: (toast: Toast, shown: boolean) => void;
   acknowledgeRepairs: () => void;
 }
@@ -47,8 +47,8 @@ export function createCommands(
     saveCadence: (id, fields) => save((data, now) => saveCadence(data, id, fields, now)),
     deleteCadence: (id) => run((data) => cadenceUse(data, id) ?? deleteCadence(data, id)),
     changeSettings: (changes) => run((data) => changeSettings(data, changes)),
-    saveDraft: (id, fields) =>
-      engine.dispatch({ change: withinCapacity((data) => saveDraft(data, id, fields)) }),
+    saveDraft: (id, fields, base) =>
+      engine.dispatch({ change: withinCapacity((data) => saveDraft(data, id, fields, base)) }),
 
     setToast: (toast, shown) => setToast(store, toast, shown),
     acknowledgeRepairs: () => store.setState({ repaired: [] }),

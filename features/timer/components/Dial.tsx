@@ -7,7 +7,7 @@ import { Arc, ARC_WIDTH } from "./Arc";
 import { useFullSeconds, useSecondsLeft } from "../hooks/useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
-import { corners, gaps, palette, sizes } from "@/constants/theme";
+import { corners, gaps, palette } from "@/constants/theme";
 import { useProgressToday } from "@/features/stats/useGoal";
 import { canDiscard } from "@/lib/timer/disown";
 import { chosenCadence } from "@/lib/timer/session";
@@ -111,8 +111,7 @@ export function Dial({ above }: { above: ReactNode }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const room = height - top - bottom - REST_OF_SCREEN;
   const size = Math.floor(Math.min(Math.max(room, SMALLEST), LARGEST, width - 2 * gaps.md));
-  const minHeight =
-    (height < sizes.tinyWindow ? sizes.touch : ADVICE_HEIGHT) + Math.max(room - size, 0) / 2;
+  const minHeight = ADVICE_HEIGHT + Math.max(room - size, 0) / 2;
   return (
     <View>
       <View style={[styles.above, { minHeight }]}>{above}</View>

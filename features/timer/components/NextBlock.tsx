@@ -20,6 +20,8 @@ import { useCommands, useData } from "@/state/AppProvider";
 
 interface OpenerProps {
   label: string;
+  /** Shown in place of the label. */
+  caption?: string;
   value: string;
   /** While a block runs, the next one is a side matter. */
   isQuiet: boolean;
@@ -27,7 +29,7 @@ interface OpenerProps {
   testID: string;
 }
 
-function Opener({ label, value, isQuiet, ...touchable }: OpenerProps): ReactNode {
+function Opener({ label, caption, value, isQuiet, ...touchable }: OpenerProps): ReactNode {
   if (isQuiet) {
     return (
       <View style={styles.quietOpener}>
@@ -41,10 +43,14 @@ function Opener({ label, value, isQuiet, ...touchable }: OpenerProps): ReactNode
     );
   }
   return (
-    <Touchable {...touchable} style={[layout.card, styles.opener]}>
+    <Touchable
+      {...touchable}
+      aria-label={joinWithDot(label, value, caption)}
+      style={[layout.card, styles.opener]}
+    >
       <View style={layout.row}>
         <AppText variant="tiny" color="quiet" numberOfLines={1} fills>
-          {label}
+          {caption ?? label}
         </AppText>
         <Icon name="chevron-down" size={16} />
       </View>
@@ -104,7 +110,8 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
           </AppText>
         )}
         <Opener
-          label={joinWithDot(t("common.task"), task?.discipline, progress)}
+          label={t("common.task")}
+          caption={task && joinWithDot(task.discipline, progress)}
           value={task?.title ?? ((isQuiet && discipline) || t("tasks.none"))}
           isQuiet={isQuiet}
           onPress={() => setOpen("tasks")}
