@@ -2,7 +2,7 @@ import { type Day, mondayOf, shiftDay, workdayAt } from "./calendar";
 import { append, blocksOn, type History, minutesOf, totalMinutes } from "./history";
 import { findById } from "./months";
 import type { Block } from "./records";
-import { blocksOfWeek, disciplineSplit } from "./stats/week";
+import { blocksOfWeek, disciplineSplit } from "./stats/splits";
 import { oneLine } from "./text";
 import { taskTitle } from "./wording";
 

@@ -84,7 +84,7 @@ export const monthsHolding = (day: Day, settings: Settings): string[] =>
   datesOf(day, settings).map(monthOf);
 
 /** By id a corrected or added block would be out of place. */
-export const earliestFirst = (a: Block, b: Block): number =>
+const earliestFirst = (a: Block, b: Block): number =>
   (a.startedAt === b.startedAt ? a.id < b.id : a.startedAt < b.startedAt) ? -1 : 1;
 
 /** The blocks that count for a day, earliest first. */

@@ -15,7 +15,7 @@ export interface MonthlyRecord extends Identified {
 export const monthOf = (idOrDay: string): string => idOrDay.slice(0, 7);
 
 /** A block belongs to the month of its day, and a task to the month of its creation. */
-export const homeMonthOf = (record: MonthlyRecord): string => monthOf(record.day ?? record.id);
+const homeMonthOf = (record: MonthlyRecord): string => monthOf(record.day ?? record.id);
 
 export function groupByMonth<T extends MonthlyRecord>(records: readonly T[]): ByMonth<T> {
   const months: Record<string, T[]> = {};

@@ -7,9 +7,8 @@ import { mondayOf, shiftDay } from "@/lib/calendar";
 import { DISCIPLINES } from "@/lib/records";
 import { heatmap, shadeOf } from "@/lib/stats/heatmap";
 import { multiplierOf, planFor } from "@/lib/stats/multiplier";
+import { blocksByHour, weekSplit } from "@/lib/stats/splits";
 import { streaks } from "@/lib/stats/streak";
-import { weekSplit } from "@/lib/stats/week";
-import { blocksByHour } from "@/lib/stats/wheel";
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const range = (length) => [...Array(length).keys()];

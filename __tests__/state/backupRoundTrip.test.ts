@@ -19,9 +19,8 @@ import { inOrder } from "@/lib/months";
 import { planOf } from "@/lib/plan/plan";
 import { heatmap } from "@/lib/stats/heatmap";
 import { multiplierOf } from "@/lib/stats/multiplier";
+import { blocksByHour, weekSplit } from "@/lib/stats/splits";
 import { streaks } from "@/lib/stats/streak";
-import { weekSplit } from "@/lib/stats/week";
-import { blocksByHour } from "@/lib/stats/wheel";
 import { LINE_BREAK } from "@/lib/text";
 
 afterEach(kill);

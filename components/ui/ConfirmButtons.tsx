@@ -11,6 +11,8 @@ import { t } from "@/locales/i18n";
 export interface ConfirmButtonsProps {
   confirmLabel: string;
   cancelLabel?: string;
+  /** What confirming is: by default, something that cannot be undone. */
+  kind?: "main" | "danger";
   confirmID?: string;
   onConfirm: () => void;
   onCancel: () => void;
@@ -19,6 +21,7 @@ export interface ConfirmButtonsProps {
 export function ConfirmButtons({
   confirmLabel,
   cancelLabel = t("common.cancel"),
+  kind = "danger",
   confirmID = "confirm",
   onConfirm,
   onCancel,
@@ -26,13 +29,7 @@ export function ConfirmButtons({
   return (
     <View style={layout.row}>
       <ActionButton fills label={cancelLabel} onPress={onCancel} testID="cancel" />
-      <ActionButton
-        fills
-        kind="danger"
-        label={confirmLabel}
-        onPress={onConfirm}
-        testID={confirmID}
-      />
+      <ActionButton fills kind={kind} label={confirmLabel} onPress={onConfirm} testID={confirmID} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Labelled } from "@/components/forms/Labelled";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
+import { ConfirmButtons } from "@/components/ui/ConfirmButtons";
 import { layout } from "@/components/ui/layout";
 import { Notice } from "@/components/ui/Notice";
 import { Panel } from "@/components/ui/Panel";
@@ -77,19 +78,15 @@ export function PreviewSheet({ opened, isBusy, onConfirm, onClose }: Props): Rea
   const different = sum(Object.values(tallies).map((tally) => tally.different));
   const gaps = gapsText(opened);
 
-  const footer = (
-    <View style={layout.row}>
-      {hasNews && (
-        <ActionButton fills label={t("common.cancel")} onPress={onClose} testID="cancel" />
-      )}
-      <ActionButton
-        fills
-        kind="main"
-        label={hasNews ? t(isBusy ? "restore.restoring" : "restore.confirm") : t("restore.done")}
-        onPress={hasNews ? () => onConfirm(side) : onClose}
-        testID="confirm"
-      />
-    </View>
+  const footer = hasNews ? (
+    <ConfirmButtons
+      kind="main"
+      confirmLabel={t(isBusy ? "restore.restoring" : "restore.confirm")}
+      onConfirm={() => onConfirm(side)}
+      onCancel={onClose}
+    />
+  ) : (
+    <ActionButton kind="main" label={t("restore.done")} onPress={onClose} testID="confirm" />
   );
 
   return (

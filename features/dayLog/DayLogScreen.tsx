@@ -11,7 +11,7 @@ import { useShareDevlog } from "./useShareDevlog";
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { DiscardQuestion } from "@/components/ui/ConfirmButtons";
+import { ConfirmButtons, DiscardQuestion } from "@/components/ui/ConfirmButtons";
 import { layout } from "@/components/ui/layout";
 import { useModalLock } from "@/components/ui/ModalLock";
 import { ModalPage } from "@/components/ui/Page";
@@ -53,10 +53,13 @@ function NoteButtons({ editing: { field, finish, cancel } }: { editing: NoteEdit
   if (isAsking) return <DiscardQuestion onDiscard={cancel} onKeep={() => setAsking(false)} />;
   const askOrCancel = (): void => (field.current?.isDirty ? setAsking(true) : cancel());
   return (
-    <View style={layout.row}>
-      <ActionButton fills label={t("common.cancel")} onPress={askOrCancel} testID="cancel" />
-      <ActionButton fills kind="main" label={t("common.save")} onPress={finish} testID="save" />
-    </View>
+    <ConfirmButtons
+      kind="main"
+      confirmLabel={t("common.save")}
+      confirmID="save"
+      onConfirm={finish}
+      onCancel={askOrCancel}
+    />
   );
 }
 

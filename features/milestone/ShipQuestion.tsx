@@ -1,12 +1,8 @@
 import type { Href } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import { ErrorLine } from "@/components/forms/Labelled";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
-import { layout } from "@/components/ui/layout";
-import { Sheet } from "@/components/ui/Sheet";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import type { Deadline } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
 import { isolate } from "@/lib/text";
@@ -34,24 +30,16 @@ export function ShipQuestion({ project, deadline, onShipped, onClose }: Props): 
   }
 
   return (
-    <Sheet
+    <ConfirmSheet
       title={t("shipping.question", { name: isolate(deadline.name) })}
-      onClose={onClose}
-      footer={
-        <View style={layout.row}>
-          <ActionButton fills label={t("shipping.notYet")} onPress={onClose} testID="cancel" />
-          <ActionButton
-            fills
-            kind="main"
-            label={t("shipping.confirm")}
-            onPress={ship}
-            testID="confirm"
-          />
-        </View>
-      }
+      message={t("shipping.message")}
+      kind="main"
+      confirmLabel={t("shipping.confirm")}
+      cancelLabel={t("shipping.notYet")}
+      onConfirm={ship}
+      onCancel={onClose}
     >
-      <AppText color="soft">{t("shipping.message")}</AppText>
       <ErrorLine message={error ? t(`refusal.${error}`) : undefined} />
-    </Sheet>
+    </ConfirmSheet>
   );
 }

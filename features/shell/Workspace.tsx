@@ -45,10 +45,12 @@ export function Workspace(): ReactNode {
       onPointerDown={ringer.noteTouch}
       testID="workspace"
     >
-      <Notices />
+      <>
+        <Notices />
+        <NotePrompt />
+        <PhaseAnnouncer />
+      </>
       <StackNavigator />
-      <NotePrompt />
-      <PhaseAnnouncer />
     </View>
   );
 }

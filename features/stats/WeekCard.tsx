@@ -12,7 +12,7 @@ import { useShareDevlog } from "@/features/dayLog/useShareDevlog";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
 import { weekDevlog } from "@/lib/devlog";
 import type { History } from "@/lib/history";
-import { weekSplit } from "@/lib/stats/week";
+import { weekSplit } from "@/lib/stats/splits";
 import { dayText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useToday } from "@/state/AppProvider";

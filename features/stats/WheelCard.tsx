@@ -7,7 +7,7 @@ import { Panel } from "@/components/ui/Panel";
 import { palette, fonts, gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
 import type { History } from "@/lib/history";
-import { blocksByHour } from "@/lib/stats/wheel";
+import { blocksByHour } from "@/lib/stats/splits";
 import { t } from "@/locales/i18n";
 import { useClockText, useToday } from "@/state/AppProvider";
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 
 import { AlertsBanner } from "./components/AlertsBanner";
 import { Controls } from "./components/Controls";
-import { Dial } from "./components/Dial";
+import { Dial, useDialLayout } from "./components/Dial";
 import { NextBlock } from "./components/NextBlock";
 import { ScheduleLine } from "./components/ScheduleLine";
 import { TodayCard } from "./components/TodayCard";
@@ -18,18 +18,27 @@ import { useData } from "@/state/AppProvider";
 
 export function TimerScreen(): ReactNode {
   const isShort = useWindowDimensions().height < sizes.shortWindow;
+  const { size, heightAbove } = useDialLayout();
   const isFocusing = useData((data) => isInFocus(data.timer));
   return (
     <>
       {/* Its sheets are its children, so it would take their first tap to close the keyboard. */}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <MilestoneBanner />
-        <Dial above={isFocusing ? <WorkTag /> : <AdviceLine />} />
-        <ScheduleLine />
-        <AlertsBanner />
-        <NextBlock compact={isShort} />
-        {/* Where not everything fits, this gives way before the choices that Start needs. */}
-        {isShort && <TodayCard />}
+        {/* Each second React visits every sibling of what holds the digits, so they are grouped. */}
+        <>
+          <MilestoneBanner />
+          <View style={{ minHeight: heightAbove, justifyContent: "center" }}>
+            {isFocusing ? <WorkTag /> : <AdviceLine />}
+          </View>
+        </>
+        <Dial size={size} />
+        <>
+          <ScheduleLine />
+          <AlertsBanner />
+          <NextBlock compact={isShort} />
+          {/* Where not everything fits, this gives way before the choices that Start needs. */}
+          {isShort && <TodayCard />}
+        </>
       </ScrollView>
       <View style={[layout.content, layout.stack]}>
         <Controls />

@@ -5,7 +5,7 @@ import { countCompleted, totalMinutes } from "../history";
 import { isMilestoneWork } from "../milestone";
 import { findById, inOrder, monthOf } from "../months";
 import type { Project, Recap } from "../records";
-import { disciplineSplit } from "../stats/week";
+import { disciplineSplit } from "../stats/splits";
 import { runningRecord } from "../timer/blocks";
 
 const DISCIPLINES_SHOWN = 3;

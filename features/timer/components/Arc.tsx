@@ -1,12 +1,11 @@
-import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { useCountdown } from "../hooks/useSecondsLeft";
+import { useEachSecond } from "../hooks/useSecondsLeft";
 
 import { useReducedMotion } from "@/components/ui/Motion";
 import { palette } from "@/constants/theme";
-import { useApp } from "@/state/AppProvider";
 
 export const ARC_WIDTH = 8;
 
@@ -75,21 +74,18 @@ function Remaining({ size, color, fullSeconds, blockId }: Props): ReactNode {
   const isReduced = useReducedMotion();
   const ring = ringOf(size);
   const length = 2 * Math.PI * ring.r;
-  const { clock } = useApp();
-  const secondsLeftAt = useCountdown();
   const [offset, setOffset] = useState(0);
   const motion = useMemo(
     () => createArcMotion((share) => setOffset(offsetAt(share, length))),
     [length],
   );
   useEffect(() => motion.stop, [motion]);
-  // Not `useClock`: most seconds move the arc by less than a step, and need no render.
-  useLayoutEffect(() => {
-    const follow = (now: number): void =>
-      motion.moveTo(secondsLeftAt(now) / fullSeconds, blockId, !isReduced);
-    follow(clock.getState());
-    return clock.subscribe(follow);
-  }, [clock, motion, secondsLeftAt, fullSeconds, blockId, isReduced]);
+  useEachSecond(
+    useCallback(
+      (seconds) => motion.moveTo(seconds / fullSeconds, blockId, !isReduced),
+      [motion, fullSeconds, blockId, isReduced],
+    ),
+  );
   return (
     <Circle
       {...ring}

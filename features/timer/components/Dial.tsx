@@ -1,13 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useMemo } from "react";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Arc, ARC_WIDTH } from "./Arc";
 import { useFullSeconds, useSecondsLeft } from "../hooks/useSecondsLeft";
 
 import { AppText } from "@/components/ui/AppText";
-import { corners, gaps, palette } from "@/constants/theme";
+import { corners, gaps, palette, textStyles } from "@/constants/theme";
 import { useProgressToday } from "@/features/stats/useGoal";
 import { canDiscard } from "@/lib/timer/disown";
 import { chosenCadence } from "@/lib/timer/session";
@@ -20,7 +20,7 @@ const SMALLEST = 164;
 const LARGEST = 288;
 const REST_OF_SCREEN = 560;
 /** Three lines of advice, whose place the tag takes in focus. */
-const ADVICE_HEIGHT = 64;
+const ADVICE_HEIGHT = 62;
 
 /** The dial cannot grow with the system's text size, so its text grows only this far. */
 const DIAL_TEXT_CAP = 1.2;
@@ -65,20 +65,24 @@ function DialCaption({ size }: { size: number }): ReactNode {
 function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
   const seconds = useSecondsLeft();
   const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
+  // The same object each second, so that React has no style to compare.
+  const style = useMemo(
+    () => ({
+      ...textStyles.title,
+      color: palette.text,
+      fontSize,
+      lineHeight: Math.round(fontSize * 1.2),
+    }),
+    [fontSize],
+  );
   return (
-    <AppText
-      variant="title"
-      role="timer"
-      allowFontScaling={false}
-      testID="dial-time"
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
-    >
+    <Text role="timer" allowFontScaling={false} testID="dial-time" style={style}>
       {countdownText(seconds)}
-    </AppText>
+    </Text>
   );
 }
 
-function Face({ size }: { size: number }): ReactNode {
+export function Dial({ size }: { size: number }): ReactNode {
   const timer = useData((data) => data.timer);
   const fullSeconds = useFullSeconds();
   // The rest of a split block is no new start for the arc.
@@ -87,43 +91,38 @@ function Face({ size }: { size: number }): ReactNode {
   const textColor = timer.phase === "paused" ? "quiet" : hue;
   return (
     <View testID="dial" style={[styles.face, { width: size, height: size }]}>
-      <LinearGradient colors={[palette[`${hue}Tint`], palette.card]} style={styles.disc} />
-      <Arc size={size} color={palette[textColor]} fullSeconds={fullSeconds} blockId={runId} />
-      <AppText
-        variant="overline"
-        color={textColor}
-        role="heading"
-        aria-level={1}
-        maxFontSizeMultiplier={DIAL_TEXT_CAP}
-        testID="dial-phase"
-      >
-        {t(`timer.phase.${timer.phase}`)}
-      </AppText>
+      <>
+        <LinearGradient colors={[palette[`${hue}Tint`], palette.card]} style={styles.disc} />
+        <Arc size={size} color={palette[textColor]} fullSeconds={fullSeconds} blockId={runId} />
+        <AppText
+          variant="overline"
+          color={textColor}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={DIAL_TEXT_CAP}
+          testID="dial-phase"
+        >
+          {t(`timer.phase.${timer.phase}`)}
+        </AppText>
+      </>
       <Digits size={size} fullSeconds={fullSeconds} />
       <DialCaption size={size} />
     </View>
   );
 }
 
-/** Its size and place go by the window alone, so that it stays where it is when a block starts. */
-export function Dial({ above }: { above: ReactNode }): ReactNode {
+/** By the window alone, so that the dial stays where it is when a block starts. */
+export function useDialLayout(): { size: number; heightAbove: number } {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const room = height - top - bottom - REST_OF_SCREEN;
   const size = Math.floor(Math.min(Math.max(room, SMALLEST), LARGEST, width - 2 * gaps.md));
-  const minHeight = ADVICE_HEIGHT + Math.max(room - size, 0) / 2;
-  return (
-    <View>
-      <View style={[styles.above, { minHeight }]}>{above}</View>
-      <Face size={size} />
-    </View>
-  );
+  return { size, heightAbove: ADVICE_HEIGHT + Math.max(room - size, 0) / 2 };
 }
 
 const DISC_INSET = ARC_WIDTH + gaps.smd;
 
 const styles = StyleSheet.create({
-  above: { justifyContent: "center" },
   stack: { alignItems: "center" },
   line: { flexDirection: "row", gap: gaps.xs },
   face: { alignSelf: "center", alignItems: "center", justifyContent: "center" },

@@ -1,22 +1,26 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { useClaim } from "../hooks/useClaim";
-import { EarlierStart } from "../sheets/EarlierStart";
 
+import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
+import { Sheet } from "@/components/ui/Sheet";
 import { TextLink } from "@/components/ui/TextLink";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps, sizes } from "@/constants/theme";
-import { dayOf, MINUTE, startOfMinute, timeOf } from "@/lib/calendar";
+import { dayOf, MINUTE, startOfMinute, timeOf, workdayOf } from "@/lib/calendar";
 import type { Cadence } from "@/lib/records";
+import { earlierStarts } from "@/lib/timer/adjustments";
+import { begunEarlier } from "@/lib/timer/blocks";
 import { chosenCadence } from "@/lib/timer/session";
-import { isRunning, type Timer } from "@/lib/timer/state";
+import { type ActiveTimer, isRunning, type Timer } from "@/lib/timer/state";
 import { dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClockText, useCommands, useData, useSlowClock } from "@/state/AppProvider";
+import { useClock, useClockText, useCommands, useData, useSlowClock } from "@/state/AppProvider";
 
 type TimeText = (instant: number) => string;
 
@@ -37,6 +41,42 @@ function scheduleText(timer: Timer, cadence: Cadence, now: number, timeText: Tim
   return timer.phase === "break"
     ? t("timer.breakUntil", { time: timeText(endsAt) })
     : focusText(endsAt, timer.block.breakMin, timeText);
+}
+
+function EarlierStart({ timer, onClose }: { timer: ActiveTimer; onClose: () => void }): ReactNode {
+  const commands = useCommands();
+  const clockText = useClockText();
+  const data = useData((all) => all);
+  const options = useClock(useShallow((now) => earlierStarts(data, now)));
+
+  function labelOf(minutes: number): string {
+    const moved = begunEarlier(timer.block, minutes * MINUTE);
+    const day = workdayOf(moved, data.settings);
+    return joinWithDot(
+      t("timer.earlier.option", { minutes, time: clockText(moved.time) }),
+      day !== workdayOf(timer.block, data.settings) && dayText(day, "EEEE"),
+    );
+  }
+
+  return (
+    <Sheet title={t("timer.earlier.title")} onClose={onClose}>
+      <AppText variant="small" color="quiet">
+        {t(options.length > 0 ? "timer.earlier.hint" : "timer.earlier.none")}
+      </AppText>
+      {options.map((minutes) => (
+        <ActionButton
+          key={minutes}
+          compact
+          label={labelOf(minutes)}
+          onPress={() => {
+            onClose();
+            commands.startEarlier(minutes);
+          }}
+          testID={`earlier-${minutes}`}
+        />
+      ))}
+    </Sheet>
+  );
 }
 
 /** While its note is being asked for, the note sheet has the offer. */

@@ -1,5 +1,6 @@
-import { type Day, daysFrom } from "../calendar";
-import { blocksOn, type History, totalMinutes } from "../history";
+// How the time divides: by discipline over a week, and by the hour of the day.
+import { type Day, daysFrom, daysUpTo, hourOf } from "../calendar";
+import { blocksOn, type History, tally, totalMinutes } from "../history";
 import { type Block, type Discipline, DISCIPLINES } from "../records";
 
 export interface DisciplineMinutes {
@@ -20,3 +21,12 @@ export const blocksOfWeek = (history: History, monday: Day): Block[] =>
 
 export const weekSplit = (history: History, monday: Day): DisciplineMinutes[] =>
   disciplineSplit(blocksOfWeek(history, monday));
+
+/** Completed blocks of the last 30 days, counted by the hour in which they started. */
+export function blocksByHour(history: History, today: Day): number[] {
+  const counts = new Map<number, number>();
+  for (const block of daysUpTo(today, 30).flatMap((day) => blocksOn(history, day))) {
+    if (block.completed) tally(counts, hourOf(block.time), 1);
+  }
+  return Array.from({ length: 24 }, (_, hour) => counts.get(hour) ?? 0);
+}
