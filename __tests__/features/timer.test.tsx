@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Text } from "react-native";
 
 import { emit, phone } from "../support/phone";
 import { blocksOnDisk } from "../support/process";
@@ -19,7 +19,6 @@ import {
 } from "../support/screens";
 import { at } from "../support/time";
 
-import * as appText from "@/components/ui/AppText";
 import { MINUTE } from "@/lib/calendar";
 
 test("Start says why it is disabled, and the last choice is remembered", async () => {
@@ -61,15 +60,11 @@ test("a cycle passes through every phase, and a screen reader hears only the cha
 test("a running second renders the digits alone, a minute today's time too, and it writes nothing and asks for no frame", async () => {
   await startBlock();
   await wait(3000);
-  const texts = jest.spyOn(appText, "AppText");
-  // The spy is a new component type, so let the tree settle on it first.
-  await pressAll("pause", "resume");
-  await wait(1000);
-  texts.mockClear();
+  const texts = jest.spyOn(Text.prototype, "render");
   const frames = jest.spyOn(globalThis, "requestAnimationFrame");
   phone.writes = [];
   for (let step = 0; step < 280; step++) await wait(250);
-  expect(texts.mock.calls.map(([props]) => props.testID).sort()).toEqual([
+  expect(texts.mock.contexts.map((text) => text.props.testID).sort()).toEqual([
     ...Array(70).fill("dial-time"),
     "today-minutes",
   ]);

@@ -17,8 +17,9 @@ import { SCHEMA_VERSION } from "@/state/storage/migrations";
 
 afterEach(kill);
 
-// The app wrote this file. Never edit it: add one for the next schema version.
+// The app wrote these files. Never edit one: add the next for a new schema version.
 const RELEASED = readFileSync("__tests__/fixtures/backup-schema-2.json", "utf8");
+const SCHEMA_3 = readFileSync("__tests__/fixtures/backup-schema-3.json", "utf8");
 const nested = (depth) => "[".repeat(depth) + "]".repeat(depth);
 
 test("a backup of schema version 2 restores whole, with its text exactly as typed", async () => {
@@ -39,6 +40,16 @@ test("a backup of schema version 2 restores whole, with its text exactly as type
   expect(devlog(app.data(), "2027-01-04")).toContain(
     "- 09:00 [Build] Fix the Steam Deck build (40m)",
   );
+});
+
+test("a backup of schema version 3 restores whole", async () => {
+  await restore(await installWith(), SCHEMA_3);
+  const { blocks, tasks, projects, cadences, drafts, settings } = JSON.parse(SCHEMA_3);
+  expect(portable((await launch()).data())).toEqual({
+    ...{ blocks, tasks, projects, cadences, drafts },
+    settings: expect.objectContaining(settings),
+    choice: ["milestone", null, "Debug"],
+  });
 });
 
 test("an older version is migrated as storage is", async () => {

@@ -1,10 +1,14 @@
 // Each fixture is the storage of a real run of its release. Never edit one: add the next.
 import schema1 from "../fixtures/schema-1.json";
 import schema2 from "../fixtures/schema-2.json";
+import schema3 from "../fixtures/schema-3.json";
 import { phone } from "../support/phone";
 import { launch, pendingAlerts, waitUntil } from "../support/process";
 
 import { devlog } from "@/lib/devlog";
+import { byId } from "@/lib/lists";
+import { isPutOff } from "@/lib/milestone";
+import { planOf } from "@/lib/plan/plan";
 import { valueAt } from "@/state/storage/keys";
 
 async function expectToOpenWhole(fixture, instant) {
@@ -15,9 +19,9 @@ async function expectToOpenWhole(fixture, instant) {
   expect(app.state().faults).toEqual({});
 
   for (const [name, text] of Object.entries(fixture)) {
-    // Opening the app is a touch, which is all that may differ.
+    // Opening the app is a touch and a return, which is all that may differ.
     const stored = JSON.parse(text, (field, value) =>
-      field === "touchedAt" ? undefined : value,
+      ["touchedAt", "leftAt"].includes(field) ? undefined : value,
     ).data;
     expect(valueAt(app.data(), name.replace("focus-timer:", ""))).toMatchObject(stored);
   }
@@ -48,4 +52,27 @@ test("what schema version 2 stored opens whole, and its extended, split block ru
 
 Total: 210 min
 `);
+});
+
+test("a task that schema version 2 had put off after a shipped milestone is still put off", async () => {
+  const { tasks, projects } = (await expectToOpenWhole(schema2, "2027-01-06T08:00:00Z")).data();
+  const task = tasks["2027-01"].find(({ putOffFrom }) => putOffFrom === 1);
+  expect(isPutOff(task, byId(projects, task.projectId))).toBe(true);
+});
+
+test("what schema version 3 stored opens whole, with its week, and its switched block runs on", async () => {
+  const app = await expectToOpenWhole(schema3, "2027-01-06T18:00:00Z");
+  expect(pendingAlerts()[0]).toMatchObject({
+    at: Date.parse("2027-01-06T18:45:00Z"),
+    sound: "bell_high_long.wav",
+  });
+  await waitUntil(Date.parse("2027-01-06T18:46:00Z"));
+  expect(devlog(app.data(), "2027-01-06")).toContain("- 09:50 [Debug] No task (55m)");
+  expect(devlog(app.data(), "2026-12-31")).toContain("- 00:10 [Audio] Boss music 🎵 (50m)");
+  // Four hours were left of the music, and it has had 80 and 35 minutes since.
+  expect(planOf(app.data(), app.data().projects[0], Date.now())).toMatchObject({
+    minutesLeft: 125,
+    week: [300, 90, 300, 90, 300, 300, 0],
+    putOff: [{ task: { title: "Photo mode" } }],
+  });
 });
