@@ -11,6 +11,8 @@ import { mapRecords, upsert } from "@/lib/months";
 const TODAY = "2027-01-06";
 const MORNING = new Date(`${TODAY}T09:00`).getTime();
 
+const WEEK = [300, 90, 300, 90, 300, 300, 0];
+
 const BACKLOG = [
   { title: "Crypt, second half", discipline: "Level", estimateBlocks: 8 },
   { title: "Boss music", discipline: "Audio", estimateBlocks: 5 },
@@ -18,10 +20,10 @@ const BACKLOG = [
   { title: "Photo mode", discipline: "Code", estimateBlocks: 4 },
 ] as const;
 
-/** Three days out, with somewhat more work than the usual pace gets through. */
+/** Three days out, with somewhat more work than the week has room for. */
 function beforeADeadline(): Data {
   const past = history(1100, TODAY);
-  const project = projectDue("2027-01-09", { milestoneName: "Next Fest demo" });
+  const project = projectDue("2027-01-09", { milestoneName: "Next Fest demo", week: WEEK });
   const backlog = BACKLOG.map((task, n) =>
     openTask(MORNING + n, { ...task, projectId: project.id }),
   );
