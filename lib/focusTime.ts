@@ -40,7 +40,7 @@ export const timeWithin = (span: Span, { from, to }: Interval): number =>
     focusIntervals(span).map((own) => Math.max(0, Math.min(own.to, to) - Math.max(own.from, from))),
   );
 
-const sharedTime = (span: Span, other: Span): number =>
+export const sharedTime = (span: Span, other: Span): number =>
   sum(focusIntervals(span).map((own) => timeWithin(other, own)));
 
 /** The whole minutes of pause whose place is not known, as in the records of earlier releases. */

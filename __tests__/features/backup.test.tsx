@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { backupOf, edited } from "../support/backups";
 import { A, crunch, worked } from "../support/crunch";
-import { byMonth, finishedBlock, history } from "../support/factories";
+import { byMonth, dataOf, finishedBlock, history } from "../support/factories";
 import { cachedFiles, files, ownFiles, resetFiles, savedFiles } from "../support/files";
 import { phone } from "../support/phone";
 import { blocksOnDisk, kill, onDisk, seed } from "../support/process";
@@ -246,4 +246,13 @@ describe("Restore from a backup", () => {
     await waitUntil(at("09:27"));
     expect(dial()).toBe("Break 3:00");
   });
+});
+
+test("a restored goal takes the place of one that was refused", async () => {
+  const text = await oldPhonesBackup(dataOf({}, { dailyGoal: 5 }));
+  await openApp("/settings");
+  await type("daily-goal", "99");
+  await pick(text);
+  await pressAndFinish("confirm");
+  expect(get("daily-goal").props.value).toBe("5");
 });

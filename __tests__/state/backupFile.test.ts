@@ -154,6 +154,8 @@ test.each([
   ["devlog", '# Devlog 2027-01-06\n\n- 09:00 [Code] "game-dev-focus-timer" (25m)\n'],
   ["notBackup", Buffer.from("ffd8ffe000104a464946", "hex")],
   ["notBackup", "date,minutes\n2027-01-06,25\n"],
+  ["notBackup", "{\\rtf1\\ansi Notes}"],
+  ["notBackup", "[application]\nname=Crypt\n"],
   ["notUtf8", Buffer.from(`\ufeff${RELEASED}`, "utf16le")],
   ["notUtf8", Buffer.from(RELEASED, "latin1")],
   ["newer", edited(RELEASED, (json) => (json.schemaVersion = SCHEMA_VERSION + 1))],

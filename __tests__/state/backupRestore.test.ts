@@ -30,10 +30,11 @@ import {
 } from "../support/process";
 import { at, TODAY } from "../support/time";
 
-import { MINUTE } from "@/lib/calendar";
+import { MINUTE, toIso } from "@/lib/calendar";
 import { updateProject } from "@/lib/edits/projects";
 import { ship } from "@/lib/edits/shipping";
 import { setPutOff } from "@/lib/edits/tasks";
+import { findById } from "@/lib/months";
 import { planOf } from "@/lib/plan/plan";
 import { device } from "@/platform/device";
 
@@ -170,12 +171,54 @@ describe("restoring deletes nothing, and changes nothing unasked", () => {
     expect([included.length, putOff.length]).toEqual([2, 1]);
   });
 
-  test("a deleted project comes back with its tasks", async () => {
+  test("a project that was made again keeps its age, and so its first recap", async () => {
+    const old = projectDue(TODAY, { createdAt: toIso(LAST_YEAR) });
+    const text = await backupOf({ projects: [old], blocks: byMonth([finishedBlock(LAST_YEAR)]) });
+    const again = { ...old, id: "again", createdAt: toIso(at("08:00")) };
+    const app = await installWith({ projects: [again] });
+    await restore(app, text);
+    app.commands.ship(again.id);
+    expect(app.data().projects[0].shipped).toMatchObject([{ recap: { minutes: 25, blocks: 1 } }]);
+  });
+
+  test("a block that was entered again differs, and one that a short trial overlaps is new", async () => {
+    const [first, second] = [0, 60].map((after) => finishedBlock(LAST_YEAR + after * MINUTE));
+    const text = await backupOf({ blocks: byMonth([first, second]) });
+    const trial = { focusSecs: 120, endedAt: toIso(LAST_YEAR + 63 * MINUTE) };
+    const own = [
+      { ...first, id: "2027-01-06T080000000Z" },
+      finishedBlock(LAST_YEAR + 61 * MINUTE, trial),
+    ];
+    const app = await installWith({ blocks: byMonth(own) });
+    expect((await restore(app, text)).tallies.blocks).toMatchObject({ fresh: 1, different: 1 });
+    expect(app.blocks().map(({ id }) => id)).toEqual([second.id, own[1].id, own[0].id]);
+  });
+
+  test("a task that has left a restored project stays out of it", async () => {
     const app = await installWith(crunch());
     const text = await backupText(app);
     app.commands.deleteProject(PROJECT.id);
+    await restore(app, text);
+    app.commands.saveTask(C.id, { ...C, projectId: null });
+    await restore(app, text);
+    expect(findById(app.data().tasks, C.id).projectId).toBeNull();
+  });
+
+  test("a draft does not come back once its task has been saved", async () => {
+    const app = await installWith({ drafts: [{ id: "task:new", fields: { title: C.title } }] });
+    const text = await backupText(app);
+    app.commands.saveTask(null, { ...C, projectId: null });
+    app.commands.saveDraft("task:new", null);
+    expect([(await restore(app, text)).hasNews, app.data().drafts]).toEqual([false, []]);
+  });
+
+  test("a deleted project comes back with its tasks, and what was put off stays off", async () => {
+    const before = setPutOff(crunch(), C.id, true);
+    const app = await installWith(before);
+    const text = await backupText(app);
+    app.commands.deleteProject(PROJECT.id);
     expect((await restore(app, text)).tallies.tasks.different).toBe(0);
-    expect(portable((await launch()).data()).tasks).toEqual(portable(crunch()).tasks);
+    expect(portable((await launch()).data()).tasks).toEqual(portable(before).tasks);
   });
 
   test("a running block runs on, even if the file has a record of it", async () => {

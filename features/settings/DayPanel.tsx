@@ -27,7 +27,9 @@ interface Props<Value> {
 
 function NumberSetting<Value extends number | null>(props: Props<Value>): ReactNode {
   const { form, value, lower, higher, onChange, ...box } = props;
-  const [typing, setTyping] = useState<{ text: string; before: Value } | null>(null);
+  const [typed, setTyping] = useState<{ text: string; before: Value; gave: Value } | null>(null);
+  // A restore can change the value beneath what was typed.
+  const typing = typed?.gave === value ? typed : null;
   const read = (text: string): v.SafeParseResult<typeof form> =>
     v.safeParse(form, text, { abortPipeEarly: true });
   const error = typing ? read(typing.text).issues?.[0].message : undefined;
@@ -37,8 +39,9 @@ function NumberSetting<Value extends number | null>(props: Props<Value>): ReactN
   function type(text: string): void {
     const before = typing ? typing.before : value;
     const result = read(text);
-    setTyping({ text, before });
-    onChange(result.success ? result.output : before);
+    const gave = result.success ? result.output : before;
+    setTyping({ text, before, gave });
+    onChange(gave);
   }
 
   function step(to: Value): void {

@@ -112,7 +112,9 @@ function twinOf(own: Project, theirs: Project, side: Side): Project {
   const hasShippedIt = own.shipped.some(({ dueOn }) => dueOn === milestoneDate);
   const takesMilestone = milestoneDate && !hasShippedIt && (side === "file" || !own.milestoneDate);
   const week = side === "file" ? (theirs.week ?? own.week) : (own.week ?? theirs.week);
-  return { ...own, ...(takesMilestone && { milestoneName, milestoneDate }), week };
+  // Its first recap counts from then.
+  const createdAt = own.createdAt < theirs.createdAt ? own.createdAt : theirs.createdAt;
+  return { ...own, ...(takesMilestone && { milestoneName, milestoneDate }), week, createdAt };
 }
 
 export function joinProjects(

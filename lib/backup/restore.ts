@@ -1,9 +1,12 @@
 // What a restore makes of the data. It deletes nothing, and changes nothing unasked.
 import { dequal } from "dequal";
 
+import { SECOND } from "../calendar";
 import { isMonthOverCapacity } from "../capacity";
 import { changeSettings, type Data, EMPTY_DATA } from "../data";
-import { byId, indexById, withRecord } from "../lists";
+import { sharedTime } from "../focusTime";
+import { append } from "../history";
+import { byId, indexById, sum, withRecord } from "../lists";
 import { isPutOff } from "../milestone";
 import {
   type ByMonth,
@@ -14,7 +17,7 @@ import {
   remove,
   upsertAll,
 } from "../months";
-import { DEFAULT_SETTINGS, type Project, type Settings, type Task } from "../records";
+import { type Block, DEFAULT_SETTINGS, type Project, type Settings, type Task } from "../records";
 import {
   type BackupContents,
   type PortableSettings,
@@ -62,6 +65,7 @@ function joinMonths<T extends MonthlyRecord>(
   incoming: ByMonth<T>,
   side: Side,
   room: number,
+  isRival: (record: T) => boolean = () => false,
 ): { months: ByMonth<T>; tally: Tally; room: number; fitsFrom: string | null } {
   const own = indexById(inOrder(mine).flat());
   const tally = tallyOf([]);
@@ -73,7 +77,7 @@ function joinMonths<T extends MonthlyRecord>(
     const [fresh, different]: [T[], T[]] = [[], []];
     for (const record of records) {
       const twin = own.get(record.id);
-      if (!twin) fresh.push(record);
+      if (!twin) (isRival(record) ? different : fresh).push(record);
       else if (dequal(twin, record)) tally.same += 1;
       else different.push(record);
     }
@@ -90,6 +94,21 @@ function joinMonths<T extends MonthlyRecord>(
   }
   const months = upsertAll(mine, taken, replaced);
   return isFull ? { months, tally, room: 0, fitsFrom } : { months, tally, room, fitsFrom: null };
+}
+
+/** Whether most of a file's block is here as another, such as one that was entered again by hand. */
+function rivalTest(mine: ByMonth<Block>, incoming: ByMonth<Block>): (block: Block) => boolean {
+  const own = inOrder(mine).flat();
+  const inFile = indexById(own.length > 0 ? inOrder(incoming).flat() : []);
+  const byDay = new Map<string, Block[]>();
+  for (const block of own) if (!inFile.has(block.id)) append(byDay, block.day, block);
+  return (block) => {
+    const others = byDay.get(block.day);
+    return (
+      !!others &&
+      2 * sum(others.map((other) => sharedTime(block, other))) > block.focusSecs * SECOND
+    );
+  };
 }
 
 /** One that is still at its default takes the file's value. One that was changed is a difference. */
@@ -133,9 +152,18 @@ function withTasksRejoined(data: Data, backup: BackupContents, { here }: Joined<
     if (!project || (byId(data.projects, project.id) && !freed.has(projectId))) return task;
     // So that a second restore still knows, if a kill comes between the project and its tasks.
     freed.add(projectId);
-    return inProjectHere(task, undefined, project);
+    return inProjectHere(task, byId(backup.projects, projectId), project);
   });
   return changeSettings({ ...data, tasks }, { deletedProjectIds: [...freed] });
+}
+
+/** Once all is stored, the file's projects are no longer deleted ones that tasks may rejoin. */
+export function withRestoreClosed(data: Data, { projects }: BackupContents): Data {
+  const { deletedProjectIds: deleted } = data.settings;
+  const deletedProjectIds = deleted.filter((id) => !byId(projects, id));
+  return deletedProjectIds.length < deleted.length
+    ? changeSettings(data, { deletedProjectIds })
+    : data;
 }
 
 /** `room` is how many more characters the storage holds. */
@@ -170,7 +198,13 @@ export function restore(
   // A record with the running block's id would end that block.
   const { timer } = data;
   const theirBlocks = isInFocus(timer) ? remove(backup.blocks, timer.block.id) : backup.blocks;
-  const blocks = joinMonths(data.blocks, theirBlocks, side, tasks.room);
+  const blocks = joinMonths(
+    data.blocks,
+    theirBlocks,
+    side,
+    tasks.room,
+    rivalTest(data.blocks, theirBlocks),
+  );
 
   const tallies = {
     blocks: blocks.tally,
@@ -180,8 +214,10 @@ export function restore(
     settings: tally,
   };
   // The file's drafts were typed over its own records, and would be stale over others.
+  const hasOwnTasks = inOrder(data.tasks).flat().length > tasks.tally.same;
   const takesDrafts =
-    side === "file" || RECORD_KINDS.every((kind) => tallies[kind].different === 0);
+    side === "file" ||
+    (!hasOwnTasks && RECORD_KINDS.every((kind) => tallies[kind].different === 0));
   const drafts = takesDrafts ? backup.drafts.filter(({ id }) => !byId(data.drafts, id)) : [];
   const choice =
     !isActive(timer) && dequal(choiceOf(timer), choiceOf(EMPTY_DATA.timer)) && backup.choice;

@@ -9,7 +9,7 @@ import { type FileProblem, type ReadBackup, readBackup } from "./reader";
 
 import { contentsOf } from "@/lib/backup/contents";
 import type { Side } from "@/lib/backup/named";
-import { type Preview, restore } from "@/lib/backup/restore";
+import { type Preview, restore, withRestoreClosed } from "@/lib/backup/restore";
 import { dayOf, toIso } from "@/lib/calendar";
 import { changeSettings } from "@/lib/data";
 import { logged } from "@/platform/log";
@@ -103,7 +103,10 @@ export function createBackups(
       });
       if (error) return error === "full" ? error : "notReady";
       const result = await engine.storage.save();
-      setToast(store, "restored", result?.failed.length === 0);
+      const isStored = result?.failed.length === 0;
+      if (isStored) engine.dispatch({ change: (data) => withRestoreClosed(data, backup) });
+      await engine.storage.save();
+      setToast(store, "restored", isStored);
       return null;
     },
   };

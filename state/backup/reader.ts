@@ -110,7 +110,7 @@ function foreignProblem(text: string): FileProblem {
   if (OPENING.startsWith(text)) return "broken";
   // UTF-16, read as UTF-8.
   if (text.includes([...APP_ID].join("\0"))) return "notUtf8";
-  return /^[[{]/.test(text) ? "otherJson" : "notBackup";
+  return /^[[{]\s*[[\]{}"\d]/.test(text) ? "otherJson" : "notBackup";
 }
 
 function parse(text: string): Envelope | FileProblem {
