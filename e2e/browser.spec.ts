@@ -33,10 +33,9 @@ test("between seconds there is no frame, and each second changes the dial alone"
   await app.context.clock.runFor(5000);
   await app.expectDial("Focus", "24:53");
   // The arc of a Sprint shortens by 0.6 points a second, and is drawn in steps of three.
-  expect((await app.page.evaluate("work")).sort()).toEqual([
-    "dial-arc",
-    ...Array(5).fill("dial-time"),
-  ]);
+  await expect
+    .poll(() => app.page.evaluate("work.sort()"))
+    .toEqual(["dial-arc", ...Array(5).fill("dial-time")]);
 });
 
 test("today's minutes follow the running block", async ({ app }) => {

@@ -20,7 +20,7 @@ import type { Records } from "./data";
 import { focusIntervals, type Interval, pausesField, type Span } from "./focusTime";
 import { blocksAround, blocksOn, type History, minutesOf } from "./history";
 import { sum } from "./lists";
-import type { Block } from "./records";
+import { type Block, LIMITS } from "./records";
 import { runningRecord } from "./timer/blocks";
 
 /** As the editor has it. `day` is the log's day, whatever the time. */
@@ -78,7 +78,11 @@ function startOfSlot(
   if (isSameDay && old.time === time)
     return { day: old.day, time, startedAt: old.startedAt, ...piece };
   // What a switch carried past the day's end stays there, and still counts for that day.
-  const staysPastEnd = isSameDay && workdayOf(localStartOf(old), settings) !== day && time < NOON;
+  const reach = `${twoDigits(settings.dayStartHour + LIMITS.blockMin.max / 60)}:00`;
+  const staysPastEnd =
+    isSameDay &&
+    workdayOf(localStartOf(old), settings) !== day &&
+    (time < reach || time < old.time);
   const local = {
     day: staysPastEnd || isBeforeDayStart(time, settings) ? shiftDay(day, 1) : day,
     time,

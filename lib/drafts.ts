@@ -18,3 +18,11 @@ export function unsavedFields(draft: Draft | undefined, saved: Fields): Fields |
   );
   return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
+
+/** For a field that is saved outside its form. */
+export function dropDraftField(data: Data, id: string, name: string): Data {
+  const draft = byId(data.drafts, id);
+  if (!draft) return data;
+  const rest = Object.entries(draft.fields).filter(([field]) => field !== name);
+  return saveDraft(data, id, rest.length > 0 ? Object.fromEntries(rest) : null, draft.base);
+}

@@ -20,7 +20,7 @@ import {
 } from "../support/screens";
 import { at, setTimeZone } from "../support/time";
 
-import { HOUR } from "@/lib/calendar";
+import { HOUR, MINUTE } from "@/lib/calendar";
 
 const TASKS = [
   openTask(1, { title: "Crypt", discipline: "Level" }),
@@ -263,6 +263,14 @@ describe("a block that follows a break by itself", () => {
     expect(textOf("dial-unattended")).toBe("Started by itself");
     await pressAll("stop", "discard-block");
     expect([dial(), blocksOnDisk().length]).toEqual(["Ready 25:00", 1]);
+  });
+
+  test("after a switch, its Discard says how much it takes", async () => {
+    await awayUntil(at("09:42"));
+    await pressAll("note-dismiss", "dial-work", "discipline-Art", "switch-now");
+    await wait(2 * MINUTE);
+    await press("stop");
+    expect(textOf("discard-block")).toBe("Discard the time since 09:42");
   });
 
   test("is not extended by the second half of a double tap on Skip", async () => {

@@ -166,6 +166,8 @@ describe("the block editor", () => {
   test("a new block keeps to a free gap until its start is set, and an overlap is refused", async () => {
     await openApp(`/day/${TODAY}`);
     await pressAll("add-block", "block-discipline-Art");
+    await type("block-minutes", "15");
+    expect(textOf("block-time")).toBe("08:35");
     await type("block-minutes", "50");
     expect(textOf("block-time")).toBe("07:10");
     await pickTime("07:00");

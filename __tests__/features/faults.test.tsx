@@ -161,4 +161,11 @@ describe("a form that is opened by a link or a reload closes to the screen that 
       expect(routerScreen).toHavePathname(home);
     }
   });
+
+  test("or to Projects, once the plan's project is deleted", async () => {
+    seed({ projects: [project] });
+    await openApp(`/project/${project.id}?from=plan`);
+    await pressAll("delete", "confirm");
+    expect(routerScreen).toHavePathname("/projects");
+  });
 });

@@ -20,9 +20,10 @@ import {
 } from "../support/screens";
 import { at } from "../support/time";
 
-import { MINUTE } from "@/lib/calendar";
+import { MINUTE, toIso } from "@/lib/calendar";
 import { setPutOff } from "@/lib/edits/tasks";
 import * as history from "@/lib/history";
+import { upsert } from "@/lib/months";
 
 const figures = () => ["plan-verdict", "plan-left", "plan-time", "plan-done-by"].map(textOf);
 const putOffLargest = () => press(screen.getAllByTestId("plan-later")[0]);
@@ -256,4 +257,15 @@ describe("Shipped", () => {
     await pressAll("close", "delete");
     expect(screen.getByText(/The recap of its shipped milestone goes for good/)).toBeOnTheScreen();
   });
+});
+
+test("Say how much can be answered with the figure that it proposes", async () => {
+  const left = { minutes: 30, saidAt: toIso(at("00:00", "2026-12-01")) };
+  const data = crunch();
+  seed({ ...data, tasks: upsert(data.tasks, { ...B, left }) });
+  await openApp(`/plan/${PROJECT.id}`);
+  await press(screen.getByText(/Say how much/));
+  expect(get("task-left").props.value).toBe("0:10");
+  await press("save");
+  expect(screen.queryByText(/Say how much/)).toBeNull();
 });

@@ -5,7 +5,7 @@ import { at, setTimeZone, TODAY } from "../support/time";
 
 import { SPRINT } from "@/lib/cadences";
 import { timeOf, toIso, workdayOf } from "@/lib/calendar";
-import { saveBlock } from "@/lib/edits/blocks";
+import { saveBlock, saveNote } from "@/lib/edits/blocks";
 import { chooseCadence } from "@/lib/edits/choice";
 import { blockForm, missedBlock } from "@/lib/forms/block";
 import { readForm } from "@/lib/forms/fields";
@@ -105,6 +105,9 @@ test("what a switch carried past midnight stays there when its time is corrected
     day: "2027-01-05",
     startedAt: toIso(at("00:20")),
   });
+  expect(saved(logOf([old]), { day: "2027-01-05", time: "10:00" }, { old }).startedAt).toBe(
+    toIso(at("10:00", "2027-01-05")),
+  );
 });
 
 describe("no minute counts twice", () => {
@@ -199,4 +202,12 @@ describe("Add block opens on a free gap", () => {
       ["bug-hunt", "deep-code", "sprint"],
     );
   });
+});
+
+test("a note that is saved takes the place of one in the editor's draft, also of an earlier release", () => {
+  const block = finishedBlock(at("06:00"));
+  const drafts = [{ id: `block:${block.id}`, fields: { note: "Old", minutes: "40" } }];
+  expect(saveNote({ ...logOf([block]), drafts }, block.id, "New").drafts).toEqual([
+    { id: drafts[0].id, fields: { minutes: "40" } },
+  ]);
 });

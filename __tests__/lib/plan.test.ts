@@ -172,6 +172,10 @@ test("the running block counts as far as it has come, so a day that is kept move
   expect(during.toGo).toBeCloseTo(before.toGo - 60);
 });
 
+test("no more is to go than the clock has room for", () => {
+  expect(plan(crunch({ dueIn: 1 }), at("23:30")).forecast.toGo).toBe(24);
+});
+
 test("there is no verdict without a week or a task, or once overdue", () => {
   const plans = [bare([A]), bare([]), setPutOff(bare([A]), A.id, true), crunch({ dueIn: -1 })].map(
     (data) => plan(data),

@@ -136,7 +136,7 @@ function naiveForecast(world) {
     verdict: (fits(0) && "onTrack") || (fits(90) ? "tight" : "tooMuch"),
     time: expect.closeTo(time),
     shortfall: expect.closeTo(work - time),
-    toGo: expect.closeTo(Math.max(share - had, 0)),
+    toGo: expect.closeTo(Math.min(Math.max(share - had, 0), 0.8 * (1440 - minute))),
     ...(done < 400 && { doneBy: inDays(done) }),
   };
 }

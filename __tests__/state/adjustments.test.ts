@@ -303,6 +303,20 @@ describe("disowning", () => {
 });
 
 describe("a clock that is set back", () => {
+  test("after it was set a day forward, it leaves a paused block where it was", async () => {
+    const app = await startBlock();
+    await waitUntil(at("09:20"));
+    app.commands.pause();
+    for (const day of ["2027-01-07", TODAY]) {
+      await setAppState("background");
+      jest.setSystemTime(at("09:22", day));
+      await setAppState("active");
+    }
+    app.commands.resume();
+    await waitUntil(at("09:27"));
+    expect(app.blocks()).toMatchObject([{ day: TODAY, time: "09:00", focusSecs: 1500 }]);
+  });
+
   test("at minute 24, it leaves a minute, and no focus is lost", async () => {
     const app = await startBlock();
     await waitUntil(at("09:24"));
@@ -444,6 +458,23 @@ test("finished on Monday, a block that was paused on Friday ended then, with no 
 });
 
 describe("Started earlier", () => {
+  test("is offered after a false start, and after a pause into another day", async () => {
+    const app = await startBlock();
+    await wait(3000);
+    app.commands.stop();
+    app.commands.chooseCadence("milestone");
+    app.commands.start();
+    expect(earlierStarts(app.data(), Date.now())).toEqual([5, 10, 15, 20, 30]);
+
+    await wait(40 * MINUTE);
+    app.commands.pause();
+    await awayUntil(at("09:20", "2027-01-07"));
+    app.commands.resume();
+    app.commands.startEarlier(15);
+    await waitUntil(at("09:55", "2027-01-07"));
+    expect(app.blocks().at(-1)).toMatchObject({ time: "09:05", focusSecs: 3000, completed: true });
+  });
+
   test("moves the start, the bell and the break", async () => {
     jest.setSystemTime(at("09:20"));
     const app = await startBlock({ cadence: "milestone" });

@@ -43,6 +43,7 @@ function record(timer, kind) {
 
 /** A switch keeps the block on the day that it began. */
 function split(timer, isSwitch) {
+  timer.splitAt = timer.now;
   const secs = ownSecs(timer);
   if (secs > 0) record(timer, "part");
   timer.partsSecs += secs;
@@ -162,8 +163,11 @@ const COMMANDS = {
   cadence: (timer, { value }) => (timer.cadence = value),
   clockBack(timer, { value: by }) {
     timer.now -= by;
-    timer.pausedAt -= by;
-    if (!timer.canRejoin) timer.startedAt -= by;
+    const ahead = Math.max(timer.pausedAt, timer.splitAt ?? 0, timer.now) - timer.now;
+    const moved = timer.isPaused ? Math.min(by, ahead) : by;
+    timer.pausedAt -= moved;
+    timer.splitAt = (timer.splitAt ?? 0) - moved;
+    if (!timer.canRejoin) timer.startedAt -= moved;
   },
 };
 

@@ -15,10 +15,10 @@ import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { PillChoice } from "@/components/ui/Pill";
 import { CadenceList } from "@/features/cadences/CadencePicker";
 import { TaskPicker } from "@/features/tasks/TaskPicker";
-import { freeSlot } from "@/lib/blockSpan";
+import { freeSlot, type Slot } from "@/lib/blockSpan";
 import { findCadence, SPRINT } from "@/lib/cadences";
 import { type Day, isDay, MINUTE, startOfMinute, workdayOf } from "@/lib/calendar";
-import { blockForm, missedBlock, type TypedBlock } from "@/lib/forms/block";
+import { blockDraftId, blockForm, missedBlock, type TypedBlock } from "@/lib/forms/block";
 import { minutesOf } from "@/lib/history";
 import { findById } from "@/lib/months";
 import type { Block, Settings } from "@/lib/records";
@@ -52,8 +52,11 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
   // The form knows whole minutes, so an end within this one is not in the future.
   const now = useSlowClock((time) => startOfMinute(time) + MINUTE - 1);
   const rules = blockForm({ records, now, old: block, timeText: clockText });
-  const form = useForm(rules, first, `block:${block?.id ?? `new:${day}`}`, { isNew: !block });
+  const form = useForm(rules, first, blockDraftId(block?.id ?? `new:${day}`), { isNew: !block });
   const { typed, errors } = form;
+  // A shorter block fits where the form opened, so only a longer one moves its start.
+  const slotFor = (minutes: number): Slot =>
+    minutes > Number(first.minutes) ? freeSlot(records, day, minutes, now) : { ...first, minutes };
   const cadenceName =
     typed.cadenceId === block?.cadenceId
       ? block.cadenceName
@@ -113,10 +116,7 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
           testID="block-discipline"
         />
       </Labelled>
-      <SpanFields
-        form={form}
-        slotFor={block ? undefined : (minutes) => freeSlot(records, day, minutes, now)}
-      />
+      <SpanFields form={form} slotFor={block ? undefined : slotFor} />
       <PickerField label={t("common.cadence")} value={cadenceName} testID="block-cadence">
         {(close) => (
           <CadenceList

@@ -20,10 +20,10 @@ import { activeProject } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
 import { isolate } from "@/lib/text";
 import { t } from "@/locales/i18n";
-import { useCalendarDay, useCommands, useData } from "@/state/AppProvider";
+import { useApp, useCalendarDay, useData } from "@/state/AppProvider";
 
 function ProjectForm({ project }: { project?: Project }): ReactNode {
-  const commands = useCommands();
+  const { commands, store } = useApp();
   const { from } = useLocalSearchParams<{ from?: string }>();
   const projects = useData((data) => data.projects);
   const today = useCalendarDay();
@@ -42,7 +42,8 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
   const replaced = active && active.id !== project?.id ? active : undefined;
 
   function home(): Href {
-    if (project && from === "plan") return `/plan/${project.id}`;
+    const hasPlan = project && byId(store.getState().data.projects, project.id);
+    if (hasPlan && from === "plan") return `/plan/${project.id}`;
     return from === "timer" ? "/" : "/projects";
   }
 

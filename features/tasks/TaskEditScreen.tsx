@@ -60,8 +60,9 @@ function TaskForm({ task }: { task: Task }): ReactNode {
     [task, history, today],
   );
 
-  // A figure that was left alone goes on counting down from when it was said.
-  const untouched = form.typed.minutesLeft === minutesLeft && { minutesLeft: undefined };
+  // A figure that was left alone goes on counting down from when it was said, unless it was asked for.
+  const isUntouched = ask !== "left" && form.typed.minutesLeft === minutesLeft;
+  const untouched = isUntouched && { minutesLeft: undefined };
   const saveAs = (status: Task["status"]): Saved | null =>
     form.submit((input) => commands.saveTask(task.id, { ...input, ...untouched, status }));
   const flip = task.status === "done" ? "reopen" : "complete";

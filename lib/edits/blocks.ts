@@ -2,8 +2,8 @@
 import { placementOf } from "../blockSpan";
 import { findCadence, SPRINT } from "../cadences";
 import type { Data, Edited } from "../data";
-import { saveDraft } from "../drafts";
-import { type BlockFields, noteDraftId } from "../forms/block";
+import { dropDraftField, saveDraft } from "../drafts";
+import { blockDraftId, type BlockFields, noteDraftId } from "../forms/block";
 import { type Identified, identityAt } from "../lists";
 import { findById, remove, upsert } from "../months";
 import type { Block } from "../records";
@@ -50,7 +50,9 @@ export const deleteBlock = (data: Data, id: string): Data => ({
 /** A note, even an empty one, answers the block's prompt. */
 export function saveNote(data: Data, blockId: string, note: string): Data {
   const block = findById(data.blocks, blockId);
-  return block ? { ...data, blocks: upsert(data.blocks, { ...block, note, prompt: null }) } : data;
+  if (!block) return data;
+  const saved = { ...data, blocks: upsert(data.blocks, { ...block, note, prompt: null }) };
+  return note === block.note ? saved : dropDraftField(saved, blockDraftId(blockId), "note");
 }
 
 export const dismissPrompts = (data: Data, blockIds: readonly string[]): Data =>

@@ -22,6 +22,8 @@ export const noteForm = v.object({ note: line(LIMITS.note) });
 
 export const noteDraftId = (blockId: string): string => `note:${blockId}`;
 
+export const blockDraftId = (blockId: string): string => `block:${blockId}`;
+
 type Kept = Pick<Block, "taskId" | "cadenceId" | "day" | "time" | "completed" | "note">;
 /** `day` is the log's day, whatever the time. */
 export type BlockFields = Kept & Pick<Block, "discipline"> & { minutes: number };

@@ -99,6 +99,6 @@ export function forecastOf(work: number, week: Week, due: Day, today: Today): Fo
     extraBlocks: Math.max(0, Math.ceil((work - time - ROUNDING_ERROR) / MILESTONE.focusMin)),
     doneBy: daysToDone === null ? null : shiftDay(today.day, daysToDone),
     todaysShare,
-    toGo: Math.max(todaysShare - today.spent, 0),
+    toGo: offeredAt(todaysShare),
   };
 }

@@ -66,13 +66,13 @@ const EARLIER_MINUTES = [5, 10, 15, 20, 30];
 /** How much earlier the block may have started, with a minute left to run and no overlap. */
 export function earlierStarts(records: Records, now: number): number[] {
   const { timer } = records;
-  if (timer.phase !== "focus" || timer.block.partsSecs > 0) return [];
+  if (timer.phase !== "focus" || timer.block.firstTime) return [];
   const to = Date.parse(timer.block.startedAt);
   const others = blocksAround(records, timer.block.day);
   return EARLIER_MINUTES.filter(
     (minutes) =>
       remainingMs(timer, now) >= (minutes + 1) * MINUTE &&
-      others.every((other) => timeWithin(other, { from: to - minutes * MINUTE, to }) === 0),
+      others.every((other) => timeWithin(other, { from: to - minutes * MINUTE, to }) < MINUTE),
   );
 }
 

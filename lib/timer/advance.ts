@@ -85,20 +85,25 @@ function resumeAfterRecorded(record: Block, timer: ActiveTimer, context: TimerCo
   );
 }
 
+/** A clock that is set forward leaves a pause where it is, so setting it right again must too. */
+const pauseAhead = ({ phaseStartedAt, block }: ActiveTimer, now: number): number =>
+  Math.max(Date.parse(phaseStartedAt), Date.parse(block.startedAt), now) - now;
+
 /** Follows a clock that was set back by so much: the time left stays, and the block moves with it. */
-export function setBack(timer: Timer, by: number): Timer {
+export function setBack(timer: Timer, by: number, now: number): Timer {
   const block = isActive(timer) ? timer.block : timer.lastBlock;
   if (!block || by <= 0) return timer;
   const earlier = (instant: string): string => toIso(Date.parse(instant) - by);
   const left = timer.leftAt ? { leftAt: earlier(timer.leftAt) } : {};
+  const blockBy = timer.phase === "paused" ? Math.min(by, pauseAhead(timer, now)) : by;
   const moved = isInFocus(timer)
-    ? begunEarlier(block, by)
-    : { ...block, bellLagMs: block.bellLagMs - by };
+    ? begunEarlier(block, blockBy)
+    : { ...block, bellLagMs: block.bellLagMs - blockBy };
   if (!isActive(timer)) return { ...timer, ...left, lastBlock: moved };
   const shifted = {
     ...left,
     block: moved,
-    phaseStartedAt: earlier(timer.phaseStartedAt),
+    phaseStartedAt: toIso(Date.parse(timer.phaseStartedAt) - blockBy),
     touchedAt: earlier(timer.touchedAt),
   };
   return isRunning(timer)
@@ -109,7 +114,7 @@ export function setBack(timer: Timer, by: number): Timer {
 /** A phase never has more time left than it is long, though the clock was set back unseen. */
 const reanchored = (timer: Timer, now: number): Timer =>
   isRunning(timer)
-    ? setBack(timer, Date.parse(timer.phaseEndsAt) - now - mostRemainingMs(timer))
+    ? setBack(timer, Date.parse(timer.phaseEndsAt) - now - mostRemainingMs(timer), now)
     : timer;
 
 /** Brings the timer up to `now`. This is the only place where time moves it. */

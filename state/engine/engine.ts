@@ -123,7 +123,7 @@ export function createEngine(
     if (status !== "ready") return "notReady";
     const now = Date.now();
 
-    const onTime = withTimer(before, setBack(before.timer, clock.getState() - now));
+    const onTime = withTimer(before, setBack(before.timer, clock.getState() - now, now));
     const { data: current, boundaries } = catchUp(onTime, now);
     const lastBoundary = boundaries.at(-1);
     const result = change ? change(current, { now, phaseJustEnded: !!lastBoundary }) : current;

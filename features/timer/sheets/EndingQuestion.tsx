@@ -11,7 +11,7 @@ import { canDiscard } from "@/lib/timer/disown";
 import { type ActiveTimer, elapsedMs } from "@/lib/timer/state";
 import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useClock, useCommands, useData, useToday } from "@/state/AppProvider";
+import { useClock, useClockText, useCommands, useData, useToday } from "@/state/AppProvider";
 
 export type Ending = "skip" | "stop";
 
@@ -24,6 +24,7 @@ interface Props {
 /** What Stop and Skip ask in focus. The timer runs on beneath it. */
 export function EndingQuestion({ timer, ending, onClose }: Props): ReactNode {
   const commands = useCommands();
+  const clockText = useClockText();
   const minutes = useClock((now) => minutesOf({ focusSecs: elapsedMs(timer, now) / SECOND }));
   const canFinish = useClock((now) => canFinishNow(timer, now));
   const counts = useClock((now) => isPlanMet(timer, now));
@@ -64,7 +65,10 @@ export function EndingQuestion({ timer, ending, onClose }: Props): ReactNode {
       {canDiscard(timer) && (
         <ActionButton
           icon="trash-2"
-          label={t("timer.confirm.discard")}
+          label={t(
+            timer.block.partsSecs > 0 ? "timer.confirm.discardPiece" : "timer.confirm.discard",
+            { time: clockText(timer.block.time) },
+          )}
           onPress={answer(commands.discardBlock)}
           testID="discard-block"
         />
