@@ -17,6 +17,7 @@ test("between seconds there is no frame, and each second changes the dial alone"
   await app.open();
   await app.press("discipline-Code", "start");
   await app.context.clock.runFor(2000);
+  await app.expectDial("Focus", "24:58");
   await app.page.evaluate(() => {
     window.work = [];
     const note = ({ target }) =>
@@ -30,12 +31,15 @@ test("between seconds there is no frame, and each second changes the dial alone"
     window.requestAnimationFrame = () => window.work.push("frame");
     Storage.prototype.setItem = () => window.work.push("write");
   });
-  await app.context.clock.runFor(5000);
-  await app.expectDial("Focus", "24:53");
+  for (const time of ["24:57", "24:56", "24:55", "24:54", "24:53"]) {
+    await app.context.clock.runFor(1000);
+    await app.expectDial("Focus", time);
+  }
   // The arc of a Sprint shortens by 0.6 points a second, and is drawn in steps of three.
-  await expect
-    .poll(() => app.page.evaluate("work.sort()"))
-    .toEqual(["dial-arc", ...Array(5).fill("dial-time")]);
+  expect((await app.page.evaluate("work")).sort()).toEqual([
+    "dial-arc",
+    ...Array(5).fill("dial-time"),
+  ]);
 });
 
 test("today's minutes follow the running block", async ({ app }) => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Labelled } from "./Labelled";
 import { TextBox, type TextBoxProps } from "./TextField";
@@ -10,6 +10,9 @@ import { layout } from "../ui/layout";
 import { gaps } from "@/constants/theme";
 import { t } from "@/locales/i18n";
 
+/** The longest word of a label. With less room, the buttons go below it. */
+const LABEL_WIDTH = 84;
+
 interface Props extends TextBoxProps {
   hint?: string;
   /** A button without one is disabled. */
@@ -19,6 +22,7 @@ interface Props extends TextBoxProps {
 
 /** A number that can be stepped or typed. */
 export function Stepper({ hint, onLower, onRaise, ...box }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const button = (direction: "down" | "up", onStep?: () => void): ReactNode => (
     <IconAction
       icon={direction === "up" ? "plus" : "minus"}
@@ -32,7 +36,7 @@ export function Stepper({ hint, onLower, onRaise, ...box }: Props): ReactNode {
   return (
     <Labelled error={box.error} hint={hint}>
       <View style={[layout.wrap, styles.row]}>
-        <AppText variant="strong" style={styles.label}>
+        <AppText variant="strong" style={{ flexGrow: 1, flexBasis: LABEL_WIDTH * fontScale }}>
           {box.label}
         </AppText>
         <View style={[layout.row, layout.tightStack]}>
@@ -47,6 +51,5 @@ export function Stepper({ hint, onLower, onRaise, ...box }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: "center" },
-  label: { flexGrow: 1, flexBasis: 84 },
   box: { width: 64, minHeight: 44, paddingHorizontal: gaps.xs, textAlign: "center" },
 });
