@@ -1,4 +1,4 @@
-import { A, C, crunch, inDays, PROJECT, taskOf, worked } from "../support/crunch";
+import { A, B, C, crunch, inDays, PROJECT, taskOf, worked } from "../support/crunch";
 import { byMonth, dataOf } from "../support/factories";
 import { at, setTimeZone, ZONES } from "../support/time";
 
@@ -170,6 +170,15 @@ test("the running block counts as far as it has come, so a day that is kept move
   const [before, during] = ["09:00", "10:00"].map((time) => plan(running, at(time)).forecast);
   expect(during.shortfall).toBeCloseTo(before.shortfall);
   expect(during.toGo).toBeCloseTo(before.toGo - 60);
+});
+
+test("a deleted task's hours stay in the week, unless they may be another project's", () => {
+  const learnt = (data) => plan(data).learntWeek;
+  const blocks = byMonth([worked(A, 7, 120), worked(B, 1, 30)]);
+  const having = (...tasks) =>
+    dataOf({ projects: [{ ...PROJECT, createdAt: toIso(0) }], tasks: byMonth(tasks), blocks });
+  expect(learnt(having(B, C))).toEqual([0, 30, 120, 0, 0, 0, 0]);
+  expect(learnt(having({ ...B, projectId: "other" }, C))).toBeNull();
 });
 
 test("no more is to go than the clock has room for", () => {

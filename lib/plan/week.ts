@@ -3,10 +3,9 @@ import { type Day, dayOf, daysUpTo, shiftDay, weekdayOf } from "../calendar";
 import { append, blocksOn, type History, minutesOf, tally, totalMinutes } from "../history";
 import { sum } from "../lists";
 import { memoizeWeak } from "../memoize";
-import { inOrder } from "../months";
+import { findById, inOrder } from "../months";
 import type { Block, Project, Task, Week } from "../records";
 import { taskTotalsUpTo } from "../taskTotals";
-import { isOnProject } from "./rate";
 
 const LEARNING_DAYS = 8 * 7;
 
@@ -43,10 +42,23 @@ function weekdayMeans(days: readonly number[], today: Day): Week {
   });
 }
 
+/** By day. Deleting a task does not undo its hours, where they can be no other project's. */
+function recentBlocks(history: History, project: Project, today: Day): Block[][] {
+  const days = daysUpTo(today, LEARNING_DAYS + 1).map((day) => blocksOn(history, day));
+  const taskOf = (block: Block): Task | undefined => findById(history.tasks, block.taskId);
+  const isAlone =
+    project.active &&
+    days.flat().every((block) => (taskOf(block)?.projectId ?? project.id) === project.id);
+  const isOwn = (block: Block): boolean => {
+    const task = taskOf(block);
+    if (task) return task.projectId === project.id;
+    return isAlone && block.taskId !== null && block.endedAt > project.createdAt;
+  };
+  return days.map((blocks) => blocks.filter(isOwn));
+}
+
 export function effortOn(history: History, project: Project, today: Day): Effort {
-  const recent = daysUpTo(today, LEARNING_DAYS + 1).map((day) =>
-    blocksOn(history, day).filter((block) => isOnProject(history, block, project.id)),
-  );
+  const recent = recentBlocks(history, project, today);
   const before = recent.map(totalMinutes);
   const minutesToday = before.pop() ?? 0;
 
