@@ -19,10 +19,10 @@ export function unsavedFields(draft: Draft | undefined, saved: Fields): Fields |
   return entries.length > 0 ? Object.fromEntries(entries) : null;
 }
 
-/** For a field that is saved outside its form. */
-export function dropDraftField(data: Data, id: string, name: string): Data {
+/** For fields that have changed outside their form. */
+export function dropDraftFields(data: Data, id: string, names: readonly string[]): Data {
   const draft = byId(data.drafts, id);
   if (!draft) return data;
-  const rest = Object.entries(draft.fields).filter(([field]) => field !== name);
+  const rest = Object.entries(draft.fields).filter(([name]) => !names.includes(name));
   return saveDraft(data, id, rest.length > 0 ? Object.fromEntries(rest) : null, draft.base);
 }

@@ -4,7 +4,8 @@ import { format } from "date-fns/format";
 import { type Day, hourOf, startOf, twoDigits } from "./calendar";
 import type { Deadline } from "./milestone";
 import { type ByMonth, findById } from "./months";
-import type { AlertSound, Cadence, Task, Work } from "./records";
+import type { Cadence, Task, Work } from "./records";
+import type { AlertSound } from "./sounds";
 import { isolate } from "./text";
 
 import { t } from "@/locales/i18n";

@@ -3,7 +3,8 @@ import { writeFileSync } from "node:fs";
 
 import { WaveFile } from "wavefile";
 
-import { BELL_SECONDS, LONG_RING_BELLS, type Tone, TONES } from "@/lib/records";
+import { type Tone, TONES } from "@/lib/records";
+import { BELL_SECONDS, LONG_RING_BELLS } from "@/lib/sounds";
 
 const SAMPLE_RATE = 32_000;
 /** The least that holds a bell's main modes, which keeps 24 seconds under 400 KB. */

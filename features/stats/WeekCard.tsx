@@ -12,6 +12,7 @@ import { useShareDevlog } from "@/features/dayLog/useShareDevlog";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
 import { weekDevlog } from "@/lib/devlog";
 import type { History } from "@/lib/history";
+import { sum } from "@/lib/lists";
 import { weekSplit } from "@/lib/stats/splits";
 import { dayText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -29,7 +30,7 @@ export function WeekCard({ history }: { history: History }): ReactNode {
   const share = useShareDevlog();
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
   const split = weekSplit(history, monday);
-  const total = split.reduce((sum, { minutes }) => sum + minutes, 0);
+  const total = sum(split.map(({ minutes }) => minutes));
   return (
     <Panel>
       <View style={[layout.row, styles.selector]}>

@@ -2,7 +2,7 @@
 import { placementOf } from "../blockSpan";
 import { findCadence, SPRINT } from "../cadences";
 import type { Data, Edited } from "../data";
-import { dropDraftField, saveDraft } from "../drafts";
+import { dropDraftFields, saveDraft } from "../drafts";
 import { blockDraftId, type BlockFields, noteDraftId } from "../forms/block";
 import { type Identified, identityAt } from "../lists";
 import { findById, remove, upsert } from "../months";
@@ -52,7 +52,7 @@ export function saveNote(data: Data, blockId: string, note: string): Data {
   const block = findById(data.blocks, blockId);
   if (!block) return data;
   const saved = { ...data, blocks: upsert(data.blocks, { ...block, note, prompt: null }) };
-  return note === block.note ? saved : dropDraftField(saved, blockDraftId(blockId), "note");
+  return note === block.note ? saved : dropDraftFields(saved, blockDraftId(blockId), ["note"]);
 }
 
 export const dismissPrompts = (data: Data, blockIds: readonly string[]): Data =>

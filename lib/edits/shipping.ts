@@ -1,18 +1,14 @@
 import { MILESTONE } from "../cadences";
 import { dayOf, toIso } from "../calendar";
 import { changeSettings, type Data } from "../data";
-import { saveDraft } from "../drafts";
+import { dropDraftFields } from "../drafts";
 import { byId } from "../lists";
 import { updateProject } from "./projects";
 import { recapOf } from "../plan/recap";
 
 /** What was left unsaved in Project edit was about a milestone that is no longer the project's. */
-function withoutMilestoneDraft(data: Data, projectId: string): Data {
-  const draft = byId(data.drafts, `project:${projectId}`);
-  if (!draft) return data;
-  const { milestoneName: _name, milestoneDate: _date, ...fields } = draft.fields;
-  return saveDraft(data, draft.id, Object.keys(fields).length > 0 ? fields : null, draft.base);
-}
+const withoutMilestoneDraft = (data: Data, projectId: string): Data =>
+  dropDraftFields(data, `project:${projectId}`, ["milestoneName", "milestoneDate"]);
 
 /** Ends the project's milestone. That brings back the tasks that were put off until after it. */
 export function ship(data: Data, projectId: string, now: number): Data {

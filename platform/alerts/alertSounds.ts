@@ -7,7 +7,7 @@ import { logged } from "../log";
 import type { MutedSetting } from "../types";
 import { vibrationPattern } from "./vibration";
 
-import type { AlertSound } from "@/lib/records";
+import type { AlertSound } from "@/lib/sounds";
 import { channelName } from "@/lib/wording";
 
 /** Android fixes a channel's sound and importance for good: raise the version to change them. */

@@ -6,7 +6,8 @@ import type { AlertScheduler, AlertTray, Permission } from "../types";
 import { channelOf, createChannel, mutedSettingFor, soundFileOf } from "./alertSounds";
 import { vibrationPattern } from "./vibration";
 
-import { alertSoundOf, TONES } from "@/lib/records";
+import { TONES } from "@/lib/records";
+import { alertSoundOf } from "@/lib/sounds";
 import { t } from "@/locales/i18n";
 
 /** Names both the button and the category of alerts that have it. */

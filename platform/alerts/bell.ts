@@ -6,7 +6,7 @@ import { stopVibrating, vibrate } from "./vibration";
 
 import { BELL_SOUNDS } from "@/assets/sounds";
 import { SECOND } from "@/lib/calendar";
-import { LONG_RING_BELLS } from "@/lib/records";
+import { LONG_RING_BELLS } from "@/lib/sounds";
 
 /** A player that has not finished by now never will. */
 const STALLED_AFTER = 10 * SECOND;

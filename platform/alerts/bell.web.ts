@@ -3,7 +3,8 @@ import { Asset } from "expo-asset";
 import type { Bell } from "../types";
 
 import { BELL_SOUNDS } from "@/assets/sounds";
-import { LONG_RING_BELLS, type Tone } from "@/lib/records";
+import type { Tone } from "@/lib/records";
+import { LONG_RING_BELLS } from "@/lib/sounds";
 
 // Not expo-audio, whose web player drops the promise that says whether the browser allowed the sound.
 const load = (sound: number): HTMLAudioElement => new Audio(Asset.fromModule(sound).uri);

@@ -1,7 +1,7 @@
 import { Platform, Vibration } from "react-native";
 
 import { SECOND } from "@/lib/calendar";
-import { BELL_SECONDS, LONG_RING_BELLS } from "@/lib/records";
+import { BELL_SECONDS, LONG_RING_BELLS } from "@/lib/sounds";
 
 const [BUZZ_MS, REST_MS] = [600, 500];
 

@@ -5,7 +5,7 @@ import { messageFor } from "./schedule";
 import { LEAD } from "./sync";
 
 import { SECOND } from "@/lib/calendar";
-import { BELL_SECONDS, LONG_RING_BELLS } from "@/lib/records";
+import { BELL_SECONDS, LONG_RING_BELLS } from "@/lib/sounds";
 import type { Boundary } from "@/lib/timer/advance";
 import { logged } from "@/platform/log";
 import type { Device } from "@/platform/types";

@@ -1,4 +1,4 @@
-import { alertSoundOf } from "@/lib/records";
+import { alertSoundOf } from "@/lib/sounds";
 import { channelName } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { alertObstacle } from "@/state/alerts/state";
