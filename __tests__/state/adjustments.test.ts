@@ -441,6 +441,20 @@ describe("a switch", () => {
       completed ? 2 : 0,
     ]);
   });
+
+  test("just before the bell, it still gets the time that is claimed after it", async () => {
+    const app = await startBlock({ cadence: "milestone" });
+    await awayUntil(at("10:29:30"));
+    app.commands.switchWork(ART, "fromNow");
+    await awayUntil(at("10:55"));
+    app.commands.claimOvertime(app.blocks()[0].id);
+    await settle();
+    expect((await launch()).blocks()).toMatchObject([
+      { discipline: "Debug", focusSecs: 90 * 60, completed: false, prompt: "note" },
+      { ...ART, time: "10:30", endedAt: toIso(at("10:55")), focusSecs: 25 * 60, completed: true },
+    ]);
+    expect(pendingTimes()).toEqual([at("11:15")]);
+  });
 });
 
 test("finished on Monday, a block that was paused on Friday ended then, with no break or claim", async () => {

@@ -278,6 +278,14 @@ const TWO_WRITES = [
   [[["pocket", 40 * MINUTE]], ["keptWorking"]],
   [
     [
+      ["pocket", 24.5 * MINUTE],
+      ["switchNow", "Art"],
+      ["pocket", 10 * MINUTE],
+    ],
+    ["keptWorking"],
+  ],
+  [
+    [
       ["autoStart", true],
       ["pocket", 65 * MINUTE],
     ],

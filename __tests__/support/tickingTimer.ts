@@ -37,7 +37,9 @@ function record(timer, kind) {
   const block = { secs: ownSecs(timer), kind, discipline, begun, isAuto, bellAt: timer.now };
   const part = kind !== "part" && timer.canRejoin && block.secs < 60 && timer.blocks.pop();
   timer.blocks.push(
-    part ? { ...block, secs: part.secs + block.secs, discipline: part.discipline } : block,
+    part
+      ? { ...block, secs: part.secs + block.secs, discipline: part.discipline, next: discipline }
+      : block,
   );
 }
 
@@ -148,7 +150,11 @@ const COMMANDS = {
     const late = Math.floor((timer.now - last.bellAt) / 1000);
     const secs = Math.min(late, 300 * 60 - last.secs);
     if (secs < 60 || late >= 121 * 60) return;
-    Object.assign(last, { secs: last.secs + secs, bellAt: timer.now });
+    if (last.next) {
+      const piece = { secs, discipline: last.next, next: null, isAuto: false, bellAt: timer.now };
+      timer.blocks.push({ ...last, ...piece });
+      last.kind = "part";
+    } else Object.assign(last, { secs: last.secs + secs, bellAt: timer.now });
     startBreak(timer);
   },
   disown(timer) {

@@ -1,5 +1,5 @@
 // "I kept working": the time since the bell joins the block that it ended.
-import { MINUTE, SECOND, toIso } from "../calendar";
+import { endTimeOf, MINUTE, SECOND, toIso } from "../calendar";
 import type { Data } from "../data";
 import { pausesField, withPause } from "../focusTime";
 import { blocksAround, type History } from "../history";
@@ -53,25 +53,42 @@ export function overtimeSecs({ record, bellAt, until }: Claim, now: number): num
   return secs < 60 || now >= until ? 0 : secs;
 }
 
+/** The work went on as what a last-minute switch chose, so that switch stands after all. */
+function splitAgain({ block, record }: Claim): { parts: Block[]; last: Block } {
+  const { rejoined, ...whole } = record;
+  if (!rejoined) return { parts: [], last: record };
+  const { id, taskId, discipline } = block;
+  const { endedAt, prompt, firstTime = record.time } = record;
+  const switchedTo = { taskId, discipline };
+  const start = { id, startedAt: endedAt, time: endTimeOf(record), firstTime, ...switchedTo };
+  const { pauses: _pauses, ...shared } = whole;
+  return {
+    parts: [
+      { ...whole, completed: false, continuedAt: endedAt, switchedTo, prompt: prompt && "note" },
+    ],
+    last: { ...shared, ...start, focusSecs: 0, note: "", prompt: null },
+  };
+}
+
 export function claimOvertime(data: Data, blockId: string, now: number): Data {
   const claim = openClaim(data, data.timer);
   const secs = claim?.record.id === blockId ? overtimeSecs(claim, now) : 0;
   if (!claim || secs === 0) return data;
-  const { record } = claim;
+  const { parts, last } = splitAgain(claim);
   // A lag is the pause before Finish now or, below 0, a clock that was set back since.
   const lag = claim.block.bellLagMs;
   const block = { ...claim.block, bellLagMs: Math.min(lag, 0) };
   const longer = {
-    ...record,
-    focusSecs: record.focusSecs + secs,
+    ...last,
+    focusSecs: last.focusSecs + secs,
     endedAt: toIso(now - block.bellLagMs),
-    ...pausesField(withPause(record.pauses, record.focusSecs, lag)),
+    ...pausesField(withPause(last.pauses, last.focusSecs, lag)),
   };
   return press(
     data,
     (timer, _now, context) => ({
       timer: afterFocus({ ...timer, ...touchedAt(now), block }, now, context),
-      blocks: [longer],
+      blocks: [...parts, longer],
     }),
     now,
   );
