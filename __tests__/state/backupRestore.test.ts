@@ -163,7 +163,8 @@ describe("restoring deletes nothing, and changes nothing unasked", () => {
     const text = await backupOf(setPutOff(next, C.id, true));
     const again = projectDue(null, { id: "again", name: "moth LANTERN", milestoneName: null });
     const app = await installWith({ projects: [again] });
-    await restore(app, text);
+    expect((await restore(app, text)).tallies.projects).toMatchObject({ filledIn: 1, same: 0 });
+    expect((await restore(app, text)).tallies.projects).toMatchObject({ filledIn: 0, same: 1 });
     expect(app.data().projects).toMatchObject([
       { id: "again", milestoneDate: "2027-03-01", week, shipped: [{ name: "Vertical Slice" }] },
     ]);

@@ -19,7 +19,7 @@ import { t } from "@/locales/i18n";
 import { useInstantText } from "@/state/AppProvider";
 import type { OpenedBackup } from "@/state/backup/backups";
 
-const COLUMNS = ["fresh", "same", "different", "leftOut", "unreadable"] as const;
+const COLUMNS = ["fresh", "same", "filledIn", "different", "leftOut", "unreadable"] as const;
 const SIDES = (["mine", "file"] as const).map((value) => ({
   value,
   label: t(`restore.side.${value}`),

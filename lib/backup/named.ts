@@ -10,7 +10,8 @@ import { visibleText } from "../text";
 /** Whose version wins where the two differ. */
 export type Side = "mine" | "file";
 
-export type Match = "fresh" | "same" | "different";
+/** "filledIn": it is here, and takes from the file only what it lacks. */
+export type Match = "fresh" | "same" | "filledIn" | "different";
 
 export interface Joined<T> {
   list: readonly T[];
@@ -81,8 +82,10 @@ function join<T extends Named>(
       };
     };
     const versions = { mine: mergedFor("mine"), file: mergedFor("file") };
-    const isSame = dequal(rules.shown(versions.mine), rules.shown(versions.file));
-    joined.matches.push(own ? (isSame ? "same" : "different") : "fresh");
+    const looksLike = (other: T): boolean => dequal(rules.shown(versions.mine), rules.shown(other));
+    if (!own) joined.matches.push("fresh");
+    else if (!looksLike(versions.file)) joined.matches.push("different");
+    else joined.matches.push(looksLike(own) ? "same" : "filledIn");
     joined.here.set(theirs.id, versions[side]);
     if (!dequal(versions[side], own)) joined.list = withRecord(joined.list, versions[side]);
   }

@@ -49,7 +49,7 @@ export interface Preview {
 }
 
 function tallyOf(matches: readonly Match[]): Tally {
-  const counts = { fresh: 0, same: 0, different: 0, leftOut: 0 };
+  const counts = { fresh: 0, same: 0, filledIn: 0, different: 0, leftOut: 0 };
   for (const match of matches) counts[match] += 1;
   return counts;
 }
