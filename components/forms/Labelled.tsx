@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { type FormStatus, useFailedSubmits } from "./useForm";
-import { AppText } from "../ui/AppText";
+import { AppText, Caption } from "../ui/AppText";
 import { layout } from "../ui/layout";
 import { useReveal } from "../ui/ScrollArea";
 import { useAnnounce } from "../ui/useAnnounce";
@@ -27,11 +27,7 @@ export function Labelled({ label, error, hint, children }: Props): ReactNode {
       )}
       {children}
       <ErrorLine message={error} />
-      {!error && hint && (
-        <AppText variant="small" color="quiet">
-          {hint}
-        </AppText>
-      )}
+      {!error && hint && <Caption>{hint}</Caption>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "../ui/AppText";
+import { AppText, Caption } from "../ui/AppText";
 import { layout } from "../ui/layout";
 import { Touchable } from "../ui/Touchable";
 
@@ -28,9 +28,7 @@ export function ToggleRow({ label, hint, value, onChange, testID }: Props): Reac
     >
       <View style={layout.fill}>
         <AppText variant="strong">{label}</AppText>
-        <AppText variant="small" color="quiet">
-          {hint}
-        </AppText>
+        <Caption>{hint}</Caption>
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
         <View style={[styles.thumb, value && styles.thumbOn]} />

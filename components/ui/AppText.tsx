@@ -38,6 +38,11 @@ export function AppText({
   );
 }
 
+/** A hint, or a row's second line. */
+export const Caption = (props: Omit<AppTextProps, "variant" | "color">): ReactNode => (
+  <AppText variant="small" color="quiet" {...props} />
+);
+
 const styles = StyleSheet.create({
   // Without these a browser lets one long word, such as a file path, widen its row.
   wrapping: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },

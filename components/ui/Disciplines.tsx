@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 
-import { AppText } from "./AppText";
+import { AppText, Caption } from "./AppText";
 import { layout } from "./layout";
 import { PillChoice, type PillChoiceProps } from "./Pill";
 
@@ -34,9 +34,7 @@ export function DisciplineLine({ discipline, details = [] }: LineProps): ReactNo
   return (
     <View style={layout.row}>
       <DisciplineDot discipline={discipline} />
-      <AppText variant="small" color="quiet" fills>
-        {joinWithDot(discipline, ...details)}
-      </AppText>
+      <Caption fills>{joinWithDot(discipline, ...details)}</Caption>
     </View>
   );
 }
@@ -72,14 +70,9 @@ export function DisciplineBars({ shares, testID }: BarProps): ReactNode {
             />
           </Svg>
         </View>
-        <AppText
-          variant="small"
-          color="quiet"
-          capped
-          style={{ minWidth: TIME_WIDTH * scale, flexShrink: 0, textAlign: "right" }}
-        >
+        <Caption capped style={{ minWidth: TIME_WIDTH * scale, flexShrink: 0, textAlign: "right" }}>
           {durationText(minutes)}
-        </AppText>
+        </Caption>
       </View>
     );
   });

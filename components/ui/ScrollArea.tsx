@@ -12,6 +12,7 @@ import {
 } from "react";
 import { ScrollView, type ScrollViewProps, type View } from "react-native";
 
+import { gaps } from "@/constants/theme";
 import { reveal } from "@/platform/input/reveal";
 
 export const RequestReveal = createContext<((target: View) => void) | null>(null);
@@ -41,10 +42,14 @@ export function ScrollArea({
   );
 }
 
-/** A list's `renderScrollComponent`, so that its rows can ask too. */
-export const renderScrollArea = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
-  <ScrollArea {...props} />
-);
+/** For a list of rows, which can ask too. */
+export const listProps = {
+  renderScrollComponent: (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+    <ScrollArea {...props} />
+  ),
+  windowSize: 5,
+  contentContainerStyle: { flexGrow: 1, paddingHorizontal: gaps.md, paddingBottom: gaps.sm },
+};
 
 /** Scrolls the view that gets this ref into sight, whenever `cause` is something new. */
 export function useReveal(cause: unknown): RefObject<View | null> {

@@ -5,9 +5,9 @@ import { CadenceEditor } from "./CadenceEditor";
 import { CadenceRow } from "./CadenceRow";
 
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
-import { renderScrollArea } from "@/components/ui/ScrollArea";
+import { listProps } from "@/components/ui/ScrollArea";
 import { Sheet } from "@/components/ui/Sheet";
 import { SheetHost } from "@/components/ui/SheetHost";
 import { BUILT_IN_CADENCES } from "@/lib/cadences";
@@ -25,14 +25,6 @@ interface ListProps {
   onClose: () => void;
   /** On the Timer, where cadences can be made and edited. `savedId` is the one that was just saved. */
   editing?: { savedId: string | null; onEdit: (cadence: Cadence | null) => void };
-}
-
-function Legend({ children }: { children: string }): ReactNode {
-  return (
-    <AppText variant="small" color="quiet">
-      {children}
-    </AppText>
-  );
 }
 
 export function CadenceList({ chosenId, onChoose, onClose, editing }: ListProps): ReactNode {
@@ -63,10 +55,11 @@ export function CadenceList({ chosenId, onChoose, onClose, editing }: ListProps)
       }
     >
       <FlatList
+        {...listProps}
         data={cadences}
         renderItem={({ item, index }) => (
           <View style={layout.stack}>
-            {index === BUILT_IN_CADENCES.length && <Legend>{t("cadences.yours")}</Legend>}
+            {index === BUILT_IN_CADENCES.length && <Caption>{t("cadences.yours")}</Caption>}
             <CadenceRow
               cadence={item}
               isChosen={item.id === chosenId}
@@ -77,14 +70,12 @@ export function CadenceList({ chosenId, onChoose, onClose, editing }: ListProps)
           </View>
         )}
         ListHeaderComponent={
-          <Legend>{t(isForNextBlock ? "cadences.legendNext" : "cadences.legend")}</Legend>
+          <Caption>{t(isForNextBlock ? "cadences.legendNext" : "cadences.legend")}</Caption>
         }
         initialNumToRender={Math.max(
           FIRST_ROWS,
           1 + cadences.findIndex(({ id }) => id === savedId),
         )}
-        windowSize={5}
-        renderScrollComponent={renderScrollArea}
         contentContainerStyle={[layout.content, layout.stack]}
       />
     </Sheet>

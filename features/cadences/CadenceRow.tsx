@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
@@ -37,19 +37,19 @@ function MilestoneFacts(): ReactNode {
         </AppText>
       )}
       {isLoaded(history) && wasMilestoneUsed(history.blocks) && (
-        <AppText variant="small" color="quiet">
+        <Caption>
           {t("milestoneCadence.used", {
             days: milestoneDays(history, today, USAGE_DAYS),
             span: USAGE_DAYS,
           })}
-        </AppText>
+        </Caption>
       )}
-      <AppText variant="small" color="quiet">
+      <Caption>
         {t("milestoneCadence.goal", {
           count: goal,
           duration: durationText(goal * MILESTONE.focusMin),
         })}
-      </AppText>
+      </Caption>
     </>
   );
 }

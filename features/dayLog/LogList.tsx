@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 
 import { LogRow } from "./LogRow";
 import { type NoteEditing, NoteField } from "./NoteField";
 
 import { Placeholder } from "@/components/states/Placeholder";
-import { AppText } from "@/components/ui/AppText";
+import { Caption } from "@/components/ui/AppText";
 import { positionOf } from "@/components/ui/GroupedRow";
-import { renderScrollArea } from "@/components/ui/ScrollArea";
+import { listProps } from "@/components/ui/ScrollArea";
 import { gaps } from "@/constants/theme";
 import type { Day } from "@/lib/calendar";
 import { countCompleted, type History, totalMinutes } from "@/lib/history";
@@ -31,13 +31,13 @@ interface Props {
 /** In minutes, as its rows, the editor and the export are. */
 function Summary({ day, blocks }: Pick<Props, "day" | "blocks">): ReactNode {
   return (
-    <AppText variant="small" color="quiet" centered testID="log-summary" style={styles.summary}>
+    <Caption centered testID="log-summary" style={{ paddingBottom: gaps.smd }}>
       {joinWithDot(
         dayText(day, "EEEE"),
         t("dayLog.finished", { count: countCompleted(blocks) }),
         t("timer.focused", { duration: t("duration.minutes", { minutes: totalMinutes(blocks) }) }),
       )}
-    </AppText>
+    </Caption>
   );
 }
 
@@ -48,6 +48,7 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
   const lastNeeded = blocks.findLastIndex((block) => block === saved || block.id === blockId);
   return (
     <FlatList
+      {...listProps}
       data={blocks}
       renderItem={({ item: block, index }) => (
         <LogRow
@@ -72,15 +73,7 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
         />
       }
       initialNumToRender={Math.max(FIRST_ROWS, lastNeeded + 1)}
-      windowSize={5}
-      renderScrollComponent={renderScrollArea}
       removeClippedSubviews={false}
-      contentContainerStyle={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: gaps.md, paddingBottom: gaps.sm },
-  summary: { paddingBottom: gaps.smd },
-});

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { gaps } from "@/constants/theme";
 
@@ -39,9 +39,7 @@ export function Figures({ figures, perRow }: { figures: Figure[]; perRow: 2 | 3 
       {figures.map(({ caption, ...value }) => (
         <View key={value.testID} accessible style={perRow === 2 ? styles.half : styles.third}>
           <Value {...value} isLarge={perRow === 2} />
-          <AppText variant="small" color="quiet">
-            {caption}
-          </AppText>
+          <Caption>{caption}</Caption>
         </View>
       ))}
     </View>

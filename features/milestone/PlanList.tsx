@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { SectionList, StyleSheet, View } from "react-native";
+import { SectionList, View } from "react-native";
 
 import { PlanRow } from "./PlanRow";
 import { VerdictCard } from "./VerdictCard";
@@ -11,8 +11,7 @@ import { AppText } from "@/components/ui/AppText";
 import { GroupTitle, positionOf } from "@/components/ui/GroupedRow";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
-import { renderScrollArea, rowsToReach } from "@/components/ui/ScrollArea";
-import { gaps } from "@/constants/theme";
+import { listProps, rowsToReach } from "@/components/ui/ScrollArea";
 import type { Plan } from "@/lib/plan/plan";
 import type { Project } from "@/lib/records";
 import { openTasks } from "@/lib/taskGroups";
@@ -67,6 +66,7 @@ export function PlanList({ project, plan, footer, onEditWeek, onVerdictHidden }:
     .filter(({ data }) => data.length > 0);
   return (
     <SectionList
+      {...listProps}
       key={freshId}
       sections={sections}
       keyExtractor={({ task }) => task.id}
@@ -89,13 +89,8 @@ export function PlanList({ project, plan, footer, onEditWeek, onVerdictHidden }:
       ListFooterComponent={footer}
       initialNumToRender={rowsToReach(sections, ({ task }) => task.id === freshId)}
       onScroll={({ nativeEvent }) => onVerdictHidden(nativeEvent.contentOffset.y > VERDICT_HEIGHT)}
-      renderScrollComponent={renderScrollArea}
       stickySectionHeadersEnabled={false}
-      windowSize={5}
-      contentContainerStyle={styles.list}
       testID="plan-list"
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingHorizontal: gaps.md, paddingBottom: gaps.sm } });

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { DisciplineLine } from "@/components/ui/Disciplines";
 import { GroupedRow, type RowPosition } from "@/components/ui/GroupedRow";
 import { layout } from "@/components/ui/layout";
@@ -38,12 +38,12 @@ export function PlanRow({ task, minutesLeft, isOverrun, isPutOff, ...row }: Prop
           {task.title}
         </AppText>
         {asksWhatIsLeft ? (
-          <AppText variant="small" color="quiet">
+          <Caption>
             {t("plan.overrun", { duration })}{" "}
             <AppText variant="label" color="accent">
               {t("plan.sayHowMuch")}
             </AppText>
-          </AppText>
+          </Caption>
         ) : (
           <DisciplineLine
             discipline={task.discipline}

@@ -12,7 +12,7 @@ import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { goBack, ModalPage } from "@/components/ui/Page";
 import { TextLink } from "@/components/ui/TextLink";
@@ -39,12 +39,12 @@ function DueLine({ project, deadline }: Props): ReactNode {
   const isThisYear = useCalendarDay().slice(0, 4) === date.slice(0, 4);
   const day = dayText(date, isThisYear ? "EEE d MMM" : undefined);
   return (
-    <AppText variant="small" color="quiet" capped fills testID="plan-due">
+    <Caption capped fills testID="plan-due">
       {`${joinWithDot(name !== project.name && isolate(project.name), day)} · `}
       <AppText variant="small" color={isClose ? "danger" : "soft"} capped>
         {daysLeftText(daysLeft)}
       </AppText>
-    </AppText>
+    </Caption>
   );
 }
 

@@ -7,7 +7,7 @@ import { Figures } from "./Figures";
 import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { DisciplineBars } from "@/components/ui/Disciplines";
 import { layout } from "@/components/ui/layout";
 import { goBack, ModalPage } from "@/components/ui/Page";
@@ -92,9 +92,9 @@ export function RecapScreen(): ReactNode {
       footer={isJustShipped && <NextSteps project={project} />}
     >
       <View testID="recap" style={layout.stack}>
-        <AppText variant="small" color="quiet">
+        <Caption>
           {joinWithDot(name && isolate(project.name), t("shipping.due", { date: dayText(dueOn) }))}
-        </AppText>
+        </Caption>
         <Panel>
           <View style={layout.tightStack}>
             <AppText variant="heading" color="good" role="heading" aria-level={2}>
@@ -103,10 +103,10 @@ export function RecapScreen(): ReactNode {
             <AppText testID="recap-date">{shippedText(milestone)}</AppText>
           </View>
           <RecapFigures recap={recap} />
-          <AppText variant="small" color="quiet">
+          <Caption>
             {t(`shipping.basis.${recap.basis}`)}
             {previous && ` ${t("shipping.since", { date: dayText(previous.shippedOn) })}`}
-          </AppText>
+          </Caption>
         </Panel>
         {recap.disciplines.length > 0 && <LargestDisciplines recap={recap} />}
         {isJustShipped && <SaveBackupButton testID="recap-save-backup" />}

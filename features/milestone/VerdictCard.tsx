@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Figures } from "./Figures";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { useAnnounce } from "@/components/ui/useAnnounce";
@@ -39,9 +39,7 @@ function Numbers({ plan }: { plan: Plan }): ReactNode {
   return (
     <>
       <Figures perRow={3} figures={[left, ...(ahead ?? [])]} />
-      <AppText variant="small" color="quiet" testID="plan-basis">
-        {basisText(plan)}
-      </AppText>
+      <Caption testID="plan-basis">{basisText(plan)}</Caption>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { ErrorLine, RestoredLine } from "@/components/forms/Labelled";
 import { Stepper } from "@/components/forms/Stepper";
 import { useForm } from "@/components/forms/useForm";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextLink } from "@/components/ui/TextLink";
@@ -63,9 +63,7 @@ export function WeekEditor({ project, learntWeek, onClose }: Props): ReactNode {
 
   return (
     <Sheet title={t("week.title")} onClose={onClose} form={form} footer={footer}>
-      <AppText variant="small" color="quiet">
-        {t("week.hint")}
-      </AppText>
+      <Caption>{t("week.hint")}</Caption>
       <RestoredLine form={form} />
       {weekdays.map((day, weekday) => (
         <Stepper
@@ -80,10 +78,10 @@ export function WeekEditor({ project, learntWeek, onClose }: Props): ReactNode {
         />
       ))}
       <View style={[layout.wrap, layout.apart]}>
-        <AppText variant="small" color="quiet" testID="week-sum">
+        <Caption testID="week-sum">
           {form.fields &&
             t("week.sum", { duration: durationText(sum(Object.values(form.fields))) })}
-        </AppText>
+        </Caption>
         {learntWeek && (
           <TextLink
             label={t("week.goByHistory", { duration: forecastText(sum(learntWeek)) })}

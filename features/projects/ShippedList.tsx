@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { GroupedRow, GroupTitle, positionOf } from "@/components/ui/GroupedRow";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
@@ -29,9 +29,7 @@ export function ShippedList({ project }: { project: Project }): ReactNode {
           >
             <View style={layout.fill}>
               <AppText variant="strong">{milestone.name ?? project.name}</AppText>
-              <AppText variant="small" color="quiet">
-                {shippedText(milestone)}
-              </AppText>
+              <Caption>{shippedText(milestone)}</Caption>
             </View>
             <Icon name="chevron-right" size={16} />
           </Touchable>

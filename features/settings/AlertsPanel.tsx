@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
@@ -65,9 +65,7 @@ export function AlertsPanel(): ReactNode {
           testID="open-system-settings"
         />
       ) : (
-        <AppText variant="small" color="quiet">
-          {t("alertSettings.browserAlerts")}
-        </AppText>
+        <Caption>{t("alertSettings.browserAlerts")}</Caption>
       )}
       <ActionButton
         icon="send"

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { Sheet } from "@/components/ui/Sheet";
 import { RestoreButton } from "@/features/backup/RestoreButton";
@@ -51,16 +51,16 @@ export function ErasePanel(): ReactNode {
   const instantText = useInstantText();
   return (
     <Panel title={t("settings.data")}>
-      <AppText variant="small" color="quiet">
+      <Caption>
         {t("settings.dataHint")} {t("backup.hint")}
         {Platform.OS === "android" && ` ${t("backup.folders")}`}
-      </AppText>
+      </Caption>
       <SaveBackupButton />
-      <AppText variant="small" color="quiet" testID="last-backup">
+      <Caption testID="last-backup">
         {lastBackupAt
           ? t(`backup.last.${SAVED_AS}`, { date: instantText(lastBackupAt) })
           : t("backup.never")}
-      </AppText>
+      </Caption>
       <RestoreButton />
       <ActionButton
         kind="danger"

@@ -9,7 +9,7 @@ import { WheelCard } from "./WheelCard";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { Placeholder } from "@/components/states/Placeholder";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Page } from "@/components/ui/Page";
 import { Panel } from "@/components/ui/Panel";
@@ -38,9 +38,7 @@ function EstimateCard({ history }: { history: History }): ReactNode {
   return (
     <Panel title={t("stats.estimates")} testID="estimate-card">
       <AppText variant="figure">{headline}</AppText>
-      <AppText variant="small" color="quiet">
-        {detail}
-      </AppText>
+      <Caption>{detail}</Caption>
     </Panel>
   );
 }

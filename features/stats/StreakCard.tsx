@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useMilestoneDays } from "./useGoal";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import type { History } from "@/lib/history";
 import { type Streaks, streaks } from "@/lib/stats/streak";
@@ -40,11 +40,7 @@ export function StreakCard({ history }: { history: History }): ReactNode {
         testID="streak"
       />
       <Run label={t("stats.bestStreak")} days={best} testID="best-streak" />
-      {atStake && (
-        <AppText variant="small" color="quiet">
-          {stakeText(atStake)}
-        </AppText>
-      )}
+      {atStake && <Caption>{stakeText(atStake)}</Caption>}
     </Panel>
   );
 }

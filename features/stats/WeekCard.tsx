@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { DisciplineBars } from "@/components/ui/Disciplines";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
@@ -76,11 +76,7 @@ export function WeekCard({ history }: { history: History }): ReactNode {
           </AppText>
         </View>
       )}
-      {split.length === 0 && (
-        <AppText variant="small" color="quiet" centered>
-          {t("stats.emptyWeek")}
-        </AppText>
-      )}
+      {split.length === 0 && <Caption centered>{t("stats.emptyWeek")}</Caption>}
     </Panel>
   );
 }

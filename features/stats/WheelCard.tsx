@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Text } from "react-native-svg";
 
-import { AppText } from "@/components/ui/AppText";
+import { Caption } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { palette, fonts, gaps } from "@/constants/theme";
 import { twoDigits } from "@/lib/calendar";
@@ -78,9 +78,9 @@ export function WheelCard({ history }: { history: History }): ReactNode {
         </Svg>
       </View>
       {busiest >= 0 && (
-        <AppText variant="small" color="quiet" centered testID="wheel-busiest">
+        <Caption centered testID="wheel-busiest">
           {t("stats.busiest", { time: hourText(busiest), count: most })}
-        </AppText>
+        </Caption>
       )}
     </Panel>
   );

@@ -1,11 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { SectionList, StyleSheet } from "react-native";
+import { SectionList } from "react-native";
 
 import { type TaskActions, TaskRow } from "./TaskRow";
 
 import { GroupTitle, positionOf } from "@/components/ui/GroupedRow";
-import { renderScrollArea, rowsToReach } from "@/components/ui/ScrollArea";
-import { gaps } from "@/constants/theme";
+import { listProps, rowsToReach } from "@/components/ui/ScrollArea";
 import { byId } from "@/lib/lists";
 import { isPutOff } from "@/lib/milestone";
 import { type ByMonth, findById } from "@/lib/months";
@@ -82,6 +81,7 @@ export function TaskList({
   const wanted = filters.includes("open") ? freshId : undefined;
   return (
     <SectionList
+      {...listProps}
       key={`${filters} ${freshId}`}
       sections={sections}
       renderItem={({ item, index, section }) => (
@@ -98,14 +98,7 @@ export function TaskList({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={rowsToReach(wanted ? sections : [], ({ id }) => id === wanted)}
-      renderScrollComponent={renderScrollArea}
       stickySectionHeadersEnabled={false}
-      windowSize={5}
-      contentContainerStyle={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: gaps.md, paddingBottom: gaps.sm },
-});

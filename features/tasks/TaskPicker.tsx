@@ -6,7 +6,7 @@ import { TaskList } from "./TaskList";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
@@ -79,11 +79,7 @@ export function TaskPicker(props: Props): ReactNode {
             chosenId={chosenId ?? undefined}
             onPress={onPick}
             header={noTask}
-            empty={
-              <AppText variant="small" color="quiet">
-                {t("tasks.pickerEmpty")}
-              </AppText>
-            }
+            empty={<Caption>{t("tasks.pickerEmpty")}</Caption>}
           />
         )}
       </HistoryGate>

@@ -1,5 +1,6 @@
 import { type Day, shiftDay, startOfWorkday, toIso } from "../calendar";
 import type { History } from "../history";
+import { sum } from "../lists";
 import { memoizeWeak } from "../memoize";
 import type { Task } from "../records";
 import { byStatus } from "../taskGroups";
@@ -44,11 +45,10 @@ export function multiplierOf(history: History, today: Day): Multiplier | NoMulti
   if (finished.length < FEWEST_SAMPLES) return "tooFewTasks";
 
   const totalsOf = taskTotalsUpTo(history, today);
-  const actual = finished.reduce((sum, task) => sum + totalsOf(task.id).completed, 0);
+  const actual = sum(finished.map((task) => totalsOf(task.id).completed));
   if (actual === 0) return "noBlocks";
   const estimates = finished.map((task) => task.estimateBlocks).sort((a, b) => a - b);
-  const estimated = estimates.reduce((sum, estimate) => sum + estimate);
-  const tenths = roundHalfUp(10 * actual, estimated);
+  const tenths = roundHalfUp(10 * actual, sum(estimates));
   if (tenths === 0) return "tooFewBlocks";
   return {
     tenths,

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
@@ -104,11 +104,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
   return (
     <View style={[layout.tightStack, styles.bottom]}>
       <View style={[layout.row, styles.openers]}>
-        {isQuiet && (
-          <AppText variant="small" color="quiet" style={styles.next}>
-            {t("timer.next")}
-          </AppText>
-        )}
+        {isQuiet && <Caption style={styles.next}>{t("timer.next")}</Caption>}
         <Opener
           label={t("common.task")}
           caption={task && joinWithDot(task.discipline, progress)}

@@ -5,7 +5,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useClaim } from "../hooks/useClaim";
 
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { Caption } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
@@ -60,9 +60,7 @@ function EarlierStart({ timer, onClose }: { timer: ActiveTimer; onClose: () => v
 
   return (
     <Sheet title={t("timer.earlier.title")} onClose={onClose}>
-      <AppText variant="small" color="quiet">
-        {t(options.length > 0 ? "timer.earlier.hint" : "timer.earlier.none")}
-      </AppText>
+      <Caption>{t(options.length > 0 ? "timer.earlier.hint" : "timer.earlier.none")}</Caption>
       {options.map((minutes) => (
         <ActionButton
           key={minutes}
@@ -106,9 +104,9 @@ export function ScheduleLine(): ReactNode {
   if (timer.phase !== "focus") {
     return (
       <View style={[layout.wrap, styles.line]}>
-        <AppText variant="small" color="quiet" centered testID="schedule">
+        <Caption centered testID="schedule">
           {text}
-        </AppText>
+        </Caption>
         <KeptWorking />
       </View>
     );
@@ -121,9 +119,7 @@ export function ScheduleLine(): ReactNode {
         testID="schedule"
         style={[layout.row, styles.line]}
       >
-        <AppText variant="small" color="quiet" centered>
-          {text}
-        </AppText>
+        <Caption centered>{text}</Caption>
         <Icon name="chevron-down" size={14} />
       </Touchable>
       {openedFor === timer.block.id && (

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
@@ -44,9 +44,7 @@ function FocusedTime(): ReactNode {
   return (
     <AppText variant="strong" fills capped testID="today-minutes">
       {t("timer.focused", { duration: durationText(recorded + minutes) })}
-      {share && (
-        <AppText variant="small" color="quiet" capped testID="today-share">{` · ${share}`}</AppText>
-      )}
+      {share && <Caption capped testID="today-share">{` · ${share}`}</Caption>}
     </AppText>
   );
 }

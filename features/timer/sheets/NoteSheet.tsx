@@ -8,7 +8,7 @@ import { ErrorLine } from "@/components/forms/Labelled";
 import { TextBox } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { endTimeOf } from "@/lib/calendar";
@@ -36,13 +36,13 @@ function BlockLine({ block }: { block: Block }): ReactNode {
   const isToday = useCalendarDay() === block.day;
   const work = useData((data) => workLabel(data.tasks, block));
   return (
-    <AppText variant="small" color="quiet" testID="note-block">
+    <Caption testID="note-block">
       {joinWithDot(
         !isToday && dayText(block.day, "EEE d MMM"),
         `${clockText(block.time)}–${clockText(endTimeOf(block))}`,
         work,
       )}
-    </AppText>
+    </Caption>
   );
 }
 

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { Checkbox } from "@/components/forms/Checkbox";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { Caption } from "@/components/ui/AppText";
 import { Sheet } from "@/components/ui/Sheet";
 import { SECOND } from "@/lib/calendar";
 import { minutesOf } from "@/lib/history";
@@ -63,9 +63,9 @@ export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={buttons}
     >
-      <AppText variant="small" color="quiet">
+      <Caption>
         {t(hasParts ? "timer.switch.spentOf" : "timer.switch.spent", { minutes, whole, work })}
-      </AppText>
+      </Caption>
       {oldTask?.status === "open" && oldTask.id !== to.taskId && (
         <Checkbox
           label={t("timer.switch.done", { work })}
