@@ -25,19 +25,18 @@ const NODE_HOST = `const vm = require("node:vm");
 const run = (program: string, ...args: string[]): string =>
   execFileSync(program, args, { encoding: "utf8", stdio: "pipe" });
 
-function execute(file: string): string {
+/** Gives a function that runs the file. Compiling takes Hermes 20 seconds, so it is done once. */
+function compile(file: string): () => string {
   const hermes = process.env.HERMES;
-  if (!hermes) return run(process.execPath, "--jitless", "--no-lazy", "-e", NODE_HOST, file);
+  if (!hermes) return () => run(process.execPath, "--jitless", "--no-lazy", "-e", NODE_HOST, file);
   run(hermes, "-O", "-w", "-emit-binary", "-out", `${file}.hbc`, file);
-  return run(hermes, "-Xmicrotask-queue", "-b", `${file}.hbc`);
+  return () => run(hermes, "-Xmicrotask-queue", "-b", `${file}.hbc`);
 }
 
-/** Gives a function that visits the bundle once, on a phone that lacks the `unlinked` modules. */
-export function bundleForPhone(
-  name: string,
-  platform: "ios" | "android",
-  entry: string,
-): (unlinked?: string[]) => Visit {
+/** Puts the bundle on a phone that lacks the `unlinked` modules. Each visit to it starts afresh. */
+type Install = (unlinked?: string[]) => () => Visit;
+
+export function bundleForPhone(name: string, platform: "ios" | "android", entry: string): Install {
   const file = `.cache/phone/${name}.js`;
   const source = ["--platform", platform, "--entry-file", resolve(entry), "--dev", "false"];
   const output = ["--minify", "false", "--bundle-output", file];
@@ -52,6 +51,7 @@ export function bundleForPhone(
   return (unlinked = []) => {
     const setting = `globalThis.unlinked = ${JSON.stringify(unlinked)}`;
     writeFileSync(file, [setting, outputFiles[0]?.text, bundle, "visit()"].join("\n;"));
-    return JSON.parse(execute(file));
+    const execute = compile(file);
+    return () => JSON.parse(execute());
   };
 }

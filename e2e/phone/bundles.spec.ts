@@ -8,9 +8,10 @@ const OPTIONAL_MODULES = { ios: ["ExpoWidgets"], android: ["VolumeManager"] };
 for (const [platform, optional] of Object.entries(OPTIONAL_MODULES)) {
   test(`${platform}: a block runs to its bell, also without ${optional}`, () => {
     test.setTimeout(600_000);
-    const visit = bundleForPhone(platform, platform, "node_modules/expo-router/entry.js");
+    const install = bundleForPhone(platform, platform, "node_modules/expo-router/entry.js");
     for (const unlinked of [[], optional]) {
-      const { errors, calls, end } = visit(unlinked);
+      const visit = install(unlinked);
+      const { errors, calls, end } = visit();
       const count = (name) => calls.filter((call) => call.endsWith(name)).length;
       expect(errors).toEqual([]);
       expect(count("scheduleNotificationAsync")).toBeGreaterThanOrEqual(2);
