@@ -1,8 +1,8 @@
-import { type ReactNode, useCallback, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { useEachSecond } from "../hooks/useSecondsLeft";
+import type { Countdown } from "../hooks/useCountdown";
 
 import { useReducedMotion } from "@/components/ui/Motion";
 import { palette } from "@/constants/theme";
@@ -66,11 +66,11 @@ function createArcMotion(draw: (share: number) => void): ArcMotion {
 interface Props {
   size: number;
   color: string;
-  fullSeconds: number;
+  countdown: Countdown;
   blockId: string | undefined;
 }
 
-function Remaining({ size, color, fullSeconds, blockId }: Props): ReactNode {
+function Remaining({ size, color, countdown, blockId }: Props): ReactNode {
   const isReduced = useReducedMotion();
   const ring = ringOf(size);
   const length = 2 * Math.PI * ring.r;
@@ -80,12 +80,10 @@ function Remaining({ size, color, fullSeconds, blockId }: Props): ReactNode {
     [length],
   );
   useEffect(() => motion.stop, [motion]);
-  useEachSecond(
-    useCallback(
-      (seconds) => motion.moveTo(seconds / fullSeconds, blockId, !isReduced),
-      [motion, fullSeconds, blockId, isReduced],
-    ),
-  );
+  useLayoutEffect(() => {
+    const { follow, fullSeconds } = countdown;
+    return follow((seconds) => motion.moveTo(seconds / fullSeconds, blockId, !isReduced));
+  }, [motion, countdown, blockId, isReduced]);
   return (
     <Circle
       {...ring}

@@ -4,7 +4,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Arc, ARC_WIDTH } from "./Arc";
-import { useFullSeconds, useSecondsLeft } from "../hooks/useSecondsLeft";
+import { type Countdown, useCountdown, useSecondsLeft } from "../hooks/useCountdown";
 
 import { AppText } from "@/components/ui/AppText";
 import { corners, gaps, palette, textStyles } from "@/constants/theme";
@@ -62,9 +62,9 @@ function DialCaption({ size }: { size: number }): ReactNode {
   );
 }
 
-function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): ReactNode {
-  const seconds = useSecondsLeft();
-  const fontSize = Math.round(size * (fullSeconds >= 100 * 60 ? 0.17 : 0.205));
+function Digits({ size, countdown }: { size: number; countdown: Countdown }): ReactNode {
+  const seconds = useSecondsLeft(countdown);
+  const fontSize = Math.round(size * (countdown.fullSeconds >= 100 * 60 ? 0.17 : 0.205));
   // The same object each second, so that React has no style to compare.
   const style = useMemo(
     () => ({
@@ -84,7 +84,7 @@ function Digits({ size, fullSeconds }: { size: number; fullSeconds: number }): R
 
 export function Dial({ size }: { size: number }): ReactNode {
   const timer = useData((data) => data.timer);
-  const fullSeconds = useFullSeconds();
+  const countdown = useCountdown();
   // The rest of a split block is no new start for the arc.
   const runId = timer.block?.partsSecs ? undefined : timer.block?.id;
   const hue = isActive(timer) && timedPhaseOf(timer) === "break" ? "break" : "accent";
@@ -93,7 +93,7 @@ export function Dial({ size }: { size: number }): ReactNode {
     <View testID="dial" style={[styles.face, { width: size, height: size }]}>
       <>
         <LinearGradient colors={[palette[`${hue}Tint`], palette.card]} style={styles.disc} />
-        <Arc size={size} color={palette[textColor]} fullSeconds={fullSeconds} blockId={runId} />
+        <Arc size={size} color={palette[textColor]} countdown={countdown} blockId={runId} />
         <AppText
           variant="overline"
           color={textColor}
@@ -105,7 +105,7 @@ export function Dial({ size }: { size: number }): ReactNode {
           {t(`timer.phase.${timer.phase}`)}
         </AppText>
       </>
-      <Digits size={size} fullSeconds={fullSeconds} />
+      <Digits size={size} countdown={countdown} />
       <DialCaption size={size} />
     </View>
   );

@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
 import { NoteExtras } from "./NoteExtras";
-import { useSecondsLeft } from "../hooks/useSecondsLeft";
+import { useCountdown, useSecondsLeft } from "../hooks/useCountdown";
 
 import { ErrorLine } from "@/components/forms/Labelled";
 import { TextBox } from "@/components/forms/TextField";
@@ -22,7 +22,7 @@ import type { Saved } from "@/state/engine/engine";
 
 function TimerStatus(): ReactNode {
   const phase = useData((data) => data.timer.phase);
-  const time = countdownText(useSecondsLeft());
+  const time = countdownText(useSecondsLeft(useCountdown()));
   return (
     <AppText variant="label" color={phase === "break" ? "break" : "quiet"} fills>
       {(phase === "break" || phase === "focus") && t(`note.running.${phase}`, { time })}
