@@ -2,7 +2,7 @@ import { type ReactNode, useRef } from "react";
 import { type TextInput, View } from "react-native";
 
 import { NoteExtras } from "./NoteExtras";
-import { useCountdown, useSecondsLeft } from "../hooks/useCountdown";
+import { type Countdown, useCountdown, useSecondsLeft } from "../hooks/useCountdown";
 
 import { ErrorLine } from "@/components/forms/Labelled";
 import { TextBox } from "@/components/forms/TextField";
@@ -15,14 +15,19 @@ import { endTimeOf } from "@/lib/calendar";
 import { noteDraftId, noteForm } from "@/lib/forms/block";
 import { type Block, LIMITS } from "@/lib/records";
 import { lengthOf, oneLine } from "@/lib/text";
+import type { Timer } from "@/lib/timer/state";
 import { countdownText, dayText, joinWithDot, workLabel } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCalendarDay, useClockText, useCommands, useData } from "@/state/AppProvider";
 import type { Saved } from "@/state/engine/engine";
 
-function TimerStatus(): ReactNode {
-  const phase = useData((data) => data.timer.phase);
-  const time = countdownText(useSecondsLeft(useCountdown()));
+interface StatusProps {
+  phase: Timer["phase"];
+  countdown: Countdown;
+}
+
+function TimerStatus({ phase, countdown }: StatusProps): ReactNode {
+  const time = countdownText(useSecondsLeft(countdown));
   return (
     <AppText variant="label" color={phase === "break" ? "break" : "quiet"} fills>
       {(phase === "break" || phase === "focus") && t(`note.running.${phase}`, { time })}
@@ -55,6 +60,8 @@ interface Props {
 export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
   const commands = useCommands();
   const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
+  const phase = useData((data) => data.timer.phase);
+  const countdown = useCountdown();
   const field = useRef<TextInput>(null);
   const length = lengthOf(oneLine(form.typed.note));
   const save = (): Saved | null => form.submit(({ note }) => commands.saveNote(block.id, note));
@@ -87,7 +94,7 @@ export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
       />
       <ErrorLine message={form.errors.note ?? form.problem} />
       <View style={layout.row}>
-        <TimerStatus />
+        <TimerStatus phase={phase} countdown={countdown} />
         <AppText variant="small" color={length > LIMITS.note.max ? "danger" : "quiet"}>
           {`${length}/${LIMITS.note.max}`}
         </AppText>
