@@ -14,7 +14,7 @@ import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
-import { projectForm } from "@/lib/forms/project";
+import { projectDraftId, projectForm } from "@/lib/forms/project";
 import { byId } from "@/lib/lists";
 import { activeProject } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
@@ -36,7 +36,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       milestoneDate: project?.milestoneDate ?? "",
       active: project?.active ?? !active,
     },
-    `project:${project?.id ?? "new"}`,
+    projectDraftId(project?.id ?? "new"),
   );
   const setDate = form.set("milestoneDate");
   const replaced = active && active.id !== project?.id ? active : undefined;

@@ -2,13 +2,14 @@ import { MILESTONE } from "../cadences";
 import { dayOf, toIso } from "../calendar";
 import { changeSettings, type Data } from "../data";
 import { dropDraftFields } from "../drafts";
+import { projectDraftId } from "../forms/project";
 import { byId } from "../lists";
 import { updateProject } from "./projects";
 import { recapOf } from "../plan/recap";
 
 /** What was left unsaved in Project edit was about a milestone that is no longer the project's. */
 const withoutMilestoneDraft = (data: Data, projectId: string): Data =>
-  dropDraftFields(data, `project:${projectId}`, ["milestoneName", "milestoneDate"]);
+  dropDraftFields(data, projectDraftId(projectId), ["milestoneName", "milestoneDate"]);
 
 /** Ends the project's milestone. That brings back the tasks that were put off until after it. */
 export function ship(data: Data, projectId: string, now: number): Data {

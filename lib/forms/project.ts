@@ -15,6 +15,8 @@ const orNull = v.transform((text: string) => text || null);
 
 const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
+export const projectDraftId = (projectId: string): string => `project:${projectId}`;
+
 export type ProjectFields = Pick<Project, "name" | "milestoneName" | "milestoneDate" | "active">;
 export type TypedProject = Record<"name" | "milestoneName" | "milestoneDate", string> &
   Pick<Project, "active">;
