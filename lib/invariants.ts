@@ -4,6 +4,7 @@ import { byId } from "./lists";
 import { memoizeWeak } from "./memoize";
 import { type ByMonth, mapRecords, refile } from "./months";
 import type { Project, Task } from "./records";
+import { projectIdsIn } from "./taskGroups";
 
 /** Of several active projects, the newest was chosen last. */
 const withOneActive = memoizeWeak((projects: readonly Project[]): readonly Project[] => {
@@ -13,13 +14,9 @@ const withOneActive = memoizeWeak((projects: readonly Project[]): readonly Proje
     : projects.map((each) => (displaced.includes(each) ? { ...each, active: false } : each));
 });
 
-const projectIdsOf = memoizeWeak((tasks: readonly Task[]) => [
-  ...new Set(tasks.map((task) => task.projectId)),
-]);
-
 function freeTasks(tasks: ByMonth<Task>, deletedIds: readonly (string | null)[]): ByMonth<Task> {
   const isDeleted = (id: string | null): boolean => deletedIds.includes(id);
-  if (!Object.values(tasks).some((month) => projectIdsOf(month).some(isDeleted))) return tasks;
+  if (!Object.values(tasks).some((month) => projectIdsIn(month).some(isDeleted))) return tasks;
   return mapRecords(tasks, (task) =>
     isDeleted(task.projectId) ? { ...task, projectId: null } : task,
   );

@@ -24,6 +24,9 @@ export interface Work {
   discipline: Discipline;
 }
 
+/** Work, with the project that it was for when a block was given it. */
+export type Assignment = Work & Pick<Block, "projectId">;
+
 export const TONES = ["low", "mid", "high"] as const;
 export type Tone = (typeof TONES)[number];
 
@@ -80,6 +83,7 @@ const DATE = `(?:${[
 /** It names a month, in whose storage key its record is looked for. */
 const monthlyId = matching(new RegExp(`^${MONTH}`));
 const day = matching(new RegExp(`^${DATE}$`));
+const timeOfDay = matching(TIME_OF_DAY);
 export const instant = matching(new RegExp(String.raw`^${DATE}T${TIME_PATTERN}:[0-5]\d\.\d{3}Z$`));
 export const discipline = v.picklist(DISCIPLINES);
 
@@ -113,8 +117,10 @@ export type Recap = v.InferOutput<typeof recapSchema>;
 const shippedSchema = v.object({
   name: v.nullable(text(LIMITS.milestoneName)),
   dueOn: day,
+  dueTime: v.nullish(timeOfDay, null),
   /** The local day, which travel does not move. */
   shippedOn: day,
+  /** When the user said so, which is where the next recap begins. */
   shippedAt: instant,
   recap: recapSchema,
 });
@@ -128,6 +134,8 @@ export const projectSchema = v.object({
   name: text(LIMITS.projectName),
   milestoneName: v.nullable(text(LIMITS.milestoneName)),
   milestoneDate: v.nullable(day),
+  /** Without one, the milestone is due by the end of its day. */
+  milestoneTime: v.nullish(timeOfDay, null),
   active: v.boolean(),
   createdAt: instant,
   /** The milestone dates for which the offer of the Milestone cadence was turned down. */
@@ -138,7 +146,7 @@ export const projectSchema = v.object({
   shipped: v.optional(v.array(shippedSchema), []),
   /** From shipping until another milestone is set. */
   canUndoShipping: flag(false),
-  /** Rises when a milestone ends, by shipping or by being cleared. */
+  /** Rises when a milestone ends, whether it ships or is cleared or replaced. */
   milestoneNumber: v.optional(count, 0),
   /** Null while it is learnt from the history. */
   week: v.nullish(week, null),
@@ -152,6 +160,8 @@ export const taskSchema = v.object({
   title: text(LIMITS.taskTitle),
   discipline,
   estimateBlocks: integer(LIMITS.estimateBlocks),
+  /** The length of those blocks. An earlier release's task has 0 until the history is read. */
+  blockMin: v.optional(integer({ ...LIMITS.focusMin, min: 0 }), 0),
   status: v.picklist(["open", "done"]),
   completedAt: v.nullable(instant),
   createdAt: instant,
@@ -170,20 +180,26 @@ export const MOST_PAUSES = 12;
 /** A block's longer pauses, in order: the seconds of focus before each, and its own seconds. */
 export const pausesSchema = v.pipe(v.array(v.tuple([count, count])), v.maxLength(MOST_PAUSES));
 
+const assignmentSchema = v.object({
+  taskId: v.nullable(v.string()),
+  discipline,
+  /** Earlier releases stored none. Read it through `projectIdOf`. */
+  projectId: v.nullish(v.string()),
+});
+
 /** What is fixed about a block from the moment that it starts. */
 export const blockStartEntries = {
   id: monthlyId,
-  taskId: v.nullable(v.string()),
-  discipline,
+  ...assignmentSchema.entries,
   cadenceId: v.string(),
   cadenceName: text(LIMITS.cadenceName),
   plannedFocusMin: integer(LIMITS.focusMin),
   startedAt: instant,
   /** The local day and time where it started, so that travel does not move history. */
   day,
-  time: matching(TIME_OF_DAY),
+  time: timeOfDay,
   /** After a switch: the time at which the whole block began. Its `day` is the whole block's too. */
-  firstTime: v.optional(matching(TIME_OF_DAY)),
+  firstTime: v.optional(timeOfDay),
 };
 
 export const blockSchema = v.object({
@@ -198,7 +214,7 @@ export const blockSchema = v.object({
   /** Only a part has this: the start of the block in which its work carried on. */
   continuedAt: v.optional(instant),
   /** What the work carried on as, if it was a switch that made the part. */
-  switchedTo: v.optional(v.object({ taskId: v.nullable(v.string()), discipline })),
+  switchedTo: v.optional(assignmentSchema),
   /** It was a part, until the few seconds that followed it came back to it. */
   rejoined: v.optional(v.literal(true)),
   /** Only a block that was entered by hand has this. */
@@ -244,10 +260,10 @@ export const settingsSchema = v.object({
   milestoneGoalOffered: flag(false),
   /** The id of the cadence that Milestone last replaced. */
   cadenceBeforeMilestone: v.nullish(v.string(), null),
-  /** A milestone shipped while Milestone was chosen, and the user has yet to leave or keep it. */
+  /** A milestone ended while Milestone was chosen, and the user has yet to leave or keep it. */
   easeOffAfterShipping: flag(false),
-  /** The week that was typed last, with which a new project starts. */
-  latestWeek: v.nullish(week, null),
+  /** The chosen task that was put off. Until the next choice, the task after it is offered. */
+  putOffTaskId: v.nullish(v.string(), null),
   lastBackupAt: v.nullish(instant, null),
   /** Their tasks are freed as their months load. A project that is only missing may come back. */
   deletedProjectIds: v.optional(v.array(v.string()), []),

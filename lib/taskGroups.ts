@@ -20,6 +20,10 @@ export const openTasks = memoizeWeak((tasks: ByMonth<Task>) =>
   inOrder(tasks).flatMap((month) => byStatus(month).open),
 );
 
+export const projectIdsIn = memoizeWeak((tasks: readonly Task[]) => [
+  ...new Set(tasks.map((task) => task.projectId)),
+]);
+
 const latestDoneFirst = (a: Task, b: Task): number =>
   (a.completedAt ?? "") < (b.completedAt ?? "") ? 1 : -1;
 

@@ -33,13 +33,17 @@ export const cadenceText = (cadence: Cadence): string =>
 export const dayText = (day: Day, pattern = "EEE d MMM yyyy"): string =>
   format(startOf(day), pattern);
 
-export function daysLeftText(daysLeft: number): string {
-  if (daysLeft === 0) return t("deadline.today");
+/** Writes an `HH:MM` time in the phone's style. */
+export type ClockText = (time: string) => string;
+
+export function daysLeftText({ daysLeft, time }: Deadline, timeText: ClockText): string {
+  if (daysLeft === 0)
+    return time ? t("deadline.todayAt", { time: timeText(time) }) : t("deadline.today");
   return t(daysLeft > 0 ? "deadline.left" : "deadline.overdue", { count: Math.abs(daysLeft) });
 }
 
-export const deadlineText = ({ name, daysLeft }: Deadline): string =>
-  `${isolate(name)} — ${daysLeftText(daysLeft)}`;
+export const deadlineText = (deadline: Deadline, timeText: ClockText): string =>
+  `${isolate(deadline.name)} — ${daysLeftText(deadline, timeText)}`;
 
 export function taskTitle(tasks: ByMonth<Task>, taskId: string | null): string {
   if (taskId === null) return t("tasks.none");

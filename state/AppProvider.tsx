@@ -7,7 +7,7 @@ import type { StoreState } from "./store";
 
 import { type Day, dayOf, timeOf } from "@/lib/calendar";
 import type { Data } from "@/lib/data";
-import { clockText, dayText } from "@/lib/wording";
+import { type ClockText, clockText, dayText } from "@/lib/wording";
 import { device } from "@/platform/device";
 import { claimStorage, watchStorageOwner } from "@/platform/storage";
 
@@ -73,8 +73,7 @@ export const useClock = <T,>(select: (now: number) => T): T => useStore(useApp()
 export const useSlowClock = <T,>(select: (now: number) => T): T =>
   useStore(useApp().slowClock, select);
 
-/** Writes an `HH:MM` time in the phone's style. */
-export function useClockText(): (time: string) => string {
+export function useClockText(): ClockText {
   const uses24HourClock = useStoreState((state) => state.uses24HourClock);
   return (time) => clockText(time, uses24HourClock);
 }

@@ -16,10 +16,11 @@ export const isLoaded = <Value extends object>(value: Loadable<Value>): value is
 export const selectReadableHistory = ({ historyLoaded, data }: StoreState): Loadable<History> =>
   historyLoaded ? historyOf(data) : "loading";
 
-export function selectHistory(state: StoreState): Loadable<History> {
-  const lacksMonth = faultyKeys(state.faults).some((key) => locate(key).month !== null);
-  return state.historyLoaded && lacksMonth ? "unreadable" : selectReadableHistory(state);
-}
+export const lacksMonth = ({ faults }: StoreState): boolean =>
+  faultyKeys(faults).some((key) => locate(key).month !== null);
+
+export const selectHistory = (state: StoreState): Loadable<History> =>
+  state.historyLoaded && lacksMonth(state) ? "unreadable" : selectReadableHistory(state);
 
 /** The history, if a day's blocks and the tasks that they name have all been read. */
 export function selectHistoryOfDay(state: StoreState, day: Day): Loadable<History> {

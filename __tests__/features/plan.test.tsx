@@ -36,14 +36,14 @@ async function openPlan(data = crunch()) {
 
 test("the verdict changes with Later, on the plan and on the banner, and is kept", async () => {
   await openPlan();
-  expect(figures()).toEqual(["Tight", "9 h", "7 h 30 min", "Sat 9"]);
+  expect(figures()).toEqual(["Tight", "8 h 33 min", "7 h 30 min", "Sun 10"]);
   expect(textOf("plan-task")).toBe(
-    "Steam Deck buildOver estimate · 20 min left? Say how muchLater",
+    "Steam Deck buildIts time is used up. 22 min left is a guess.LaterDoneSay how much",
   );
   await putOffLargest();
-  expect(figures()).toEqual(["On track", "3 h 30 min", "7 h 30 min", "Thu 7"]);
+  expect(figures()).toEqual(["On track", "3 h 5 min", "7 h 30 min", "Thu 7"]);
   expect([textOf("plan-put-off"), has("use-milestone")]).toEqual([
-    "CryptLevel · 5 h 30 min leftBring back",
+    "CryptLevel · 5 h 28 min leftBring back",
     false,
   ]);
 
@@ -57,7 +57,7 @@ test("a tight plan offers Milestone, and switches only when asked", async () => 
   await openPlan();
   await press("close");
   expect([textOf("advice"), dial()]).toEqual([
-    "About 1 h 30 min short. 2 more Milestone blocks cover it. Use Milestone 90/20",
+    "About 1 h 3 min short. 1 more Milestone block covers it. Use Milestone 90/20",
     "Ready 25:00",
   ]);
   await pressAll("tab-tasks", "open-projects", "project-row", "use-milestone");
@@ -68,22 +68,22 @@ test("too much leads to the plan, and Milestone is offered nowhere", async () =>
   seed(crunch({ dueIn: 1 }));
   await openApp();
   expect(textOf("advice")).toBe(
-    "About 6 h 30 min of work will not fit before the due day. Put some off",
+    "About 3 h 33 min of work will not fit before the deadline. Put some off",
   );
   await press("advice-action");
   expect([textOf("plan-verdict"), has("use-milestone")]).toEqual(["Too much", false]);
 });
 
 test("the verdict follows the clock, and no tick measures the history again", async () => {
-  jest.setSystemTime(at("19:51"));
-  await openPlan(crunch({ dueIn: 1 }));
+  jest.setSystemTime(at("20:53"));
+  await openPlan(crunch({ dueIn: 0 }));
   await putOffLargest();
   await pressAll("close", "discipline-Code", "start");
   expect(textOf("banner-verdict")).toBe("Tight");
   const measure = jest.spyOn(history, "blocksAfter");
   await wait(3 * MINUTE);
   expect([textOf("banner-verdict"), measure.mock.calls.length]).toEqual(["Too much", 0]);
-  await awayUntil(at("20:20"));
+  await awayUntil(at("21:20"));
   expect(measure).toHaveBeenCalled();
 });
 
@@ -130,14 +130,14 @@ test("a new user has a verdict as soon as they have saved a week", async () => {
   expect(screen.getByText("Must be from 0 to 16 hours.")).toBeOnTheScreen();
   await type("week-2", "1:20");
   await press("save");
-  expect(figures()).toEqual(["Tight", "8 h 30 min", "7 h 30 min", "Mon 11"]);
+  expect(figures()).toEqual(["Tight", "10 h", "7 h 20 min", "Mon 11"]);
   expect(textOf("plan-week")).toBe("Mon4Tue4Wed1:20Thu1.5Fri4.5Sat–Sun–");
 });
 
 test("a week that is not kept is pointed out, with the offer of the learnt one", async () => {
   await openPlan(crunch({ blocks: [worked(A, 7, 60)] }));
   expect(textOf("short-week")).toBe(
-    "The last 7 days had 8 h 30 min, and this week counts on 17 h 30 min.",
+    "The last 7 days had 8 h 30 min, and this week counts on 15 h.",
   );
   await press("go-by-history");
   expect([textOf("plan-time"), has("short-week"), onDisk("projects")[0].week]).toEqual([
@@ -152,7 +152,10 @@ test("a week that is not kept is pointed out, with the offer of the learnt one",
 test("a task that is over its estimate asks what is left, which then counts down", async () => {
   await openPlan();
   await press("plan-open-task");
-  expect(screen.getByText("That comes to about 1 h 10 min.")).toBeOnTheScreen();
+  expect(["task-status", "task-estimate-time"].map(textOf)).toEqual([
+    "Open · 1 of 2 blocks · 1 h 30 min of 1 h",
+    "blocks of 30 min = 1 h",
+  ]);
   await type("task-left", "2");
   await press("save");
   expect(textOf("plan-task")).toBe("Steam Deck buildBuild · 2 h leftLater");
@@ -171,9 +174,12 @@ test("today's share counts down on the Timer, and is there only with a verdict",
   await openApp();
   await chooseTask("Crypt");
   await press("start");
-  expect(textOf("today-share")).toBe(" · 3 h to go");
+  expect(textOf("today-share")).toBe(" · 3 h 33 min to go");
   await wait(20 * MINUTE);
-  expect(textOf("today-minutes")).toBe("20 min focused · 2 h 30 min to go");
+  expect(textOf("today-minutes")).toBe("20 min focused · 3 h 13 min to go");
+  await pressAll("dial-work", "discipline-Art", "switch-now");
+  await wait(5 * MINUTE);
+  expect(textOf("today-minutes")).toBe("25 min focused · 3 h 13 min to go on project tasks");
   await closeApp();
   seed({ projects: [PROJECT] });
   await openApp();
@@ -204,6 +210,36 @@ test("a Milestone block's alert names the deadline of its own project", async ()
   expect(pendingAlerts()[0].body).toBe("Break until 10:50 · Jam entry — 1 day left");
 });
 
+test("a due time is on the banner and in the alerts on its day", async () => {
+  seed({ projects: [projectDue(inDays(0), { milestoneTime: "18:00" })] });
+  await openApp();
+  await pressAll("discipline-Ship", "open-cadences", "cadence-Milestone", "start");
+  const words = "Vertical Slice — Due today at 18:00";
+  expect([textOf("milestone-banner"), pendingAlerts()[0].body]).toEqual([
+    words,
+    `Break until 10:50 · ${words}`,
+  ]);
+});
+
+test("a task whose time is used up can be called done from its row", async () => {
+  await openPlan();
+  await press("plan-done");
+  expect([screen.getAllByTestId("plan-task").length, has("plan-done")]).toEqual([2, false]);
+});
+
+test("a first task opens on the chosen cadence's length, and the next on the last task's", async () => {
+  await openApp();
+  await pressAll("open-cadences", "cadence-Deep Code", "tab-tasks", "add-task");
+  await type("task-title", "Credits");
+  await type("task-estimate", "4");
+  expect(textOf("task-estimate-time")).toBe("blocks of 50 min = 3 h 20 min");
+  expect(screen.getByText(/^Is that the block you mean/)).toBeOnTheScreen();
+  await pressAll("task-length-15", "task-discipline-Art", "save", "add-task");
+  expect(onDisk("tasks:2027-01")).toMatchObject([{ estimateBlocks: 4, blockMin: 15 }]);
+  expect(textOf("task-estimate-time")).toBe("blocks of 15 min");
+  expect(screen.queryByText(/^Is that the block you mean/)).toBeNull();
+});
+
 test("right-to-left names are fenced off from the words around them", async () => {
   await openPlan({ projects: [{ ...PROJECT, name: "\u202eMoth", milestoneName: "הדגמה" }] });
   expect(textOf("plan-due")).toBe("\u200e\u2068\u202eMoth\u2069 · Sat 9 Jan · 3 days left");
@@ -220,21 +256,23 @@ describe("Shipped", () => {
     expect(onDisk("projects")[0].shipped).toEqual([]);
     await pressAll("ship", "confirm");
     expect(textOf("recap")).toContain(
-      "3 days early7 h 30 minfocused4blocks finished2tasks done1day on Milestone",
+      "3 days early10 h 40 minfocused5blocks finished2tasks done1day on Milestone",
     );
     expect([textOf("recap-Art"), has("recap-save-backup")]).toEqual(["Art4 h 20 min", true]);
     await press("close");
     expect([textOf("milestone-banner"), textOf("advice")]).toEqual([
       "Set your next milestone",
-      "You shipped, so the long blocks can end. Back to Deep Code 50/10",
+      "That deadline is behind you, so the long blocks can end. Back to Deep Code 50/10",
     ]);
   });
 
-  test("is asked on the due day, and can be undone from the project after a restart", async () => {
-    seed(crunch({ dueIn: 0 }));
+  test("is asked after the deadline, can be on its date, and can be undone from the project after a restart", async () => {
+    jest.setSystemTime(at("00:20"));
+    seed(crunch({ dueIn: -1 }));
     await openApp();
     expect(textOf("advice")).toMatch(/^Shipped\?/);
-    await pressAll("advice-action", "confirm");
+    await pressAll("advice-action", "ship-on-date");
+    expect(textOf("recap-date")).toBe("Tue 5 Jan 2027, on the day");
     await openApp();
     await pressAll("milestone-banner", "shipped-row", "undo-ship");
     expect([get("milestone-name").props.value, has("shipped-row")]).toEqual([
@@ -242,7 +280,7 @@ describe("Shipped", () => {
       false,
     ]);
     await press("save");
-    expect(textOf("milestone-banner")).toContain("Vertical Slice — Due today");
+    expect(textOf("milestone-banner")).toContain("Vertical Slice — 1 day overdue");
   });
 
   test("leads to the next milestone, which has the tasks put off and ends the undo", async () => {
@@ -265,7 +303,7 @@ test("Say how much can be answered with the figure that it proposes", async () =
   seed({ ...data, tasks: upsert(data.tasks, { ...B, left }) });
   await openApp(`/plan/${PROJECT.id}`);
   await press(screen.getByText(/Say how much/));
-  expect(get("task-left").props.value).toBe("0:10");
+  expect(get("task-left").props.value).toBe("0.25");
   await press("save");
   expect(screen.queryByText(/Say how much/)).toBeNull();
 });

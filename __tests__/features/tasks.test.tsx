@@ -95,7 +95,7 @@ describe("Tasks", () => {
     await pressAll("task-row", "delete");
     expect(screen.queryByText(/multiplier/)).toBeNull();
     await pressAll("cancel", "complete", "filter-done", "task-row");
-    expect(textOf("task-status")).toBe("Done · 1 of 4 blocks · 25 min");
+    expect(textOf("task-status")).toBe("Done · 1 of 4 blocks · 25 min of 1 h 40 min");
     await press("delete");
     expect(screen.getByText(/It leaves your multiplier/)).toBeOnTheScreen();
   });
@@ -140,11 +140,11 @@ test("Save and add another keeps a task that is not valid yet", async () => {
   expect(onDisk("tasks:2027-01")).toHaveLength(1);
 });
 
-test("a row marks an overrun, and tasks put off come last, in the picker too", async () => {
+test("a row marks an overrun by time, and tasks put off come last, in the picker too", async () => {
   const project = projectDue("2027-02-01");
   const later = openTask(1, { title: "Photo mode", projectId: project.id, putOffFrom: 0 });
   const over = openTask(2, { title: "Port", projectId: project.id, estimateBlocks: 1 });
-  const blocks = ["07:00", "08:00"].map((time) => finishedBlock(at(time), { taskId: over.id }));
+  const blocks = [finishedBlock(at("07:00"), { taskId: over.id, focusSecs: 3000 })];
   seed({ projects: [project], tasks: byMonth([later, over]), blocks: byMonth(blocks) });
   await openApp();
   await press("open-tasks");

@@ -191,15 +191,16 @@ describe("Add block opens on a free gap", () => {
     expect(errorsOf(records, { ...typed, discipline: "Art" }, { now: at(now) })).toEqual({});
   });
 
-  test("in the day's latest cadence or else the usual one, whatever is chosen", () => {
+  test("in the day's latest cadence or else the one that Milestone replaced", () => {
     const blocks = [
       finishedBlock(at("08:00", PAST), { cadenceId: "bug-hunt" }),
       finishedBlock(at("08:00", "2027-01-03"), { cadenceId: "deep-code", focusSecs: 3000 }),
     ];
     const cadenceOn = (day, all) =>
-      missedBlock(chooseCadence(logOf(all), "milestone"), day, at("09:00")).cadenceId;
+      missedBlock(["playtest", "milestone"].reduce(chooseCadence, logOf(all)), day, at("09:00"))
+        .cadenceId;
     expect([cadenceOn(PAST, blocks), cadenceOn("2027-01-04", blocks), cadenceOn(PAST, [])]).toEqual(
-      ["bug-hunt", "deep-code", "sprint"],
+      ["bug-hunt", "playtest", "playtest"],
     );
   });
 });

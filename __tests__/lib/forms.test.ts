@@ -68,9 +68,15 @@ test("a milestone is optional, and its date must exist", () => {
   }
 });
 
-test("a milestone's name needs a date", () => {
-  expect(project("", { milestoneName: "Demo" }).errors).toEqual({
-    milestoneDate: "A milestone needs a date. Pick one, or clear the milestone's name.",
+test.each([{ milestoneName: "Demo" }, { milestoneTime: "18:00" }])("%j needs a date", (typed) => {
+  expect(project("", typed).errors).toEqual({
+    milestoneDate: "A milestone needs a date. Pick one, or clear the milestone's name and time.",
+  });
+});
+
+test("a half-typed due time is not taken for none", () => {
+  expect(project("2027-02-01", { milestoneTime: "?" }).errors).toEqual({
+    milestoneTime: "That time is incomplete or does not exist.",
   });
 });
 
@@ -97,6 +103,7 @@ test("a task reports every wrong field at once", () => {
     projectId: null,
     discipline: null,
     estimateBlocks: "41",
+    blockMin: "25",
     minutesLeft: "",
   };
   expect(readForm(taskForm, typed).errors).toEqual({

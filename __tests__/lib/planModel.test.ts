@@ -6,7 +6,6 @@ import { byMonth, dataOf } from "../support/factories";
 import { at, TODAY } from "../support/time";
 
 import { toIso, twoDigits } from "@/lib/calendar";
-import { chooseCadence } from "@/lib/edits/choice";
 import { setPutOff } from "@/lib/edits/tasks";
 import { planOf } from "@/lib/plan/plan";
 import { basisText, outlookSentence } from "@/lib/plan/wording";
@@ -19,6 +18,7 @@ const worlds = fc
     tasks: fc.array(
       fc.record({
         estimateBlocks: fc.oneof(between(1, 6), between(1, 40)),
+        blockMin: fc.constantFrom(15, 25, 50),
         isOwn: between(0, 3).map(Boolean),
         doneAgo: fc.option(between(-2, 110), { freq: 2 }),
         isPutOff: between(0, 5).map((n) => n === 0),
@@ -38,6 +38,8 @@ const worlds = fc
     age: fc.constantFrom(2, 9, 16, 121),
     dueIn: fc.oneof(between(-1, 3), between(0, 30)),
     minute: between(0, 1439),
+    dueMinute: fc.option(between(0, 1439), { freq: 2 }),
+    dayStartHour: fc.oneof(fc.constant(0), between(0, 6)),
     week: fc.option(
       fc.array(fc.oneof(fc.constantFrom(0, 20, 90), between(0, 960)), {
         minLength: 7,
@@ -53,10 +55,10 @@ const worlds = fc
 
 const clock = (minute) => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
 
-function dataFor({ tasks, blocks, dueIn, week }) {
-  const records = tasks.map(({ estimateBlocks, isOwn, doneAgo, isPutOff }, n) =>
+function dataFor({ tasks, blocks, dueIn, dueMinute, dayStartHour, week }) {
+  const records = tasks.map(({ isOwn, doneAgo, isPutOff, ...estimate }, n) =>
     taskOf(n, {
-      estimateBlocks,
+      ...estimate,
       projectId: isOwn ? PROJECT.id : null,
       ...(isPutOff && { putOffFrom: 0 }),
       ...(doneAgo !== null && {
@@ -65,15 +67,25 @@ function dataFor({ tasks, blocks, dueIn, week }) {
       }),
     }),
   );
-  return dataOf({
-    projects: [{ ...PROJECT, milestoneDate: inDays(dueIn), week }],
-    tasks: byMonth(records),
-    blocks: byMonth(
-      blocks.map(({ task, ago, minutes, ...changes }, n) =>
-        worked(records[task], ago, minutes, { time: clock(n), ...changes }),
+  return dataOf(
+    {
+      projects: [
+        {
+          ...PROJECT,
+          milestoneDate: inDays(dueIn),
+          milestoneTime: dueMinute === null ? null : clock(dueMinute),
+          week,
+        },
+      ],
+      tasks: byMonth(records),
+      blocks: byMonth(
+        blocks.map(({ task, ago, minutes, ...changes }, n) =>
+          worked(records[task], ago, minutes, { time: clock(420 + n), ...changes }),
+        ),
       ),
-    ),
-  });
+    },
+    { dayStartHour },
+  );
 }
 
 const total = (items, of = ({ minutes }) => minutes) =>
@@ -81,62 +93,70 @@ const total = (items, of = ({ minutes }) => minutes) =>
 const weekdayIn = (days) => (new Date(`${inDays(days)}T12:00`).getDay() + 6) % 7;
 const range = (length) => Array.from({ length }, (_, n) => n);
 
-function naiveWork({ tasks, blocks }) {
-  const past = blocks.filter(({ ago }) => ago >= 0);
-  const spentOn = (task) => total(past.filter((block) => tasks[block.task] === task));
-  const ordinary = past.filter(
-    ({ ago, minutes, cadenceId }) => ago < 90 && minutes > 0 && cadenceId !== "milestone",
-  );
-  const own = ordinary.filter(({ task }) => tasks[task]?.isOwn);
-  const [sprint, deep] = ["sprint", "deep-code"].map((id) =>
-    total((own.length ? own : ordinary).filter(({ cadenceId }) => cadenceId === id)),
-  );
-  fc.pre(sprint !== deep || sprint === 0);
+function naiveWork({ tasks, blocks }, today) {
+  const spentOn = (task) =>
+    total(blocks.filter((block) => tasks[block.task] === task && -block.ago <= today));
+  const estimate = (task) => task.estimateBlocks * task.blockMin;
   const timed = tasks.filter(
-    (task) => task.doneAgo !== null && task.doneAgo >= 0 && task.doneAgo < 90 && spentOn(task) > 0,
+    (task) =>
+      task.doneAgo !== null && range(90).includes(task.doneAgo + today) && spentOn(task) > 0,
   );
-  const rate =
-    (total(timed, spentOn) + 4 * (deep > sprint ? 50 : 25)) /
-    (total(timed, (task) => task.estimateBlocks) + 4);
   const open = tasks.filter((task) => task.isOwn && task.doneAgo === null && !task.isPutOff);
-  const whole = (task) => task.estimateBlocks * rate;
-  return total(open, (task) => Math.max(whole(task) - spentOn(task), whole(task) / 3, rate / 2));
+  return total(open, (task) => {
+    const scaled =
+      (estimate(task) * (total(timed, spentOn) + 600)) / (total(timed, estimate) + 600);
+    const whole = Math.round(Math.max(scaled, estimate(task)));
+    return whole > spentOn(task) ? whole - spentOn(task) : Math.max(Math.round(whole / 3), 15);
+  });
 }
 
-function naiveWeek(own) {
-  const age = Math.min(56, Math.max(0, ...own.map(({ ago }) => ago)));
+function naiveWeek(own, today) {
+  const age = Math.min(56, Math.max(0, ...own.map(({ ago }) => ago + today)));
   if (age < 7) return null;
   const means = range(7).map((weekday) => {
-    const days = range(age + 1).filter((ago) => ago > 0 && weekdayIn(-ago) === weekday);
-    return total(own.filter(({ ago }) => days.includes(ago))) / days.length;
+    const days = range(age)
+      .map((n) => today - 1 - n)
+      .filter((day) => weekdayIn(day) === weekday);
+    const mean = total(own.filter(({ ago }) => days.includes(-ago))) / days.length;
+    return Math.min(15 * Math.round(mean / 15), 960);
   });
   return means.some(Boolean) ? means : null;
 }
 
-/** Works through the days one by one, each `extra` longer if it is a working day. */
+/** Days count from today's date, and minutes from its midnight. */
 function naiveForecast(world) {
-  const { tasks, blocks, dueIn, minute } = world;
+  const { tasks, blocks, dueIn, dueMinute, dayStartHour, minute } = world;
+  const deadline = 1440 * dueIn + (dueMinute ?? 1440);
+  const last = Math.floor((deadline - 540) / 1440);
+  const workday = minute < 60 * dayStartHour ? -1 : 0;
+  const today = Math.min(workday, last);
   const own = blocks.filter(({ task, minutes }) => tasks[task]?.isOwn && minutes > 0);
-  const [work, week] = [naiveWork(world), world.week ?? naiveWeek(own)];
-  if (!week || work === 0 || dueIn < 0) return null;
-  const had = total(own.filter(({ ago }) => ago === 0));
-  const lengthOf = (day) => (day === 0 && dueIn === 0 ? Math.max(...week) : week[weekdayIn(day)]);
-  function offered(day, extra = 0) {
-    const length = lengthOf(day) + (lengthOf(day) >= 30 ? extra : 0);
-    return day > 0 ? length : Math.min(Math.max(length - had, 0), 0.8 * (1440 - minute));
+  const [work, week] = [naiveWork(world, workday), world.week ?? naiveWeek(own, workday)];
+  if (!week || work === 0 || minute >= deadline) return null;
+
+  const had = total(own.filter(({ ago }) => -ago >= today && -ago <= workday));
+  const clockOf = (day) =>
+    day === last
+      ? deadline - Math.max(minute, 1440 * day + 540)
+      : Math.min(1440, 1440 * (day + 1) + 60 * dayStartHour - minute);
+  function offer(day, more = 0) {
+    const length = week[weekdayIn(day)] + more - (day === today ? had : 0);
+    return Math.max(Math.min(length, Math.floor((4 * clockOf(day)) / 5)), 0);
   }
-  const days = range(Math.max(dueIn, 1));
-  const time = total(days, (day) => offered(day));
-  const fits = (extra) => work <= total(days, (day) => offered(day, extra)) + 1e-6;
-  let [done, left] = [0, work - offered(0)];
-  while (left > 1e-6 && done < 400) left -= offered(++done);
-  const share =
-    lengthOf(0) && Math.min(((work + had) * lengthOf(0)) / total(days, lengthOf), lengthOf(0) + 90);
+  const longer = (day) => (day === last ? Math.min(offer(day) + 90, clockOf(day)) : offer(day, 90));
+  const days = range(last - today + 1).map((n) => today + n);
+  const time = total(days, offer);
+  const verdict =
+    (work <= time && "onTrack") || (work <= total(days, longer) ? "tight" : "tooMuch");
+  let [done, left] = [today, work - offer(today)];
+  while (left > 0 && done < 400) left -= offer(++done);
+  const asked =
+    verdict === "tight" ? Math.min(offer(today) + work - time, longer(today)) : offer(today);
   return {
-    verdict: (fits(0) && "onTrack") || (fits(90) ? "tight" : "tooMuch"),
-    time: expect.closeTo(time),
-    shortfall: expect.closeTo(work - time),
-    toGo: expect.closeTo(Math.min(Math.max(share - had, 0), 0.8 * (1440 - minute))),
+    verdict,
+    time,
+    shortfall: work - time,
+    toGo: Math.min(asked, work),
     ...(done < 400 && { doneBy: inDays(done) }),
   };
 }
@@ -152,7 +172,7 @@ test("the plan agrees with working through the days one by one", () => {
     const plan = planFor(dataFor(world), world);
     const expected = naiveForecast(world);
     expect(plan.forecast).toEqual(expected && expect.objectContaining(expected));
-    expect(outlookSentence(plan) + basisText(plan)).not.toMatch(
+    expect(outlookSentence(plan) + basisText(plan, String)).not.toMatch(
       /NaN|Infinity|undefined|\{\{|plan\.| 0 min/,
     );
     verdicts.add(plan.forecast?.verdict);
@@ -163,8 +183,16 @@ test("the plan agrees with working through the days one by one", () => {
 test("a day off, or a short day that is worked in full, leaves the shortfall as it was", () => {
   const week = fc.array(fc.constantFrom(0, 0, 20, 90, 240), { minLength: 7, maxLength: 7 });
   holds(week, between(2, 30), (minutes, dueIn) => {
-    const task = { estimateBlocks: 40, isOwn: true, doneAgo: null };
-    const world = { tasks: [task], blocks: [], dueIn, week: minutes, minute: 480 };
+    const task = { estimateBlocks: 40, blockMin: 25, isOwn: true, doneAgo: null };
+    const world = {
+      tasks: [task],
+      blocks: [],
+      dueIn,
+      dueMinute: null,
+      dayStartHour: 0,
+      week: minutes,
+      minute: 480,
+    };
     const day = { task: 0, ago: 0, minutes: minutes[weekdayIn(0)], cadenceId: "sprint" };
     const tomorrow = planFor(dataFor({ ...world, blocks: [day] }), world, inDays(1));
     expect(tomorrow.forecast.shortfall).toBe(planFor(dataFor(world), world).forecast.shortfall);
@@ -183,24 +211,5 @@ test("putting a task off, or adding hours, never worsens the verdict", () => {
     expect(severity(planFor(dataFor({ ...world, week }), world))).toBeLessThanOrEqual(
       severity(before),
     );
-  });
-});
-
-test("a block with no task changes nothing once the project has an ordinary block", () => {
-  holds(worlds, between(0, 10), between(1, 300), (world, ago, minutes) => {
-    const tasks = [{ ...world.tasks[0], isOwn: true }, ...world.tasks.slice(1)];
-    const blocks = [...world.blocks, { task: 0, ago: 1, minutes: 25, cadenceId: "sprint" }];
-    const stray = { task: 99, ago, minutes, cadenceId: "bug-hunt" };
-    const plans = [blocks, [...blocks, stray]].map((all) =>
-      planFor(dataFor({ ...world, tasks, blocks: all }), world),
-    );
-    expect(plans[1]).toEqual(plans[0]);
-  });
-});
-
-test("a change of cadence to Milestone changes nothing", () => {
-  holds(worlds, fc.constantFrom("sprint", "deep-code", "bug-hunt"), (world, cadenceId) => {
-    const data = chooseCadence(dataFor(world), cadenceId);
-    expect(planFor(chooseCadence(data, "milestone"), world)).toEqual(planFor(data, world));
   });
 });

@@ -4,24 +4,20 @@ import { at, TODAY } from "../support/time";
 
 import { toIso } from "@/lib/calendar";
 import { saveDraft } from "@/lib/drafts";
-import { chooseCadence, chooseTask } from "@/lib/edits/choice";
-import { saveProject } from "@/lib/edits/projects";
+import { choose, chooseCadence, chooseTask } from "@/lib/edits/choice";
+import { activateProject, saveProject } from "@/lib/edits/projects";
 import { ship, undoShipping } from "@/lib/edits/shipping";
 import { setPutOff, setTaskStatus } from "@/lib/edits/tasks";
 import { planOf } from "@/lib/plan/plan";
 import { shippedText } from "@/lib/plan/wording";
-import { start } from "@/lib/timer/controls";
+import { start, stop } from "@/lib/timer/controls";
 import { nextBlock, press } from "@/lib/timer/session";
 
 const shipAt = (data, now = at("09:00")) => ship(data, PROJECT.id, now);
 const lastShipped = (data) => data.projects[0].shipped.at(-1);
-const withDate = (data, milestoneDate) =>
-  saveProject(
-    data,
-    PROJECT.id,
-    { name: "Moth", milestoneName: null, milestoneDate, active: true },
-    0,
-  ).data;
+const edit = (data, changes) =>
+  saveProject(data, PROJECT.id, { ...data.projects[0], ...changes }, 0).data;
+const withDate = (data, milestoneDate) => edit(data, { milestoneDate });
 const putOffIn = (data) => planOf(data, data.projects[0], at("09:00")).putOff.length;
 
 test("shipping keeps the milestone, with a recap of the project's work and that with no task", () => {
@@ -31,18 +27,19 @@ test("shipping keeps the milestone, with a recap of the project's work and that 
   expect(lastShipped(data)).toEqual({
     name: "Vertical Slice",
     dueOn: inDays(3),
+    dueTime: null,
     shippedOn: TODAY,
     shippedAt: toIso(at("09:00")),
     recap: {
       basis: "both",
-      minutes: 520,
-      blocks: 5,
+      minutes: 710,
+      blocks: 6,
       tasksDone: 2,
       milestoneDays: 1,
       disciplines: [
+        { discipline: "Build", minutes: 280 },
         { discipline: "Art", minutes: 260 },
         { discipline: "Code", minutes: 100 },
-        { discipline: "Build", minutes: 90 },
       ],
     },
   });
@@ -55,12 +52,12 @@ test("a block is in the recap in whose time it began, however long it becomes", 
   const finished = setTaskStatus(next, A.id, "done", at("12:00", inDays(30)));
   const { shipped } = shipAt(finished, at("09:00", inDays(41))).projects[0];
   expect(shipped.map(({ recap }) => recap)).toMatchObject([
-    { minutes: 500 },
+    { minutes: 690 },
     { minutes: 25, blocks: 1, tasksDone: 1, milestoneDays: 0 },
   ]);
 });
 
-test("blocks with no task, or a deleted one, count for the active project alone", () => {
+test("an earlier release's blocks with no task, or a deleted one, count for the active project alone", () => {
   const long = [1, 2, 3, 4].map((daysAgo) => worked(null, daysAgo, 90, { cadenceId: "milestone" }));
   const blocks = byMonth([...long, worked(A, 0, 0.05, { time: "08:00" }), worked(C, 5, 40)]);
   const minutes = (changes) =>
@@ -75,8 +72,8 @@ test("the running block counts as far as it has come", () => {
   const chosen = chooseTask(chooseCadence(crunch(), "milestone"), C.id);
   const running = press(chosen, start(nextBlock(chosen)), at("09:00"));
   expect(lastShipped(shipAt(running, at("10:20"))).recap).toMatchObject({
-    minutes: 530,
-    blocks: 4,
+    minutes: 720,
+    blocks: 5,
   });
 });
 
@@ -86,6 +83,30 @@ test("a task stays put off when the date moves, and is back once the milestone i
   expect(dates.map((each) => putOffIn(each.reduce(withDate, putOff)))).toEqual([1, 0]);
 });
 
+test("a new name alone is the same milestone, and a new name and date are another", () => {
+  const putOff = setPutOff(crunch(), C.id, true);
+  const edits = [
+    { milestoneName: "Beta" },
+    { milestoneName: "Beta", milestoneDate: inDays(9) },
+    { milestoneName: "vertical slice", milestoneDate: inDays(9) },
+  ];
+  expect(edits.map((changes) => putOffIn(edit(putOff, changes)))).toEqual([1, 0, 1]);
+});
+
+test("time with no task belongs to the project that was active then", () => {
+  const other = { ...PROJECT, id: "other", active: false };
+  const work = (data, from, to) =>
+    press(press(data, start(nextBlock(data)), at(from)), stop, at(to));
+  let data = choose(dataOf({ projects: [PROJECT, other] }), {
+    cadenceId: "milestone",
+    discipline: "Art",
+  });
+  data = work(data, "09:00", "10:20");
+  data = work(activateProject(data, other.id, at("11:00")), "11:00", "11:50");
+  const { projects } = ship(shipAt(data, at("12:00")), other.id, at("12:00"));
+  expect(projects.map(({ shipped }) => shipped[0].recap.minutes)).toEqual([80, 50]);
+});
+
 test("shipping drops the unsaved milestone from Project edit, and keeps an unsaved name", () => {
   const fields = { name: "Moth", milestoneName: "Alpha", milestoneDate: inDays(5) };
   const { drafts } = shipAt(saveDraft(crunch(), `project:${PROJECT.id}`, fields));
@@ -93,7 +114,7 @@ test("shipping drops the unsaved milestone from Project edit, and keeps an unsav
 });
 
 test("tasks put off come back, and an undo restores everything", () => {
-  const before = setPutOff(crunch(), C.id, true);
+  const before = edit(setPutOff(crunch(), C.id, true), { milestoneTime: "18:00" });
   expect([putOffIn(before), putOffIn(withDate(shipAt(before), inDays(30)))]).toEqual([1, 0]);
   expect(undoShipping(shipAt(before), PROJECT.id)).toEqual(before);
 });

@@ -104,6 +104,7 @@ describe("two phones that share an old backup, and both carry on", () => {
     name,
     milestoneName: null,
     milestoneDate: shiftDay(TODAY, n),
+    milestoneTime: null,
     active: n % 2 === 0,
   });
   const isFree = (records, name) => records.every((record) => record.name !== name);
@@ -131,6 +132,7 @@ describe("two phones that share an old backup, and both carry on", () => {
         title: `Task ${n}`,
         discipline: pick(tasks, n).discipline,
         estimateBlocks: 2,
+        blockMin: 50,
         status: "open",
         projectId: pick(projects, n)?.id ?? null,
       }),

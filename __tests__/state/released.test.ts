@@ -1,7 +1,10 @@
 // Each fixture is the storage of a real run of its release. Never edit one: add the next.
+import { readFileSync } from "node:fs";
+
 import schema1 from "../fixtures/schema-1.json";
 import schema2 from "../fixtures/schema-2.json";
 import schema3 from "../fixtures/schema-3.json";
+import { edited, installWith, portable, preview, restore } from "../support/backups";
 import { phone } from "../support/phone";
 import { launch, pendingAlerts, waitUntil } from "../support/process";
 
@@ -19,9 +22,9 @@ async function expectToOpenWhole(fixture, instant) {
   expect(app.state().faults).toEqual({});
 
   for (const [name, text] of Object.entries(fixture)) {
-    // Opening the app is a touch and a return, which is all that may differ.
+    // Opening the app is a touch and a return, and the week that new projects took is gone.
     const stored = JSON.parse(text, (field, value) =>
-      ["touchedAt", "leftAt"].includes(field) ? undefined : value,
+      ["touchedAt", "leftAt", "latestWeek"].includes(field) ? undefined : value,
     ).data;
     expect(valueAt(app.data(), name.replace("focus-timer:", ""))).toMatchObject(stored);
   }
@@ -74,5 +77,55 @@ test("what schema version 3 stored opens whole, with its week, and its switched 
     minutesLeft: 125,
     week: [300, 90, 300, 90, 300, 300, 0],
     putOff: [{ task: { title: "Photo mode" } }],
+  });
+});
+
+describe("a task from before block lengths were stored", () => {
+  const backup = readFileSync("__tests__/fixtures/backup-schema-3.json", "utf8");
+  const lengths = (app) => portable(app.data()).tasks.map(({ blockMin }) => blockMin);
+  /** The fixture's only block that is not a Milestone one is a Sprint. */
+  const inCadence = (text, id) => text.replace('"cadenceId":"sprint"', `"cadenceId":"${id}"`);
+
+  function upgrade(change) {
+    Object.entries(schema3).forEach(([name, text]) => phone.disk.set(name, change(text)));
+    jest.setSystemTime(Date.parse("2027-01-06T18:00:00Z"));
+    return launch();
+  }
+
+  test("has that of the most used cadence other than Milestone, for good", async () => {
+    const jam = JSON.parse(backup).cadences[0];
+    const app = await upgrade((text) => inCadence(text, jam.id));
+    expect(lengths(app)).toEqual([40, 40, 40]);
+    app.commands.saveCadence(jam.id, { ...jam, focusMin: 10 });
+    await waitUntil(Date.now());
+    expect(lengths(await launch())).toEqual([40, 40, 40]);
+  });
+
+  test("with no such block, has that of the cadence that Milestone replaced", async () => {
+    const app = await upgrade((text) =>
+      inCadence(text, "milestone").replace('"sprint"', '"deep-code"'),
+    );
+    expect(lengths(app)).toEqual([50, 50, 50]);
+  });
+
+  test("waits for a month that cannot be read", async () => {
+    phone.unreadable.set("focus-timer:blocks:2026-12", 99);
+    const app = await upgrade((text) =>
+      text.includes('"day":"2026-12') ? text.replaceAll('"milestone"', '"playtest"') : text,
+    );
+    phone.unreadable.clear();
+    phone.lostOnIos.clear();
+    await app.lifecycle.retry();
+    expect(lengths(app)).toEqual([30, 30, 30]);
+  });
+
+  test("has nothing new in its old backup, and on a new phone goes by the file's history", async () => {
+    const app = await upgrade((text) => inCadence(text, "deep-code"));
+    const file = inCadence(backup, "deep-code");
+    const earlier = edited(file, (json) => (json.blocks = []));
+    for (const text of [file, earlier]) expect((await preview(app, text)).hasNews).toBe(false);
+    const other = await installWith();
+    await restore(other, file);
+    expect(lengths(other)).toEqual([50, 50, 50]);
   });
 });

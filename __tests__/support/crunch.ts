@@ -1,4 +1,4 @@
-// A project three days before its milestone: about 9 h of work, and 2 h 30 min a day.
+// A project three days before its milestone: 8 h 33 min of work, and 2 h 30 min on each day but that.
 import { byMonth, dataOf, finishedBlock, openTask, projectDue } from "./factories";
 import { at, TODAY } from "./time";
 
@@ -8,7 +8,8 @@ export const inDays = (days) => shiftDay(TODAY, days);
 
 export const PROJECT = projectDue(inDays(3));
 
-export const taskOf = (n, changes = {}) => openTask(n, { projectId: PROJECT.id, ...changes });
+export const taskOf = (n, changes = {}) =>
+  openTask(n, { projectId: PROJECT.id, blockMin: 30, ...changes });
 
 export const worked = (task, daysAgo, minutes, { time = "10:00", ...changes } = {}) =>
   finishedBlock(at(time, inDays(-daysAgo)), {
@@ -33,7 +34,9 @@ const FINISHED = [
 export const crunch = ({ dueIn = 3, tasks = [], blocks = [], settings = {} } = {}) =>
   dataOf(
     {
-      projects: [{ ...PROJECT, milestoneDate: inDays(dueIn), week: Array(7).fill(150) }],
+      projects: [
+        { ...PROJECT, milestoneDate: inDays(dueIn), week: [150, 150, 150, 150, 150, 0, 150] },
+      ],
       tasks: byMonth([A, B, C, ...FINISHED, ...tasks]),
       blocks: byMonth([
         worked(FINISHED[2], 4, 190),

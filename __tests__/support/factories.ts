@@ -39,6 +39,7 @@ export const byMonth = <T extends MonthlyRecord>(records: readonly T[]): ByMonth
 export function finishedBlock(at: number, changes: Partial<Block> = {}): Block {
   const plan = { cadence: SPRINT, taskId: null, discipline: "Code" } as const;
   const {
+    projectId: _projectId,
     breakMin: _breakMin,
     unattended: _unattended,
     partsSecs: _partsSecs,
@@ -64,6 +65,7 @@ export const openTask = (at: number, changes: Partial<Task> = {}): Task => ({
   title: "Fix the Steam Deck build",
   discipline: "Build",
   estimateBlocks: 4,
+  blockMin: SPRINT.focusMin,
   status: "open",
   completedAt: null,
   createdAt: toIso(at),
@@ -75,6 +77,7 @@ export const projectDue = (milestoneDate: Day, changes: Partial<Project> = {}): 
   name: "Moth Lantern",
   milestoneName: "Vertical Slice",
   milestoneDate,
+  milestoneTime: null,
   active: true,
   createdAt: toIso(0),
   offerDismissedFor: [],
@@ -119,7 +122,13 @@ export function history(count: number, today: Day, seed = 1): Data {
     }
     const { id: taskId, discipline } = tasks.at(-1) as Task;
     const stopped = random(20) === 0 && { completed: false, focusSecs: random(1500) };
-    return finishedBlock(at, { taskId, discipline, note: pick(NOTES), ...stopped });
+    return finishedBlock(at, {
+      taskId,
+      discipline,
+      projectId: project.id,
+      note: pick(NOTES),
+      ...stopped,
+    });
   });
   return { ...EMPTY_DATA, projects: [project], tasks: byMonth(tasks), blocks: byMonth(blocks) };
 }

@@ -14,7 +14,13 @@ import type { Cadence } from "@/lib/records";
 import { goalFor } from "@/lib/stats/goal";
 import { deadlineText, durationText, lengthsText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useStoreState, useData, useCalendarDay, useToday } from "@/state/AppProvider";
+import {
+  useStoreState,
+  useData,
+  useCalendarDay,
+  useClockText,
+  useToday,
+} from "@/state/AppProvider";
 import { isLoaded, selectHistory } from "@/state/selectors";
 
 const USAGE_DAYS = 14;
@@ -27,13 +33,14 @@ function MilestoneFacts(): ReactNode {
     calendarDay,
   );
   const goal = useData((data) => goalFor(data.settings, true));
+  const clockText = useClockText();
   const today = useToday();
   const history = useStoreState(selectHistory);
   return (
     <>
       {deadline && (
         <AppText variant="small" color={deadline.isClose ? "danger" : "soft"}>
-          {deadlineText(deadline)}
+          {deadlineText(deadline, clockText)}
         </AppText>
       )}
       {isLoaded(history) && wasMilestoneUsed(history.blocks) && (

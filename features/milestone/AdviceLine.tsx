@@ -8,7 +8,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { MILESTONE } from "@/lib/cadences";
 import { type Advice, adviceFor } from "@/lib/plan/advice";
-import { forecastText, shortfallText } from "@/lib/plan/wording";
+import { shortfallText } from "@/lib/plan/wording";
 import { isolate } from "@/lib/text";
 import { cadenceText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -41,9 +41,7 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
     case "putOff":
       return {
         icon: "scissors",
-        text: t(advice.deadline.daysLeft > 0 ? "advice.putOff" : "advice.putOffToday", {
-          duration: forecastText(advice.forecast.shortfall),
-        }),
+        text: t("advice.putOff", { duration: durationText(advice.forecast.shortfall) }),
         label: t("advice.openPlan"),
         onPress: () => router.push(`/plan/${advice.project.id}`),
       };
@@ -54,14 +52,14 @@ function offerOf(advice: Advice, commands: Commands, askToShip: () => void): Off
         label: t("advice.use", { cadence: cadenceText(MILESTONE) }),
         onPress: () => commands.chooseCadence(MILESTONE.id),
       };
-    case "afterShipping":
+    case "afterMilestone":
     case "easeOff":
       return {
         icon: "coffee",
         text:
           advice.kind === "easeOff"
             ? t("advice.easeOff", { days: advice.daysUsed })
-            : t("advice.afterShipping"),
+            : t("advice.afterMilestone"),
         label: t("advice.backTo", { cadence: cadenceText(advice.cadence) }),
         onPress: () => commands.chooseCadence(advice.cadence.id),
       };

@@ -15,7 +15,7 @@ import { activeProject, deadlineOf } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
 import { deadlineText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCalendarDay, useCommands, useData } from "@/state/AppProvider";
+import { useCalendarDay, useClockText, useCommands, useData } from "@/state/AppProvider";
 
 function VerdictTag({ project }: { project: Project }): ReactNode {
   const verdict = usePlan(project, (plan) => plan.forecast?.verdict);
@@ -63,6 +63,7 @@ export function MilestoneBanner(): ReactNode {
   const hasProjects = useData((data) => data.projects.length > 0);
   const [isChoosing, setChoosing] = useState(false);
   const deadline = deadlineOf(project, useCalendarDay());
+  const clockText = useClockText();
   const isClose = deadline?.isClose ?? false;
   const calmColor = deadline ? "text" : "quiet";
 
@@ -91,7 +92,7 @@ export function MilestoneBanner(): ReactNode {
             capped
             style={styles.deadline}
           >
-            {deadline ? deadlineText(deadline) : t("deadline.prompt")}
+            {deadline ? deadlineText(deadline, clockText) : t("deadline.prompt")}
           </AppText>
           {project && deadline && <VerdictTag project={project} />}
         </View>

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText, Caption } from "@/components/ui/AppText";
 import { DisciplineLine } from "@/components/ui/Disciplines";
@@ -9,10 +9,9 @@ import { layout } from "@/components/ui/layout";
 import { PillButton } from "@/components/ui/Pill";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps } from "@/constants/theme";
-import { forecastText } from "@/lib/plan/wording";
 import type { PlannedTask } from "@/lib/plan/workload";
 import { isolate } from "@/lib/text";
-import { joinWithDot } from "@/lib/wording";
+import { durationText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands } from "@/state/AppProvider";
 
@@ -21,44 +20,53 @@ interface Props extends PlannedTask, RowPosition {
   isFresh: boolean;
 }
 
-export function PlanRow({ task, minutesLeft, isOverrun, isPutOff, ...row }: Props): ReactNode {
+export function PlanRow({ task, minutesLeft, isGuess, isPutOff, ...row }: Props): ReactNode {
   const commands = useCommands();
-  const action = t(isPutOff ? "plan.bringBack" : "plan.later");
-  const duration = forecastText(minutesLeft);
-  const asksWhatIsLeft = isOverrun && !isPutOff;
+  const duration = durationText(minutesLeft);
+  const asksWhatIsLeft = isGuess && !isPutOff;
   const query = `plan=${task.projectId}${asksWhatIsLeft ? "&ask=left" : ""}`;
+  const open = (): void => router.push(`/task/${task.id}?${query}`);
+  const button = (label: string, testID: string, onPress: () => void): ReactNode => (
+    <PillButton
+      label={label}
+      aria-label={joinWithDot(label, isolate(task.title))}
+      onPress={onPress}
+      testID={testID}
+    />
+  );
   return (
-    <GroupedRow {...row} testID={isPutOff ? "plan-put-off" : "plan-task"} style={layout.row}>
-      <Touchable
-        onPress={() => router.push(`/task/${task.id}?${query}`)}
-        testID="plan-open-task"
-        style={styles.words}
-      >
-        <AppText variant="strong" color={isPutOff ? "soft" : "text"} numberOfLines={2}>
-          {task.title}
-        </AppText>
-        {asksWhatIsLeft ? (
-          <Caption>
-            {t("plan.overrun", { duration })}{" "}
-            <AppText variant="label" color="accent">
-              {t("plan.sayHowMuch")}
-            </AppText>
-          </Caption>
-        ) : (
-          <DisciplineLine
-            discipline={task.discipline}
-            details={[t("plan.taskLeft", { duration })]}
-          />
-        )}
-      </Touchable>
-      <PillButton
-        label={action}
-        aria-label={joinWithDot(action, isolate(task.title))}
-        onPress={() => commands.setPutOff(task.id, !isPutOff)}
-        testID={isPutOff ? "plan-bring-back" : "plan-later"}
-      />
+    <GroupedRow {...row} testID={isPutOff ? "plan-put-off" : "plan-task"}>
+      <View style={layout.row}>
+        <Touchable onPress={open} testID="plan-open-task" style={styles.words}>
+          <AppText variant="strong" color={isPutOff ? "soft" : "text"} numberOfLines={2}>
+            {task.title}
+          </AppText>
+          {asksWhatIsLeft ? (
+            <Caption>{t("plan.guess", { duration })}</Caption>
+          ) : (
+            <DisciplineLine
+              discipline={task.discipline}
+              details={[t("plan.taskLeft", { duration })]}
+            />
+          )}
+        </Touchable>
+        {isPutOff
+          ? button(t("plan.bringBack"), "plan-bring-back", () => commands.setPutOff(task.id, false))
+          : button(t("plan.later"), "plan-later", () => commands.setPutOff(task.id, true))}
+      </View>
+      {asksWhatIsLeft && (
+        <View style={[layout.wrap, styles.answers]}>
+          {button(t("tasks.filter.done"), "plan-done", () =>
+            commands.setTaskStatus(task.id, "done"),
+          )}
+          {button(t("plan.sayHowMuch"), "plan-say-left", open)}
+        </View>
+      )}
     </GroupedRow>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1, gap: 2, paddingVertical: gaps.sm } });
+const styles = StyleSheet.create({
+  words: { flex: 1, gap: 2, paddingVertical: gaps.sm },
+  answers: { paddingBottom: gaps.xs },
+});

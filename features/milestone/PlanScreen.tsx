@@ -26,7 +26,13 @@ import type { Project } from "@/lib/records";
 import { isolate } from "@/lib/text";
 import { daysLeftText, dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCalendarDay, useCommands, useData, useStoreState } from "@/state/AppProvider";
+import {
+  useCalendarDay,
+  useClockText,
+  useCommands,
+  useData,
+  useStoreState,
+} from "@/state/AppProvider";
 import { selectHistory } from "@/state/selectors";
 
 interface Props {
@@ -35,28 +41,28 @@ interface Props {
 }
 
 function DueLine({ project, deadline }: Props): ReactNode {
-  const { date, daysLeft, isClose, name } = deadline;
+  const { date, isClose, name } = deadline;
+  const clockText = useClockText();
   const isThisYear = useCalendarDay().slice(0, 4) === date.slice(0, 4);
   const day = dayText(date, isThisYear ? "EEE d MMM" : undefined);
   return (
     <Caption capped fills testID="plan-due">
       {`${joinWithDot(name !== project.name && isolate(project.name), day)} · `}
       <AppText variant="small" color={isClose ? "danger" : "soft"} capped>
-        {daysLeftText(daysLeft)}
+        {daysLeftText(deadline, clockText)}
       </AppText>
     </Caption>
   );
 }
 
-function Actions({
-  projectId,
-  plan,
-  onShip,
-}: {
+interface ActionProps {
   projectId: string;
   plan: Plan;
   onShip: () => void;
-}): ReactNode {
+  onEditWeek: () => void;
+}
+
+function Actions({ projectId, plan, onShip, onEditWeek }: ActionProps): ReactNode {
   const commands = useCommands();
   const isOnMilestone = useData((data) => data.timer.cadenceId === MILESTONE.id);
   const offersMilestone = plan.forecast?.verdict === "tight" && !isOnMilestone;
@@ -67,14 +73,16 @@ function Actions({
     router.dismissTo("/");
   }
 
-  const milestoneButton = offersMilestone && (
-    <ActionButton
-      fills={!isClose}
-      kind="main"
-      label={t("plan.useMilestone")}
-      onPress={takeMilestone}
-      testID="use-milestone"
-    />
+  const nextStep = plan.week
+    ? offersMilestone && {
+        label: t("plan.useMilestone"),
+        onPress: takeMilestone,
+        testID: "use-milestone",
+      }
+    : { label: t("week.set"), onPress: onEditWeek, testID: "edit-week" };
+  const isShippingNext = plan.hasPassed || (daysLeft === 0 && !nextStep);
+  const nextButton = nextStep && (
+    <ActionButton fills={!isClose} kind={isShippingNext ? "plain" : "main"} {...nextStep} />
   );
   return (
     <>
@@ -89,17 +97,17 @@ function Actions({
         {isClose ? (
           <ActionButton
             fills
-            kind={daysLeft <= 0 && !offersMilestone ? "main" : "plain"}
+            kind={isShippingNext ? "main" : "plain"}
             icon="flag"
             label={t("shipping.shipped")}
             onPress={onShip}
             testID="ship"
           />
         ) : (
-          milestoneButton
+          nextButton
         )}
       </View>
-      {isClose && milestoneButton}
+      {isClose && nextButton}
     </>
   );
 }
@@ -110,6 +118,7 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
   const [sheet, setSheet] = useState<"ship" | "week" | null>(null);
   const [isVerdictHidden, setVerdictHidden] = useState(false);
   const askToShip = (): void => setSheet("ship");
+  const editWeek = (): void => setSheet("week");
   const closeSheet = (): void => setSheet(null);
   const shipLink = deadline.isClose ? null : (
     <ActionButton
@@ -125,7 +134,11 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
     <ModalPage
       title={deadline.name}
       holdsList
-      footer={plan && <Actions projectId={project.id} plan={plan} onShip={askToShip} />}
+      footer={
+        plan && (
+          <Actions projectId={project.id} plan={plan} onShip={askToShip} onEditWeek={editWeek} />
+        )
+      }
     >
       <View style={[layout.row, styles.due]}>
         {plan && isVerdictHidden ? (
@@ -147,7 +160,7 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
               project={project}
               plan={plan}
               footer={shipLink}
-              onEditWeek={() => setSheet("week")}
+              onEditWeek={editWeek}
               onVerdictHidden={setVerdictHidden}
             />
           )

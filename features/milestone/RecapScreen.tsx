@@ -13,6 +13,7 @@ import { layout } from "@/components/ui/layout";
 import { goBack, ModalPage } from "@/components/ui/Page";
 import { Panel } from "@/components/ui/Panel";
 import { SaveBackupButton } from "@/features/backup/SaveBackupButton";
+import { dayOf } from "@/lib/calendar";
 import { byId, sum } from "@/lib/lists";
 import { shippedText } from "@/lib/plan/wording";
 import type { Project, Recap } from "@/lib/records";
@@ -105,7 +106,8 @@ export function RecapScreen(): ReactNode {
           <RecapFigures recap={recap} />
           <Caption>
             {t(`shipping.basis.${recap.basis}`)}
-            {previous && ` ${t("shipping.since", { date: dayText(previous.shippedOn) })}`}
+            {previous &&
+              ` ${t("shipping.since", { date: dayText(dayOf(Date.parse(previous.shippedAt))) })}`}
           </Caption>
         </Panel>
         {recap.disciplines.length > 0 && <LargestDisciplines recap={recap} />}

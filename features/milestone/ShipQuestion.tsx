@@ -2,10 +2,13 @@ import type { Href } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { ErrorLine } from "@/components/forms/Labelled";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import type { Day } from "@/lib/calendar";
 import type { Deadline } from "@/lib/milestone";
 import type { Project } from "@/lib/records";
 import { isolate } from "@/lib/text";
+import { dayText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useCommands } from "@/state/AppProvider";
 import type { CommandResult } from "@/state/engine/engine";
@@ -21,9 +24,10 @@ interface Props {
 export function ShipQuestion({ project, deadline, onShipped, onClose }: Props): ReactNode {
   const commands = useCommands();
   const [error, setError] = useState<CommandResult>(null);
+  const isLate = deadline.daysLeft < 0;
 
-  function ship(): void {
-    const result = commands.ship(project.id);
+  function ship(day?: Day): void {
+    const result = commands.ship(project.id, day);
     if (result) return setError(result);
     onClose();
     onShipped(`/recap/${project.id}?index=${project.shipped.length}`);
@@ -34,12 +38,19 @@ export function ShipQuestion({ project, deadline, onShipped, onClose }: Props): 
       title={t("shipping.question", { name: isolate(deadline.name) })}
       message={t("shipping.message")}
       kind="main"
-      confirmLabel={t("shipping.confirm")}
+      confirmLabel={t(isLate ? "shipping.confirmToday" : "shipping.confirm")}
       cancelLabel={t("shipping.notYet")}
-      onConfirm={ship}
+      onConfirm={() => ship()}
       onCancel={onClose}
     >
       <ErrorLine message={error ? t(`refusal.${error}`) : undefined} />
+      {isLate && (
+        <ActionButton
+          label={t("shipping.confirmOnDate", { date: dayText(deadline.date, "EEE d MMM") })}
+          onPress={() => ship(deadline.date)}
+          testID="ship-on-date"
+        />
+      )}
     </ConfirmSheet>
   );
 }

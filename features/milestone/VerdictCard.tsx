@@ -10,10 +10,10 @@ import { useAnnounce } from "@/components/ui/useAnnounce";
 import type { Color } from "@/constants/theme";
 import type { Verdict } from "@/lib/plan/forecast";
 import { outlookOf, type Plan } from "@/lib/plan/plan";
-import { basisText, doneByText, forecastText, outlookSentence } from "@/lib/plan/wording";
-import { joinWithDot } from "@/lib/wording";
+import { basisText, doneByText, outlookSentence } from "@/lib/plan/wording";
+import { durationText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCalendarDay } from "@/state/AppProvider";
+import { useClockText, useToday } from "@/state/AppProvider";
 
 export const VERDICT_COLORS: Record<Verdict, Color> = {
   onTrack: "good",
@@ -26,10 +26,11 @@ const colorOf = ({ forecast }: Plan): Color =>
 
 function Numbers({ plan }: { plan: Plan }): ReactNode {
   const { minutesLeft, forecast } = plan;
-  const today = useCalendarDay();
-  const left = { value: forecastText(minutesLeft), caption: t("plan.left"), testID: "plan-left" };
+  const today = useToday();
+  const clockText = useClockText();
+  const left = { value: durationText(minutesLeft), caption: t("plan.left"), testID: "plan-left" };
   const ahead = forecast && [
-    { value: forecastText(forecast.time), caption: t("plan.time"), testID: "plan-time" },
+    { value: durationText(forecast.time), caption: t("plan.time"), testID: "plan-time" },
     {
       value: doneByText(forecast.doneBy, today),
       caption: t("plan.doneBy"),
@@ -39,7 +40,7 @@ function Numbers({ plan }: { plan: Plan }): ReactNode {
   return (
     <>
       <Figures perRow={3} figures={[left, ...(ahead ?? [])]} />
-      <Caption testID="plan-basis">{basisText(plan)}</Caption>
+      <Caption testID="plan-basis">{basisText(plan, clockText)}</Caption>
     </>
   );
 }
@@ -75,7 +76,7 @@ export function VerdictLine({ plan }: { plan: Plan }): ReactNode {
     <AppText variant="strong" color={colorOf(plan)} capped fills testID="verdict-line">
       {joinWithDot(
         t(`plan.title.${outlookOf(plan)}`),
-        isShort && t("plan.shortBy", { duration: forecastText(forecast.shortfall) }),
+        isShort && t("plan.shortBy", { duration: durationText(forecast.shortfall) }),
       )}
     </AppText>
   );

@@ -13,7 +13,7 @@ import { daysFrom, mondayOf } from "@/lib/calendar";
 import { readForm } from "@/lib/forms/fields";
 import { weekdayForm, weekForm } from "@/lib/forms/project";
 import { sum } from "@/lib/lists";
-import { forecastText, hoursText, roundedWeek } from "@/lib/plan/wording";
+import { hoursText } from "@/lib/plan/wording";
 import { LIMITS, type Project, type Week } from "@/lib/records";
 import { dayText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -30,8 +30,7 @@ interface Props {
 
 export function WeekEditor({ project, learntWeek, onClose }: Props): ReactNode {
   const commands = useCommands();
-  const learnt = learntWeek && roundedWeek(learntWeek);
-  const first = (project.week ?? learnt ?? STARTING_WEEK).map((minutes, weekday) => [
+  const first = (project.week ?? learntWeek ?? STARTING_WEEK).map((minutes, weekday) => [
     weekday,
     hoursText(minutes),
   ]);
@@ -84,7 +83,7 @@ export function WeekEditor({ project, learntWeek, onClose }: Props): ReactNode {
         </Caption>
         {learntWeek && (
           <TextLink
-            label={t("week.goByHistory", { duration: forecastText(sum(learntWeek)) })}
+            label={t("week.goByHistory", { duration: durationText(sum(learntWeek)) })}
             onPress={goByHistory}
             testID="week-by-history"
           />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
@@ -10,7 +9,7 @@ import { gaps } from "@/constants/theme";
 import { daysFrom, mondayOf } from "@/lib/calendar";
 import { sum } from "@/lib/lists";
 import type { Plan } from "@/lib/plan/plan";
-import { forecastText, hoursText, roundedWeek } from "@/lib/plan/wording";
+import { hoursText } from "@/lib/plan/wording";
 import type { Project, Week } from "@/lib/records";
 import { dayText, durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -40,11 +39,10 @@ function Weekdays({ week }: { week: Week }): ReactNode {
   );
 }
 
-export function YourWeek({ project, plan: { learntWeek, shortWeek }, onEdit }: Props): ReactNode {
+export function YourWeek({ project, plan, onEdit }: Props): ReactNode {
   const commands = useCommands();
-  const week = project.week ?? (learntWeek && roundedWeek(learntWeek));
-  if (!week)
-    return <ActionButton kind="main" label={t("week.set")} onPress={onEdit} testID="edit-week" />;
+  const { week, learntWeek, shortWeek } = plan;
+  if (!week) return null;
   return (
     <Panel style={styles.card}>
       <View style={layout.row}>
@@ -61,12 +59,12 @@ export function YourWeek({ project, plan: { learntWeek, shortWeek }, onEdit }: P
       <Weekdays week={week} />
       {shortWeek !== null && (
         <AppText variant="small" color="caution" testID="short-week">
-          {t("week.short", { had: forecastText(shortWeek), week: durationText(sum(week)) })}
+          {t("week.short", { had: durationText(shortWeek), week: durationText(sum(week)) })}
         </AppText>
       )}
       {shortWeek !== null && learntWeek && (
         <TextLink
-          label={t("week.goByHistory", { duration: forecastText(sum(learntWeek)) })}
+          label={t("week.goByHistory", { duration: durationText(sum(learntWeek)) })}
           onPress={() => commands.saveWeek(project.id, null)}
           testID="go-by-history"
         />

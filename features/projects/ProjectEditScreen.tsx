@@ -1,19 +1,15 @@
 import { type Href, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useMemo } from "react";
-import { View } from "react-native";
 
+import { DeadlineFields } from "./DeadlineFields";
 import { ShippedList } from "./ShippedList";
 
-import { DateBox } from "@/components/forms/DateBox";
 import { FormPage } from "@/components/forms/FormPage";
-import { Labelled } from "@/components/forms/Labelled";
 import { TextField } from "@/components/forms/TextField";
 import { ToggleRow } from "@/components/forms/ToggleRow";
 import { useForm } from "@/components/forms/useForm";
 import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
-import { IconAction } from "@/components/ui/IconAction";
-import { layout } from "@/components/ui/layout";
 import { projectDraftId, projectForm } from "@/lib/forms/project";
 import { byId } from "@/lib/lists";
 import { activeProject } from "@/lib/milestone";
@@ -34,11 +30,11 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
       name: project?.name ?? "",
       milestoneName: project?.milestoneName ?? "",
       milestoneDate: project?.milestoneDate ?? "",
+      milestoneTime: project?.milestoneTime ?? "",
       active: project?.active ?? !active,
     },
     projectDraftId(project?.id ?? "new"),
   );
-  const setDate = form.set("milestoneDate");
   const replaced = active && active.id !== project?.id ? active : undefined;
 
   function home(): Href {
@@ -76,26 +72,7 @@ function ProjectForm({ project }: { project?: Project }): ReactNode {
         placeholder={t("projects.milestoneExample")}
         testID="milestone-name"
       />
-      <Labelled label={t("projects.optionalDate")} error={form.errors.milestoneDate}>
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <DateBox
-              label={t("projects.date")}
-              value={form.typed.milestoneDate}
-              onChange={setDate}
-              testID="milestone-date"
-            />
-          </View>
-          {form.typed.milestoneDate !== "" && (
-            <IconAction
-              icon="x-circle"
-              label={t("projects.clearDate")}
-              onPress={() => setDate("")}
-              testID="clear-date"
-            />
-          )}
-        </View>
-      </Labelled>
+      <DeadlineFields form={form} />
       <ToggleRow
         label={t("projects.active")}
         hint={

@@ -14,7 +14,7 @@ import type { Project } from "@/lib/records";
 import { activeFirst } from "@/lib/taskGroups";
 import { deadlineText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCalendarDay, useData } from "@/state/AppProvider";
+import { useCalendarDay, useClockText, useData } from "@/state/AppProvider";
 
 /** Its plan, or while it has no milestone the form that sets one. */
 export const openProject = ({ id, milestoneDate }: Project, from: "timer" | "projects"): void =>
@@ -27,6 +27,7 @@ interface RowProps {
 
 function ProjectRow({ project, onPress }: RowProps): ReactNode {
   const deadline = deadlineOf(project, useCalendarDay());
+  const clockText = useClockText();
   const count = project.shipped.length;
   return (
     <Touchable
@@ -38,7 +39,7 @@ function ProjectRow({ project, onPress }: RowProps): ReactNode {
         <AppText variant="strong">{project.name}</AppText>
         <AppText variant="small" color={project.active && deadline?.isClose ? "danger" : "quiet"}>
           {joinWithDot(
-            deadline ? deadlineText(deadline) : t("projects.noDate"),
+            deadline ? deadlineText(deadline, clockText) : t("projects.noDate"),
             count > 0 && t("shipping.count", { count }),
           )}
         </AppText>

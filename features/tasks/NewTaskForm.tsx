@@ -7,6 +7,7 @@ import { TaskFormFields } from "./TaskFormFields";
 import { FormPage } from "@/components/forms/FormPage";
 import { useForm } from "@/components/forms/useForm";
 import { useAnnounce } from "@/components/ui/useAnnounce";
+import { newTaskBlockMin } from "@/lib/estimates";
 import { taskForm, type TaskInput, type TypedTask } from "@/lib/forms/task";
 import { byId } from "@/lib/lists";
 import { activeProject } from "@/lib/milestone";
@@ -29,6 +30,7 @@ export function NewTaskForm(): ReactNode {
       projectId: project?.id ?? null,
       discipline: null,
       estimateBlocks: "",
+      blockMin: String(useData(newTaskBlockMin)),
       minutesLeft: "",
     },
     "task:new",

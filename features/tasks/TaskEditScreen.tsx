@@ -12,6 +12,7 @@ import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { AppText } from "@/components/ui/AppText";
+import { estimatedMinutes, inferredBlockMin } from "@/lib/estimates";
 import { taskForm, type TaskInput, type TypedTask } from "@/lib/forms/task";
 import { historyOf } from "@/lib/history";
 import { byId } from "@/lib/lists";
@@ -36,7 +37,11 @@ function StatusLine({ task }: { task: Task }): ReactNode {
         t(`tasks.filter.${task.status}`),
         isLater && t("tasks.putOff"),
         totals && t("tasks.progress", { done: totals.completed, count: task.estimateBlocks }),
-        totals && totals.minutes > 0 && durationText(totals.minutes),
+        totals &&
+          t("tasks.timeSpent", {
+            spent: durationText(totals.minutes),
+            estimate: durationText(estimatedMinutes(task)),
+          }),
       )}
     </AppText>
   );
@@ -46,11 +51,15 @@ function TaskForm({ task }: { task: Task }): ReactNode {
   const { commands, store } = useApp();
   const { plan, ask } = useLocalSearchParams<{ plan?: string; ask?: string }>();
   const [said] = useState(() => saidMinutesLeft(store.getState().data, task, Date.now()));
-  const minutesLeft = said === null ? "" : hoursText(Math.round(said));
+  const minutesLeft = said === null ? "" : hoursText(said);
+  // A task has no length yet while part of an earlier release's history cannot be read.
+  const [blockMin] = useState(() =>
+    String(task.blockMin || inferredBlockMin(store.getState().data)),
+  );
   const { title, projectId, discipline, estimateBlocks } = task;
   const form = useForm<TypedTask, TaskInput>(
     taskForm,
-    { title, projectId, discipline, estimateBlocks: String(estimateBlocks), minutesLeft },
+    { title, projectId, discipline, estimateBlocks: String(estimateBlocks), blockMin, minutesLeft },
     `task:${task.id}`,
   );
   const history = useData(historyOf);
@@ -107,10 +116,10 @@ export function TaskEditScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const history = useStoreState(selectReadableHistory);
   const task = useLastDefined(useData((data) => findById(data.tasks, id)));
-  if (id === "new") return <NewTaskForm />;
+  const withoutTask = id === "new" ? <NewTaskForm /> : <NotFound what="task" />;
   return (
     <HistoryGate value={history}>
-      {() => (task ? <TaskForm task={task} /> : <NotFound what="task" />)}
+      {() => (task ? <TaskForm task={task} /> : withoutTask)}
     </HistoryGate>
   );
 }

@@ -10,6 +10,7 @@ import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Touchable } from "@/components/ui/Touchable";
 import { gaps, sizes } from "@/constants/theme";
+import { estimatedMinutes } from "@/lib/estimates";
 import type { Task } from "@/lib/records";
 import { isolate } from "@/lib/text";
 import { durationText, joinWithDot } from "@/lib/wording";
@@ -48,7 +49,7 @@ export function TaskRow({ task, isChosen, isPutOff, onPress, onTick, ...row }: P
   const totals = useTaskTotals(task.id);
   const done = totals?.completed ?? "?";
   const isDone = task.status === "done";
-  const isOverrun = (totals?.completed ?? 0) > task.estimateBlocks;
+  const isOverrun = (totals?.minutes ?? 0) > estimatedMinutes(task);
   const details = [
     totals && totals.minutes > 0 && durationText(totals.minutes),
     isOverrun && t("tasks.overrun"),

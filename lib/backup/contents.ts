@@ -7,6 +7,7 @@ import { type Choice, choiceOf } from "../timer/state";
 const DEVICE_SETTINGS = [
   "alertsAsked",
   "alertsBannerDismissed",
+  "putOffTaskId",
   "lastBackupAt",
   "deletedProjectIds",
   "timerReplacedAt",

@@ -4,6 +4,7 @@ import { dequal } from "dequal";
 import { SECOND } from "../calendar";
 import { isMonthOverCapacity } from "../capacity";
 import { changeSettings, type Data, EMPTY_DATA } from "../data";
+import { withBlockLengths } from "../estimates";
 import { sharedTime } from "../focusTime";
 import { append } from "../history";
 import { byId, indexById, sum, withRecord } from "../lists";
@@ -37,7 +38,6 @@ const BOOKKEEPING: readonly string[] = [
   "easeOffAfterShipping",
   "milestoneGoalOffered",
   "cadenceBeforeMilestone",
-  "latestWeek",
 ] satisfies (keyof Settings)[];
 
 export type Tally = Record<Match | "leftOut", number>;
@@ -143,6 +143,23 @@ function inProjectHere(task: Task, theirs: Project | undefined, here: Project | 
   return staysPutOff ? { ...moved, putOffFrom: here.milestoneNumber } : moved;
 }
 
+/** An earlier release's task has the length that it has here, or else goes by the file's history. */
+function tasksWithLengths(
+  { settings, choice, ...records }: BackupContents,
+  here: Data,
+): ByMonth<Task> {
+  return withBlockLengths({
+    ...records,
+    tasks: mapRecords(records.tasks, (task) =>
+      task.blockMin > 0
+        ? task
+        : { ...task, blockMin: findById(here.tasks, task.id)?.blockMin ?? 0 },
+    ),
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    timer: { ...EMPTY_DATA.timer, ...choice },
+  }).tasks;
+}
+
 /** Tasks with no project rejoin one that the file brings back. */
 function withTasksRejoined(data: Data, backup: BackupContents, { here }: Joined<Project>): Data {
   const freed = new Set(data.settings.deletedProjectIds);
@@ -186,7 +203,7 @@ export function restore(
       : [];
   const listsGrowth =
     sizeOf([cadences.list, projects.list]) - sizeOf([data.cadences, data.projects]);
-  const theirTasks = mapRecords(backup.tasks, (task) =>
+  const theirTasks = mapRecords(tasksWithLengths(backup, data), (task) =>
     inProjectHere(task, byId(backup.projects, task.projectId), projects.here.get(task.projectId)),
   );
   const tasks = joinMonths(

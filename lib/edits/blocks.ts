@@ -1,4 +1,5 @@
 // Correcting the record in the Day log.
+import { assign } from "../blockProject";
 import { placementOf } from "../blockSpan";
 import { findCadence, SPRINT } from "../cadences";
 import type { Data, Edited } from "../data";
@@ -35,6 +36,7 @@ export function saveBlock(data: Data, id: string | null, fields: BlockFields, no
   const block: Block = {
     ...kept,
     ...{ taskId, discipline, completed, note, prompt: null },
+    ...(old?.taskId !== taskId && assign(data, fields)),
     ...cadenceFields(data, fields.cadenceId, old),
     ...placementOf(data, fields, now, old),
     ...(continuedAt && !completed && { continuedAt }),

@@ -10,11 +10,11 @@ export const choose = (data: Data, choice: Partial<Choice>): Data => ({
 });
 
 /** The task's discipline stays chosen once the task is done. */
-export const chooseTask = (data: Data, taskId: string | null): Data =>
-  choose(data, {
-    taskId,
-    discipline: findById(data.tasks, taskId)?.discipline ?? data.timer.discipline,
-  });
+export function chooseTask(data: Data, taskId: string | null): Data {
+  const discipline = findById(data.tasks, taskId)?.discipline ?? data.timer.discipline;
+  const chosen = choose(data, { taskId, discipline });
+  return data.settings.putOffTaskId ? changeSettings(chosen, { putOffTaskId: null }) : chosen;
+}
 
 /** Milestone remembers the cadence that it replaces, so that this can be offered back. */
 export function chooseCadence(data: Data, cadenceId: string): Data {

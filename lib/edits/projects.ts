@@ -1,8 +1,10 @@
 import * as v from "valibot";
 
+import { MILESTONE } from "../cadences";
 import { changeSettings, type Data, type Edited } from "../data";
 import type { ProjectFields } from "../forms/project";
 import { byId, identityAt, withoutRecord, withRecord } from "../lists";
+import { endsMilestone } from "../milestone";
 import { type Project, projectSchema } from "../records";
 
 export function saveProject(
@@ -13,19 +15,13 @@ export function saveProject(
 ): Edited {
   const old =
     byId(data.projects, id) ??
-    v.parse(projectSchema, {
-      ...identityAt(now, (free) => byId(data.projects, free)),
-      ...fields,
-      week: data.settings.latestWeek,
-    });
+    v.parse(projectSchema, { ...identityAt(now, (free) => byId(data.projects, free)), ...fields });
   const others = data.projects.map((project) =>
     fields.active && project.active ? { ...project, active: false } : project,
   );
   const canUndoShipping = old.canUndoShipping && fields.milestoneDate === null;
-  const isCleared = old.milestoneDate !== null && fields.milestoneDate === null;
-  const milestoneNumber = old.milestoneNumber + Number(isCleared);
-  const projects = withRecord(others, { ...old, ...fields, canUndoShipping, milestoneNumber });
-  return { data: { ...data, projects }, id: old.id };
+  const saved = { ...data, projects: withRecord(others, { ...old, ...fields, canUndoShipping }) };
+  return { data: endsMilestone(old, fields) ? afterMilestone(saved, old) : saved, id: old.id };
 }
 
 export function activateProject(data: Data, id: string, now: number): Data {
@@ -43,11 +39,19 @@ export function updateProject(
   return { ...data, projects: withRecord(data.projects, { ...project, ...changesTo(project) }) };
 }
 
-/** Null leaves the week to be learnt from the history. */
-export function saveWeek(data: Data, id: string, week: number[] | null): Edited {
-  const saved = updateProject(data, id, () => ({ week }));
-  return { data: week ? changeSettings(saved, { latestWeek: week }) : saved, id };
+/** However a milestone ends, the tasks that were put off come back, and the long blocks can end. */
+export function afterMilestone(data: Data, { id, active, milestoneNumber }: Project): Data {
+  const ended = updateProject(data, id, () => ({ milestoneNumber: milestoneNumber + 1 }));
+  return active && data.timer.cadenceId === MILESTONE.id
+    ? changeSettings(ended, { easeOffAfterShipping: true })
+    : ended;
 }
+
+/** Null leaves the week to be learnt from the history. */
+export const saveWeek = (data: Data, id: string, week: number[] | null): Edited => ({
+  data: updateProject(data, id, () => ({ week })),
+  id,
+});
 
 /** `restoreInvariants` frees its tasks, also those of a month that loads later. */
 export const deleteProject = (data: Data, id: string): Data => ({

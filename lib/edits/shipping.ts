@@ -1,37 +1,39 @@
-import { MILESTONE } from "../cadences";
-import { dayOf, toIso } from "../calendar";
+import { type Day, dayOf, toIso } from "../calendar";
 import { changeSettings, type Data } from "../data";
 import { dropDraftFields } from "../drafts";
 import { projectDraftId } from "../forms/project";
 import { byId } from "../lists";
-import { updateProject } from "./projects";
+import { NO_MILESTONE } from "../milestone";
+import { afterMilestone, updateProject } from "./projects";
 import { recapOf } from "../plan/recap";
 
 /** What was left unsaved in Project edit was about a milestone that is no longer the project's. */
 const withoutMilestoneDraft = (data: Data, projectId: string): Data =>
-  dropDraftFields(data, projectDraftId(projectId), ["milestoneName", "milestoneDate"]);
+  dropDraftFields(data, projectDraftId(projectId), Object.keys(NO_MILESTONE));
 
-/** Ends the project's milestone. That brings back the tasks that were put off until after it. */
-export function ship(data: Data, projectId: string, now: number): Data {
+/** Ends the project's milestone with a recap. It may have shipped before the user says so. */
+export function ship(
+  data: Data,
+  projectId: string,
+  now: number,
+  shippedOn: Day = dayOf(now),
+): Data {
   const project = byId(data.projects, projectId);
   if (!project?.milestoneDate) return data;
   const milestone = {
     name: project.milestoneName,
     dueOn: project.milestoneDate,
-    shippedOn: dayOf(now),
+    dueTime: project.milestoneTime,
+    shippedOn,
     shippedAt: toIso(now),
     recap: recapOf(data, project, now),
   };
   const shipped = updateProject(withoutMilestoneDraft(data, projectId), projectId, () => ({
-    milestoneName: null,
-    milestoneDate: null,
+    ...NO_MILESTONE,
     shipped: [...project.shipped, milestone],
     canUndoShipping: true,
-    milestoneNumber: project.milestoneNumber + 1,
   }));
-  return project.active && data.timer.cadenceId === MILESTONE.id
-    ? changeSettings(shipped, { easeOffAfterShipping: true })
-    : shipped;
+  return afterMilestone(shipped, project);
 }
 
 export function undoShipping(data: Data, projectId: string): Data {
@@ -41,6 +43,7 @@ export function undoShipping(data: Data, projectId: string): Data {
   const restored = updateProject(withoutMilestoneDraft(data, projectId), projectId, () => ({
     milestoneName: last.name,
     milestoneDate: last.dueOn,
+    milestoneTime: last.dueTime,
     shipped: project.shipped.slice(0, -1),
     canUndoShipping: false,
     milestoneNumber: Math.max(project.milestoneNumber - 1, 0),

@@ -1,5 +1,5 @@
 import { toIso } from "../calendar";
-import type { Data, Edited } from "../data";
+import { changeSettings, type Data, type Edited } from "../data";
 import type { TaskFields } from "../forms/task";
 import { byId, identityAt } from "../lists";
 import { findById, mapRecords, remove, upsert } from "../months";
@@ -46,7 +46,10 @@ export function setPutOff(data: Data, id: string, isPutOff: boolean): Data {
   const project = task && byId(data.projects, task.projectId);
   if (!task || !project) return data;
   const changed = isPutOff ? { ...task, putOffFrom: project.milestoneNumber } : broughtBack(task);
-  return { ...data, tasks: upsert(data.tasks, changed) };
+  const saved = { ...data, tasks: upsert(data.tasks, changed) };
+  return isPutOff && data.timer.taskId === id
+    ? changeSettings(chooseTask(saved, null), { putOffTaskId: id })
+    : saved;
 }
 
 /** Gives a project the open tasks that have none. */

@@ -6,11 +6,9 @@ import { type Day, isDay, isTimeOfDay, MINUTE, workdayAt } from "../calendar";
 import type { Records } from "../data";
 import { firstOverlap, timeWithin } from "../focusTime";
 import { blocksOn, minutesOf, wasWorked } from "../history";
-import { activeProject } from "../milestone";
-import { ordinaryCadence, usualBlock } from "../plan/rate";
 import { type Block, blockSchema, LIMITS } from "../records";
-import { chosenDiscipline, chosenTask } from "../timer/session";
-import { workLabel } from "../wording";
+import { chosenDiscipline, chosenTask, ordinaryCadence } from "../timer/session";
+import { type ClockText, workLabel } from "../wording";
 import { type Form, line, requiredDiscipline, wholeNumber } from "./fields";
 
 import { t } from "@/locales/i18n";
@@ -34,7 +32,7 @@ export interface BlockContext {
   now: number;
   /** The block that is being corrected, if it is not a new one. */
   old?: Block;
-  timeText: (time: string) => string;
+  timeText: ClockText;
 }
 
 /** A block of a few seconds may stay at 0 minutes. */
@@ -66,12 +64,9 @@ function spanProblem(slot: Slot, { records, now, old, timeText }: BlockContext):
   return [startsInIt ? "time" : "minutes", `${overlap} ${free}`];
 }
 
-/** A block that was forgotten: in a free gap of `day`, and in that day's latest cadence or the usual one. */
+/** A block that was forgotten: in a free gap of `day`, and in that day's latest cadence or the chosen one. */
 export function missedBlock(records: Records, day: Day, now: number): TypedBlock {
-  const projectId = activeProject(records.projects)?.id ?? null;
-  const like =
-    blocksOn(records, day).findLast(wasWorked) ??
-    usualBlock(records, projectId, workdayAt(now, records.settings));
+  const like = blocksOn(records, day).findLast(wasWorked);
   const cadence = findCadence(records.cadences, like?.cadenceId ?? "") ?? ordinaryCadence(records);
   const { minutes, time } = freeSlot(records, day, cadence.focusMin, now);
   return {

@@ -20,10 +20,11 @@ export const line = ({ min, max }: Limit): Form<string, string> =>
     ),
   );
 
-/** Number pads give full-width, Arabic or Persian digits in some languages. */
+/** Number pads give full-width, Arabic or Persian digits in some languages, and their own point. */
 export const westernDigits = (text: string): string =>
   text
     .normalize("NFKC")
+    .replaceAll("\u066b", ".")
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16));
 
 export const wholeNumber = ({ min, max }: Limit): Form<string, number> =>

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
-import { type Day, isDay } from "../calendar";
+import { type Day, isDay, isTimeOfDay } from "../calendar";
+import type { Milestone } from "../milestone";
 import { LIMITS, type Project } from "../records";
 import { visibleText } from "../text";
 import { type Form, hours, line, orBlank, uniqueName } from "./fields";
@@ -17,9 +18,8 @@ const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
 export const projectDraftId = (projectId: string): string => `project:${projectId}`;
 
-export type ProjectFields = Pick<Project, "name" | "milestoneName" | "milestoneDate" | "active">;
-export type TypedProject = Record<"name" | "milestoneName" | "milestoneDate", string> &
-  Pick<Project, "active">;
+export type ProjectFields = Milestone & Pick<Project, "name" | "active">;
+export type TypedProject = Record<"name" | keyof Milestone, string> & Pick<Project, "active">;
 
 /** `old` is the project that is being edited, which may keep the name and the date that it has. */
 export function projectForm(
@@ -48,11 +48,19 @@ export function projectForm(
         ),
         orNull,
       ),
+      milestoneTime: v.pipe(
+        v.string(),
+        v.check(
+          (text) => text === "" || isTimeOfDay(text),
+          () => t("invalid.time"),
+        ),
+        orNull,
+      ),
       active: v.boolean(),
     }),
     v.forward(
       v.check(
-        ({ milestoneName, milestoneDate }) => milestoneName === null || milestoneDate !== null,
+        (typed) => !!typed.milestoneDate || !(typed.milestoneName ?? typed.milestoneTime),
         () => t("projects.needsDate"),
       ),
       ["milestoneDate"],

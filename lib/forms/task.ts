@@ -19,5 +19,6 @@ export const taskForm = v.object({
   projectId: taskSchema.entries.projectId,
   discipline: requiredDiscipline,
   estimateBlocks: estimateForm,
+  blockMin: wholeNumber(LIMITS.focusMin),
   minutesLeft: orBlank(hours(LIMITS.taskLeft), null),
 });

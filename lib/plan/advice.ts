@@ -5,15 +5,12 @@ import { changeSettings, type Data, type Records } from "../data";
 import { chooseTask } from "../edits/choice";
 import { updateProject } from "../edits/projects";
 import type { History } from "../history";
-import { byId } from "../lists";
-import { activeProject, type Deadline, isPutOff, milestoneDays } from "../milestone";
-import { findById } from "../months";
+import { activeProject, type Deadline, milestoneDays } from "../milestone";
 import type { Cadence, Project, Task } from "../records";
 import type { Forecast } from "./forecast";
 import { type Plan, planOf } from "./plan";
 import { LONG_DAY_MIN, suggestedMilestoneGoal } from "../stats/goal";
-import { openTasks } from "../taskGroups";
-import { ordinaryCadence } from "./rate";
+import { nextTask, ordinaryCadence } from "../timer/session";
 import { isActive, isInFocus } from "../timer/state";
 
 const HABIT_DAYS = 3;
@@ -30,19 +27,9 @@ type DeadlineAdvice = { project: Project; deadline: Deadline } & (
 export type Advice =
   | DeadlineAdvice
   | { kind: "nextTask"; task: Task }
-  | { kind: "afterShipping"; cadence: Cadence }
+  | { kind: "afterMilestone"; cadence: Cadence }
   | { kind: "easeOff"; cadence: Cadence; daysUsed: number }
   | { kind: "lowerGoal"; goal: number; suggested: number };
-
-/** Once the chosen task is done, time would drift to "No task". */
-function nextTaskAdvice({ tasks, timer, projects }: Records): Advice | null {
-  const chosen = findById(tasks, timer.taskId);
-  const project = chosen?.status === "done" && byId(projects, chosen.projectId);
-  const task =
-    project &&
-    openTasks(tasks).find((open) => open.projectId === project.id && !isPutOff(open, project));
-  return task ? { kind: "nextTask", task } : null;
-}
 
 function deadlineAdvice(
   project: Project,
@@ -50,12 +37,13 @@ function deadlineAdvice(
   isOnMilestone: boolean,
   calendarDay: Day,
 ): DeadlineAdvice | null {
-  const { deadline, forecast } = plan;
+  const { deadline, forecast, hasPassed, included } = plan;
   const about = { project, deadline };
-  if (deadline.daysLeft <= 0 && project.shipQuestionDismissedOn !== calendarDay)
+  const mayHaveShipped = hasPassed || (deadline.daysLeft === 0 && included.length === 0);
+  if (mayHaveShipped && project.shipQuestionDismissedOn !== calendarDay)
     return { ...about, kind: "askShipped" };
 
-  if (deadline.daysLeft < 0 || deadline.daysLeft > WEEK_DAYS) return null;
+  if (hasPassed || deadline.daysLeft > WEEK_DAYS) return null;
   if (forecast?.verdict === "tooMuch" && !project.putOffDismissedFor.includes(deadline.date))
     return { ...about, kind: "putOff", forecast };
   if (isOnMilestone || project.offerDismissedFor.includes(deadline.date)) return null;
@@ -66,13 +54,13 @@ function deadlineAdvice(
 function easeOffAdvice(records: Records, plan: Plan | null, now: number): Advice | null {
   const { settings } = records;
   const isShort = plan?.forecast && plan.forecast.verdict !== "onTrack";
-  if (isShort || (plan?.deadline.isClose && plan.deadline.daysLeft >= 0)) return null;
+  if (isShort || (plan?.deadline.isClose && !plan.hasPassed)) return null;
   const cadence = ordinaryCadence(records);
-  // An offer that was ignored until the next milestone came due is no longer about shipping.
-  if (settings.easeOffAfterShipping && !plan?.deadline.isClose)
-    return { kind: "afterShipping", cadence };
+  const dismissedOn = settings.easeOffDismissedOn ?? "";
+  const isOver = plan?.hasPassed ? dismissedOn < plan.deadline.date : settings.easeOffAfterShipping;
+  if (isOver) return { kind: "afterMilestone", cadence };
 
-  if (daysUpTo(dayOf(now), WEEK_DAYS).includes(settings.easeOffDismissedOn ?? "")) return null;
+  if (daysUpTo(dayOf(now), WEEK_DAYS).includes(dismissedOn)) return null;
   const daysUsed = milestoneDays(records, workdayAt(now, settings), WEEK_DAYS);
   return daysUsed < HABIT_DAYS ? null : { kind: "easeOff", cadence, daysUsed };
 }
@@ -87,15 +75,16 @@ function goalAdvice({ settings }: History): Advice | null {
 /** None in focus. In a break, only what the next block needs. */
 export function adviceFor(records: Records, now: number): Advice | null {
   if (isInFocus(records.timer)) return null;
-  const nextTask = nextTaskAdvice(records);
-  if (nextTask || isActive(records.timer)) return nextTask;
+  const task = nextTask(records);
+  const nextUp: Advice | null = task ? { kind: "nextTask", task } : null;
+  if (isActive(records.timer)) return nextUp;
 
   const project = activeProject(records.projects);
   const plan = project ? planOf(records, project, now) : null;
   const isOnMilestone = records.timer.cadenceId === MILESTONE.id;
   const urgent = project && plan && deadlineAdvice(project, plan, isOnMilestone, dayOf(now));
-  if (urgent || !isOnMilestone) return urgent ?? null;
-  return easeOffAdvice(records, plan, now) ?? goalAdvice(records);
+  if (urgent || !isOnMilestone) return urgent ?? nextUp;
+  return easeOffAdvice(records, plan, now) ?? nextUp ?? goalAdvice(records);
 }
 
 export function dismissAdvice(data: Data, advice: Advice, calendarDay: Day): Data {
@@ -114,7 +103,7 @@ export function dismissAdvice(data: Data, advice: Advice, calendarDay: Day): Dat
       return updateProject(data, advice.project.id, ({ offerDismissedFor }) => ({
         offerDismissedFor: [...offerDismissedFor, advice.deadline.date],
       }));
-    case "afterShipping":
+    case "afterMilestone":
     case "easeOff":
       return changeSettings(data, { easeOffAfterShipping: false, easeOffDismissedOn: calendarDay });
     case "lowerGoal":

@@ -1,9 +1,10 @@
 // What went into a milestone since the project's last one.
+import { projectIdOf } from "../blockProject";
 import { shiftDay, toIso, workdayOf } from "../calendar";
 import type { Records } from "../data";
 import { countCompleted, totalMinutes } from "../history";
 import { isMilestoneWork } from "../milestone";
-import { findById, inOrder, monthOf } from "../months";
+import { inOrder, monthOf } from "../months";
 import type { Project, Recap } from "../records";
 import { disciplineSplit } from "../stats/splits";
 import { runningRecord } from "../timer/blocks";
@@ -19,18 +20,11 @@ export function recapOf(records: Records, project: Project, now: number): Recap 
   const firstMonth = last ? monthOf(shiftDay(last.shippedOn, -OVERLAP_DAYS)) : "";
   const running = runningRecord(timer, now);
   // By their starts, which neither running on nor "I kept working" moves into the next recap.
-  const begun = Object.entries(blocks)
+  const counted = Object.entries(blocks)
     .flatMap(([month, list]) => (month >= firstMonth ? list : []))
     .concat(running ?? [])
-    .filter(({ startedAt }) => startedAt >= since && startedAt <= until);
-
-  // Time that no task accounts for was spent under the milestone above the timer.
-  const counted = begun.filter((block) => {
-    const task = findById(tasks, block.taskId);
-    return task
-      ? task.projectId === project.id
-      : project.active && block.endedAt > project.createdAt;
-  });
+    .filter(({ startedAt }) => startedAt >= since && startedAt <= until)
+    .filter((block) => projectIdOf(records, block) === project.id);
   const done = inOrder(tasks)
     .flat()
     .filter(
@@ -39,7 +33,7 @@ export function recapOf(records: Records, project: Project, now: number): Recap 
     );
   const milestoneDays = counted.filter(isMilestoneWork).map((block) => workdayOf(block, settings));
   return {
-    basis: project.active ? "both" : "tasks",
+    basis: "both",
     minutes: totalMinutes(counted),
     blocks: countCompleted(counted),
     tasksDone: done.length,

@@ -3,7 +3,7 @@ import { MINUTE, SECOND, toIso } from "../calendar";
 import type { Data, Records } from "../data";
 import { timeWithin } from "../focusTime";
 import { blocksAround } from "../history";
-import type { Work } from "../records";
+import type { Assignment } from "../records";
 import { begunEarlier } from "./blocks";
 import { type Control, endFocus, split, touch, withoutBlocks } from "./controls";
 import {
@@ -53,12 +53,12 @@ export const canSplit = (timer: Timer, now: number): boolean =>
 
 /** Gives the running block, and those after it, another task or discipline. */
 export const switchWork =
-  ({ taskId, discipline }: Work, scope: SwitchScope): Control =>
+  (work: Assignment, scope: SwitchScope): Control =>
   (from, now, context) => {
-    const work = { taskId, discipline };
-    if (!isInFocus(from)) return withoutBlocks({ ...from, ...work });
+    const choice = { taskId: work.taskId, discipline: work.discipline };
+    if (!isInFocus(from)) return withoutBlocks({ ...from, ...choice });
     if (scope === "fromNow" && canSplit(from, now)) return split(from, now, context, work);
-    return withoutBlocks({ ...from, ...work, block: { ...from.block, ...work } });
+    return withoutBlocks({ ...from, ...choice, block: { ...from.block, ...work } });
   };
 
 const EARLIER_MINUTES = [5, 10, 15, 20, 30];

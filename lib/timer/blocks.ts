@@ -31,6 +31,7 @@ export const liveBlock = (setup: BlockSetup, at: number, unattended: boolean): L
   ...startingAt(at),
   taskId: setup.taskId,
   discipline: setup.discipline,
+  projectId: setup.projectId,
   cadenceId: setup.cadence.id,
   cadenceName: setup.cadence.name,
   plannedFocusMin: setup.cadence.focusMin,
@@ -52,7 +53,8 @@ export function carriedOn(timer: ActiveTimer, part: Block, continuedAt: string):
   if (!work) return { ...timer, block: rest };
   return {
     ...timer,
-    ...work,
+    taskId: work.taskId,
+    discipline: work.discipline,
     block: { ...rest, ...work, day: block.day, firstTime, partId: part.id },
   };
 }

@@ -2,7 +2,7 @@
 import { HOUR, MINUTE, SECOND, toIso, workdayAt, workdayOf } from "../calendar";
 import { withPause } from "../focusTime";
 import { byId, freeInstant } from "../lists";
-import type { Block, Work } from "../records";
+import type { Assignment, Block } from "../records";
 import { afterFocus, type Outcome, type TimerContext } from "./advance";
 import {
   carriedOn,
@@ -46,7 +46,6 @@ export const start =
     const run: Run = {
       ...timer,
       ...touchedAt(now),
-      taskId: setup.taskId,
       discipline: setup.discipline,
       block: liveBlock(setup, startedAt, false),
       chain: "open",
@@ -74,7 +73,7 @@ export function split(
   timer: ActiveTimer,
   now: number,
   context: TimerContext,
-  switchedTo?: Work,
+  switchedTo?: Assignment,
 ): { timer: ActiveTimer; blocks: Block[] } {
   const continuedAt = toIso(
     freeInstant(now, (id) => id === timer.block.id || !!context.findRecorded(id)),

@@ -57,9 +57,9 @@ export function overtimeSecs({ record, bellAt, until }: Claim, now: number): num
 function splitAgain({ block, record }: Claim): { parts: Block[]; last: Block } {
   const { rejoined, ...whole } = record;
   if (!rejoined) return { parts: [], last: record };
-  const { id, taskId, discipline } = block;
+  const { id, taskId, discipline, projectId } = block;
   const { endedAt, prompt, firstTime = record.time } = record;
-  const switchedTo = { taskId, discipline };
+  const switchedTo = { taskId, discipline, projectId };
   const start = { id, startedAt: endedAt, time: endTimeOf(record), firstTime, ...switchedTo };
   const { pauses: _pauses, ...shared } = whole;
   return {

@@ -1,10 +1,14 @@
 // Joins the timer to the rest of the data: what the next block will be, and where blocks go.
-import { findCadence, SPRINT } from "../cadences";
+import { assign } from "../blockProject";
+import { findCadence, MILESTONE, SPRINT } from "../cadences";
 import { MINUTE } from "../calendar";
 import { hasRoomForBlocks } from "../capacity";
 import { type Data, EMPTY_DATA, type Records } from "../data";
+import { byId } from "../lists";
+import { isPutOff } from "../milestone";
 import { findById, upsert } from "../months";
 import type { Cadence, Discipline, Task } from "../records";
+import { openTasks } from "../taskGroups";
 import {
   advance,
   boundariesAhead,
@@ -18,10 +22,28 @@ import { type BlockSetup, isActive } from "./state";
 export const chosenCadence = ({ cadences, timer }: Records): Cadence =>
   findCadence(cadences, timer.cadenceId) ?? SPRINT;
 
+/** The chosen cadence or, while that is Milestone, the one that it replaced. */
+export function ordinaryCadence(records: Records): Cadence {
+  const chosen = chosenCadence(records);
+  if (chosen !== MILESTONE) return chosen;
+  return findCadence(records.cadences, records.settings.cadenceBeforeMilestone ?? "") ?? SPRINT;
+}
+
 /** A task that is done or deleted is no longer chosen. */
 export function chosenTask({ tasks, timer }: Records): Task | undefined {
   const task = findById(tasks, timer.taskId);
   return task?.status === "open" ? task : undefined;
+}
+
+/** What to offer once the chosen task is done or put off, so that time does not drift to "No task". */
+export function nextTask(records: Records): Task | undefined {
+  const { tasks, projects, timer, settings } = records;
+  const last = findById(tasks, timer.taskId ?? settings.putOffTaskId);
+  if (!last || chosenTask(records)) return undefined;
+  const project = byId(projects, last.projectId);
+  return openTasks(tasks).find(
+    (task) => task.projectId === last.projectId && !isPutOff(task, project),
+  );
 }
 
 export const chosenDiscipline = (data: Records): Discipline | null =>
@@ -30,7 +52,8 @@ export const chosenDiscipline = (data: Records): Discipline | null =>
 export function nextBlock(data: Data): BlockSetup | null {
   const discipline = chosenDiscipline(data);
   if (!discipline) return null;
-  return { cadence: chosenCadence(data), taskId: chosenTask(data)?.id ?? null, discipline };
+  const taskId = chosenTask(data)?.id ?? null;
+  return { cadence: chosenCadence(data), ...assign(data, { taskId, discipline }) };
 }
 
 function timerContext(data: Data): TimerContext {

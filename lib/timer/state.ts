@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { MINUTE, SECOND, toIso } from "../calendar";
 import {
+  type Assignment,
   blockStartEntries,
   type Cadence,
   discipline,
@@ -9,7 +10,6 @@ import {
   integer,
   LIMITS,
   pausesSchema,
-  type Work,
 } from "../records";
 
 /** More than the longest chain of alerts, so that no two pending alerts share an id. */
@@ -105,7 +105,7 @@ export type RunningTimer = v.InferOutput<typeof runningSchema>;
 export type ActiveTimer = RunningTimer | v.InferOutput<typeof pausedSchema>;
 
 /** A choice that is complete enough to start a block from. */
-export interface BlockSetup extends Work {
+export interface BlockSetup extends Assignment {
   cadence: Cadence;
 }
 

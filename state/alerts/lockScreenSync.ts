@@ -25,7 +25,7 @@ function runningCard(state: WordingState, boundary: Boundary, now: number): Lock
     phase: before.phase,
     title: t(`lockScreen.until.${before.phase}`, { time: timeText(state, at) }),
     work: workLabel(state.data.tasks, before.block),
-    detail: joinWithDot(breakEnd, deadlineLine(state.data, before.block, Math.max(from, now))),
+    detail: joinWithDot(breakEnd, deadlineLine(state, before.block, Math.max(from, now))),
     countdown: { from, to: at },
   };
 }

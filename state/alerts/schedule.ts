@@ -32,7 +32,7 @@ export function messageFor(state: WordingState, boundary: Boundary): AlertMessag
       phase === "focus"
         ? joinWithDot(t("alerts.focusOver"), workLabel(data.tasks, block))
         : t("alerts.breakOver"),
-    body: joinWithDot(whatComesNext(state, boundary), deadlineLine(data, block, boundary.at)),
+    body: joinWithDot(whatComesNext(state, boundary), deadlineLine(state, block, boundary.at)),
     volume: data.settings.chimeVolume,
     isLong: data.settings.longRing,
     startsAfter: isRunning(boundary.after) ? undefined : block.id,

@@ -3,7 +3,6 @@ import type { StoreState } from "../store";
 
 import { MILESTONE } from "@/lib/cadences";
 import { dayOf, timeOf } from "@/lib/calendar";
-import type { Data } from "@/lib/data";
 import { byId } from "@/lib/lists";
 import { activeProject, deadlineOf } from "@/lib/milestone";
 import { findById } from "@/lib/months";
@@ -16,9 +15,14 @@ export const timeText = ({ uses24HourClock }: WordingState, instant: number | st
   clockText(timeOf(instant), uses24HourClock);
 
 /** The deadline as it will stand at `instant`, for a Milestone block: that of its task's project. */
-export function deadlineLine(data: Data, block: LiveBlock, instant: number): string | null {
+export function deadlineLine(
+  state: WordingState,
+  block: LiveBlock,
+  instant: number,
+): string | null {
   if (block.cadenceId !== MILESTONE.id) return null;
+  const { data, uses24HourClock } = state;
   const own = byId(data.projects, findById(data.tasks, block.taskId)?.projectId ?? null);
   const deadline = deadlineOf(own ?? activeProject(data.projects), dayOf(instant));
-  return deadline && deadlineText(deadline);
+  return deadline && deadlineText(deadline, (time) => clockText(time, uses24HourClock));
 }

@@ -1,7 +1,7 @@
 import type { Runner } from "./runner";
 import type { CommandResult, SaveResult } from "../engine/engine";
 
-import { dayOf } from "@/lib/calendar";
+import { type Day, dayOf } from "@/lib/calendar";
 import { activateProject, deleteProject, saveProject, saveWeek } from "@/lib/edits/projects";
 import { ship, undoShipping } from "@/lib/edits/shipping";
 import {
@@ -32,7 +32,7 @@ export interface PlanningCommands {
   setPutOff: (taskId: string, isPutOff: boolean) => CommandResult;
   adoptLooseTasks: (projectId: string) => CommandResult;
   /** The recap is kept for good, so offer this only once the whole history has been read. */
-  ship: (projectId: string) => CommandResult;
+  ship: (projectId: string, shippedOn?: Day) => CommandResult;
   undoShipping: (projectId: string) => CommandResult;
   dismissAdvice: (advice: Advice) => CommandResult;
 }
@@ -54,7 +54,7 @@ export const createPlanningCommands = ({
   deleteTask: (id) => run((data) => deleteTask(data, id)),
   setPutOff: (id, isPutOff) => run((data) => setPutOff(data, id, isPutOff)),
   adoptLooseTasks: (projectId) => runWithinCapacity((data) => adoptLooseTasks(data, projectId)),
-  ship: (projectId) => runWithinCapacity((data, now) => ship(data, projectId, now)),
+  ship: (projectId, day) => runWithinCapacity((data, now) => ship(data, projectId, now, day)),
   undoShipping: (projectId) => run((data) => undoShipping(data, projectId)),
   dismissAdvice: (advice) => run((data, { now }) => dismissAdvice(data, advice, dayOf(now))),
 });

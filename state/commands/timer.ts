@@ -3,6 +3,7 @@ import type { CommandResult } from "../engine/engine";
 import { setToast, type Store } from "../store";
 import type { Runner } from "./runner";
 
+import { assign } from "@/lib/blockProject";
 import { dayOf, toIso } from "@/lib/calendar";
 import { hasRoomForBlocks } from "@/lib/capacity";
 import { changeSettings } from "@/lib/data";
@@ -77,7 +78,7 @@ export function createTimerCommands(
 
     switchWork(work, scope, doneTaskId) {
       const error = runWithinCapacity((data, now) => {
-        const switched = press(data, switchWork(work, scope), now);
+        const switched = press(data, switchWork(assign(data, work), scope), now);
         return doneTaskId ? setTaskStatus(switched, doneTaskId, "done", now) : switched;
       });
       setToast(store, "full", error === "full");
@@ -92,6 +93,6 @@ export function createTimerCommands(
 
     chooseCadence: (id) => run((data) => chooseCadence(data, id)),
     chooseTask: (id) => run((data) => chooseTask(data, id)),
-    chooseDiscipline: (discipline) => run((data) => choose(data, { discipline, taskId: null })),
+    chooseDiscipline: (discipline) => run((data) => choose(chooseTask(data, null), { discipline })),
   };
 }

@@ -1,8 +1,10 @@
 // What is read before the Timer can be shown, and how the rest loads behind it.
 import type { Engine } from "../engine/engine";
+import { lacksMonth } from "../selectors";
 import { type Key, locate } from "../storage/keys";
 import { faultyKeys, type Store, type StoreState } from "../store";
 
+import { withBlockLengths } from "@/lib/estimates";
 import { monthOf } from "@/lib/months";
 import { dayCountsOf } from "@/lib/stats/streak";
 import { openTasks } from "@/lib/taskGroups";
@@ -34,7 +36,7 @@ const newestFirst = (a: Key, b: Key): number =>
 /** A month at a time, so that ticks, taps and saves get their turn in between. */
 export async function loadMonths(
   store: Store,
-  { storage }: Engine,
+  { storage, dispatch }: Engine,
   keys: readonly Key[],
   isCancelled: () => boolean,
 ): Promise<void> {
@@ -46,6 +48,7 @@ export async function loadMonths(
     const { blocks, settings } = store.getState().data;
     if (collection === "blocks") dayCountsOf(blocks[month] ?? [], settings);
   }
+  if (!lacksMonth(store.getState())) dispatch({ change: withBlockLengths });
   openTasks(store.getState().data.tasks);
   store.setState({ historyLoaded: true });
   await storage.save();

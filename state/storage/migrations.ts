@@ -32,6 +32,8 @@ const MIGRATIONS: readonly Migration[] = [
     // Schema 2 numbered a project's milestones by those that had shipped.
     projects: (project) => ({ milestoneNumber: Object(project.shipped).length, ...project }),
   },
+  // A task's block length depends on the whole history, so `withBlockLengths` adds it after loading.
+  {},
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length + 1;

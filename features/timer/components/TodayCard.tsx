@@ -13,17 +13,16 @@ import { workdayOf } from "@/lib/calendar";
 import { blocksOn, historyOf, minutesOf, totalMinutes } from "@/lib/history";
 import { activeProject } from "@/lib/milestone";
 import type { Plan } from "@/lib/plan/plan";
-import { forecastText } from "@/lib/plan/wording";
 import { focusedSecs, isInFocus } from "@/lib/timer/state";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData, useSlowClock, useToday } from "@/state/AppProvider";
 
-function shareText({ forecast }: Plan): string | null {
-  if (!forecast?.todaysShare) return null;
-  return forecast.toGo >= 1
-    ? t("plan.toGo", { duration: forecastText(forecast.toGo) })
-    : t("plan.shareDone");
+function shareText({ forecast, minutesToday }: Plan, focused: number): string | null {
+  if (!forecast) return null;
+  if (forecast.toGo === 0) return minutesToday > 0 ? t("plan.shareDone") : null;
+  const duration = durationText(forecast.toGo);
+  return t(focused > minutesToday ? "plan.toGoOnTasks" : "plan.toGo", { duration });
 }
 
 /** It follows the running block by the minute, so keep it a leaf. */
@@ -34,16 +33,16 @@ function FocusedTime(): ReactNode {
   const running = useData(({ timer, settings }) =>
     isInFocus(timer) && workdayOf(timer.block, settings) === today ? timer : null,
   );
+  const focused = useSlowClock(
+    (now) => recorded + (running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0),
+  );
   const share = usePlan(
     useData((data) => activeProject(data.projects)),
-    shareText,
-  );
-  const minutes = useSlowClock((now) =>
-    running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0,
+    (plan) => shareText(plan, focused),
   );
   return (
     <AppText variant="strong" fills capped testID="today-minutes">
-      {t("timer.focused", { duration: durationText(recorded + minutes) })}
+      {t("timer.focused", { duration: durationText(focused) })}
       {share && <Caption capped testID="today-share">{` · ${share}`}</Caption>}
     </AppText>
   );
