@@ -1,6 +1,12 @@
 import { at, expect, test } from "./app";
 
-import { byMonth, dataOf, openTask, projectDue } from "@/__tests__/support/factories";
+import {
+  byMonth,
+  dataOf,
+  finishedBlock,
+  openTask,
+  projectDue,
+} from "@/__tests__/support/factories";
 
 const TASKS = byMonth([
   openTask(1, { title: "Crypt, second half", discipline: "Level", estimateBlocks: 10 }),
@@ -36,7 +42,7 @@ for (const viewport of [
       await see("dial-work");
       await app.text("Boss music").click();
       await see("switch-task-done");
-      await app.press("switch-now", "extend");
+      await app.press("switch-now", "note-dismiss", "extend");
       await app.expectDial("Focus", "55:00");
       await app.awayFor("01:20:00");
       await see();
@@ -129,4 +135,42 @@ test("Long ring strikes again until the app is touched", async ({ app }) => {
   await app.press("note-input");
   await app.page.waitForTimeout(5000);
   expect(await bells()).toBe(2);
+});
+
+for (const width of [320, 390]) {
+  test(`at ${width} wide, three taps in one spot disown three blocks`, async ({ app }) => {
+    await app.seed(dataOf({ tasks: TASKS }, { autoStart: true }));
+    await app.open();
+    await app.press(...(width === 320 ? ["open-tasks", "task-row"] : ["discipline-Code"]), "start");
+    await app.reopenAt(at("12:30"));
+    await app.page.setViewportSize({ width, height: 700 });
+    await app.press("note-save");
+    await app.finishAnimations();
+    const spot = await app.id("note-not-working").boundingBox();
+    for (let tap = 0; tap < 3; tap++) {
+      expect(await app.id("note-not-working").boundingBox()).toEqual(spot);
+      await app.page.mouse.click(spot.x + 20, spot.y + 20);
+    }
+    await expect(app.id("today-minutes")).toHaveText("25 min focused");
+  });
+}
+
+test("a long Day log stays where it is when a block is opened and closed", async ({ app }) => {
+  const blocks = Array.from({ length: 24 }, (_, n) =>
+    finishedBlock(at("08:00", "2027-01-05") + n * 1_800_000),
+  );
+  await app.context.clock.resume();
+  await app.seed({
+    blocks: byMonth(blocks.map((block, n) => ({ ...block, day: "2027-01-05", note: `Room ${n}` }))),
+  });
+  await app.open("/day/2027-01-05");
+  const row = (n) => app.page.getByTestId("log-row").filter({ hasText: `Room ${n}` });
+  await row(15).scrollIntoViewIfNeeded();
+  await row(20).getByTestId("edit-block").click();
+  await app.press("block-discipline-Art", "save");
+  await row(21).getByTestId("edit-block").click();
+  await app.id("block-minutes").waitFor();
+  await app.press("close");
+  await app.settle();
+  await expect(row(21)).toBeInViewport();
 });

@@ -19,7 +19,6 @@ import {
 import type { Records } from "./data";
 import { focusIntervals, type Interval, pausesField, type Span } from "./focusTime";
 import { blocksAround, blocksOn, type History, minutesOf } from "./history";
-import { sum } from "./lists";
 import { type Block, LIMITS } from "./records";
 import { runningRecord } from "./timer/blocks";
 
@@ -39,7 +38,7 @@ const FURTHEST_ZONE = 14 * HOUR;
 const asUtc = ({ day, time }: LocalTime): number => Date.parse(`${day}T${time}Z`);
 
 /** The calendar's date and time at its start. A switch after midnight keeps the `day` before. */
-function localStartOf({ day, time, firstTime = time, startedAt }: Block): LocalTime {
+export function localStartOf({ day, time, firstTime = time, startedAt }: Block): LocalTime {
   const next = { day: shiftDay(day, 1), time };
   return time < firstTime && asUtc(next) - Date.parse(startedAt) <= FURTHEST_ZONE
     ? next
@@ -92,23 +91,13 @@ function startOfSlot(
   return { ...zone.localTimeOf(start), startedAt: toIso(start), ...(staysPastEnd && piece) };
 }
 
-/** What the user left alone stays exact: the seconds, the pauses and the zone. */
+/** A span that was left alone stays exact. One that was changed is what the form shows, with no pause. */
 export function placementOf(history: History, slot: Slot, now: number, old?: Block): Placement {
   const start = startOfSlot(history, slot, now, old);
-  const keepsLength = old && minutesOf(old) === slot.minutes;
-  const focusSecs = keepsLength ? old.focusSecs : slot.minutes * 60;
-  const pauses = (old?.pauses ?? []).filter(
-    ([focusBefore]) => keepsLength || focusBefore < focusSecs,
-  );
-  const length = keepsLength
-    ? Date.parse(old.endedAt) - Date.parse(old.startedAt)
-    : (focusSecs + sum(pauses.map(([, secs]) => secs))) * SECOND;
-  return {
-    ...start,
-    focusSecs,
-    ...pausesField(pauses),
-    endedAt: toIso(Date.parse(start.startedAt) + length),
-  };
+  const focusSecs = old && minutesOf(old) === slot.minutes ? old.focusSecs : slot.minutes * 60;
+  if (start.startedAt === old?.startedAt && focusSecs === old.focusSecs)
+    return { ...start, focusSecs, ...pausesField(old.pauses ?? []), endedAt: old.endedAt };
+  return { ...start, focusSecs, endedAt: toIso(Date.parse(start.startedAt) + focusSecs * SECOND) };
 }
 
 /** The other blocks that a slot could meet, the running one included. */
@@ -134,16 +123,19 @@ function freeGaps(records: Records, day: Day, now: number, old?: Block): Interva
   });
 }
 
-/** The first and last time of the gap that holds an instant, or else of the next, or else of the last. */
+/** The first and last time of the gap that is nearest to an instant, of those that hold the slot. */
 export function freeTimeNear(
   records: Records,
-  day: Day,
+  { day, minutes }: Slot,
   instant: number,
   now: number,
   old?: Block,
 ): string[] | undefined {
-  const gaps = freeGaps(records, day, now, old);
-  const gap = gaps.find(({ to }) => to > instant) ?? gaps.at(-1);
+  const length = minutes * MINUTE;
+  const move = ({ from, to }: Interval): number => Math.max(from - instant, instant + length - to);
+  const [gap] = freeGaps(records, day, now, old)
+    .filter(({ from, to }) => to - from >= length)
+    .sort((a, b) => move(a) - move(b));
   return (
     gap && [gap.from, gap.to].map((edge) => zoneFor(records, day, now, old).localTimeOf(edge).time)
   );

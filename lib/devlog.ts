@@ -1,8 +1,9 @@
-import { type Day, mondayOf, shiftDay, workdayAt } from "./calendar";
+import { type Day, shiftDay } from "./calendar";
 import { append, blocksOn, type History, minutesOf, totalMinutes } from "./history";
-import { findById } from "./months";
-import type { Block } from "./records";
+import { byId } from "./lists";
+import type { Block, Task } from "./records";
 import { blocksOfWeek, disciplineSplit } from "./stats/splits";
+import { doneBetween } from "./taskGroups";
 import { oneLine } from "./text";
 import { taskTitle } from "./wording";
 
@@ -35,9 +36,12 @@ const escapeItem = (text: string): string =>
 const page = (title: string, lines: string[], blocks: Block[]): string =>
   `# Devlog ${title}\n\n${lines.join("\n")}\n\nTotal: ${totalMinutes(blocks)} min\n`;
 
+/** A block of 0 minutes with no note was a slip of the finger. */
+export const isWorthLogging = (block: Block): boolean => minutesOf(block) > 0 || block.note !== "";
+
 /** A day's blocks as Markdown. */
 export function devlog(history: History, day: Day): string {
-  const logged = blocksOn(history, day);
+  const logged = blocksOn(history, day).filter(isWorthLogging);
   const lines = logged.map((block) => {
     const title = escapeMarkdown(taskTitle(history.tasks, block.taskId));
     const note = block.note && ` — ${escapeMarkdown(block.note)}`;
@@ -46,17 +50,22 @@ export function devlog(history: History, day: Day): string {
   return page(day, lines, logged);
 }
 
+/** What a week's devlog tells of. A task may be done in a week in which it had no block. */
+export const workOfWeek = (history: History, monday: Day): { logged: Block[]; done: Task[] } => ({
+  logged: blocksOfWeek(history, monday).filter(isWorthLogging),
+  done: doneBetween(history, monday, shiftDay(monday, 6)),
+});
+
 /** A week as Markdown: by task, or else by discipline, most minutes first. */
 export function weekDevlog(history: History, monday: Day): string {
-  const { tasks, settings } = history;
-  const logged = blocksOfWeek(history, monday);
+  const { tasks } = history;
+  const { logged, done } = workOfWeek(history, monday);
   const groups = new Map<string, Block[]>();
   for (const block of logged) append(groups, block.taskId ?? block.discipline, block);
 
   function linesOf(blocks: Block[]): string[] {
     const [{ taskId, discipline }] = blocks as [Block];
-    const completedAt = findById(tasks, taskId)?.completedAt;
-    const isDone = completedAt && mondayOf(workdayAt(Date.parse(completedAt), settings)) === monday;
+    const isDone = byId(done, taskId);
     const tag = disciplineSplit(blocks)[0]?.discipline ?? discipline;
     const title = escapeMarkdown(taskTitle(tasks, taskId));
     const notes = new Set(blocks.map(({ note }) => note).filter(Boolean));
@@ -69,5 +78,8 @@ export function weekDevlog(history: History, monday: Day): string {
   const lines = [...groups.values()]
     .sort((a, b) => totalMinutes(b) - totalMinutes(a))
     .flatMap(linesOf);
-  return page(`${monday} to ${shiftDay(monday, 6)}`, lines, logged);
+  const untimed = done
+    .filter(({ id }) => !groups.has(id))
+    .map(({ discipline, title }) => `- [${discipline}] ${escapeMarkdown(title)}, done`);
+  return page(`${monday} to ${shiftDay(monday, 6)}`, [...lines, ...untimed], logged);
 }

@@ -1,3 +1,5 @@
+import { type Day, shiftDay, startOfWorkday, toIso } from "./calendar";
+import type { History } from "./history";
 import { memoizeWeak } from "./memoize";
 import { isPutOff } from "./milestone";
 import { inOrder, type ByMonth } from "./months";
@@ -23,6 +25,23 @@ export const openTasks = memoizeWeak((tasks: ByMonth<Task>) =>
 export const projectIdsIn = memoizeWeak((tasks: readonly Task[]) => [
   ...new Set(tasks.map((task) => task.projectId)),
 ]);
+
+const lastCompletion = memoizeWeak((tasks: readonly Task[]) =>
+  tasks.reduce(
+    (last, { completedAt }) => (completedAt && completedAt > last ? completedAt : last),
+    "",
+  ),
+);
+
+/** The tasks that were completed on these days, or in between. */
+export function doneBetween({ tasks, settings }: History, first: Day, last: Day): Task[] {
+  const since = toIso(startOfWorkday(first, settings));
+  const until = toIso(startOfWorkday(shiftDay(last, 1), settings));
+  return Object.values(tasks)
+    .filter((month) => lastCompletion(month) >= since)
+    .flatMap((month) => byStatus(month).done)
+    .filter(({ completedAt }) => completedAt && completedAt >= since && completedAt < until);
+}
 
 const latestDoneFirst = (a: Task, b: Task): number =>
   (a.completedAt ?? "") < (b.completedAt ?? "") ? 1 : -1;

@@ -20,6 +20,7 @@ import {
 } from "../support/screens";
 import { at, setTimeZone } from "../support/time";
 
+import { SPRINT } from "@/lib/cadences";
 import { HOUR, MINUTE } from "@/lib/calendar";
 
 const TASKS = [
@@ -66,6 +67,10 @@ test("three taps switch from now on; the log shows the part, and the goal rises 
     "AudioBoss music0/4",
     ["done", "open"],
   ]);
+  await wait(1000);
+  expect(textOf("note-block")).toBe("09:00–09:40 · Crypt");
+  expect(screen.getByText("Block still running · 49:59")).toBeOnTheScreen();
+  await press("note-dismiss");
   await awayUntil(at("10:31"));
   await pressAll("note-dismiss");
   expect([textOf("goal-count"), textOf("open-tasks")]).toEqual(["1/8", "Boss music"]);
@@ -116,6 +121,71 @@ test("Stop offers Finish now from half time", async () => {
     "09:00–09:45 · Crypt",
     "1/8",
   ]);
+});
+
+test("Stop offers Task done, and then asks for the note", async () => {
+  await startOnCrypt();
+  await awayUntil(at("09:30"));
+  await pressAll("stop", "ending-task-done", "cancel");
+  expect(statuses()).toEqual(["open", "open"]);
+  await pressAll("stop", "ending-task-done", "confirm");
+  await wait(1000);
+  await type("note-input", "Greyboxed");
+  await press("note-save");
+  expect([statuses()[0], blocksOnDisk()]).toMatchObject([
+    "done",
+    [{ completed: false, note: "Greyboxed" }],
+  ]);
+});
+
+test("a claim is of the minutes that were offered", async () => {
+  jest.setSystemTime(at("09:00:30"));
+  await startBlock();
+  await awayUntil(at("09:51:15"));
+  await wait(30_000);
+  expect(textOf("note-kept-working")).toBe("I kept working · 25 min");
+  await press("note-kept-working");
+  expect(blocksOnDisk()[0].focusSecs).toBe(50 * 60);
+});
+
+test("a block that auto-start begins after Task done offers the next task", async () => {
+  seed(dataOf({}, { autoStart: true }));
+  await startOnCrypt();
+  await awayUntil(at("10:49:58"));
+  await pressAll("note-task-done", "note-dismiss");
+  await wait(3000);
+  expect(textOf("dial-work")).toBe("LevelNext up: Boss music?");
+  await pressAll("dial-work", "task-row");
+  expect(textOf("dial-work")).toBe("AudioBoss music0/4");
+});
+
+test("a piece that began after midnight is not dated the evening before", async () => {
+  jest.setSystemTime(at("23:30"));
+  await startOnCrypt();
+  await awayUntil(at("00:20", "2027-01-07"));
+  await pressAll("dial-work", "discipline-Art", "switch-now");
+  await awayUntil(at("01:01", "2027-01-07"));
+  expect(textOf("note-block")).toBe("00:20–01:00 · Art");
+});
+
+test("Started earlier says why it offers no more", async () => {
+  seed({ blocks: byMonth([finishedBlock(at("08:20"))]) });
+  await startBlock();
+  await press("schedule");
+  expect(textOf("earlier-limit")).toMatch(/would overlap/);
+  await wait(12 * MINUTE);
+  expect(textOf("earlier-limit")).toMatch(/under a minute/);
+  await pressAll("close", "dial-work", "discipline-Art", "switch-now", "schedule");
+  expect(textOf("earlier-limit")).toMatch(/switched its task/);
+});
+
+test("with no break, the Stop question promises none", async () => {
+  seed({ cadences: [{ ...SPRINT, id: "flow", name: "Flow", breakMin: 0, builtIn: false }] });
+  await openApp();
+  await pressAll("open-cadences", "cadence-Flow", "discipline-Art", "start");
+  await awayUntil(at("09:20"));
+  await press("stop");
+  expect(screen.getByText(/Stop keeps only its minutes\.$/)).toBeOnTheScreen();
 });
 
 test("the note sheet claims the time after the bell and completes the task, and stays open", async () => {

@@ -252,3 +252,13 @@ describe("the block editor", () => {
     expect(blocksOnDisk()).toMatchObject([{ focusSecs: 3600, completed: false, note: "Kept" }]);
   });
 });
+
+test("a new block's minutes follow its cadence until they are typed", async () => {
+  await openApp("/block/new");
+  await pressAll("block-cadence", "cadence-Deep Code");
+  expect([get("block-minutes").props.value, textOf("block-time")]).toEqual(["50", "08:10"]);
+  await type("block-minutes", "40");
+  await pressAll("block-cadence", "cadence-Bug Hunt", "block-discipline-Art", "save");
+  await pressAll("edit-block", "block-cadence", "cadence-Sprint", "save");
+  expect(blocksOnDisk()).toMatchObject([{ cadenceName: "Sprint", focusSecs: 2400 }]);
+});

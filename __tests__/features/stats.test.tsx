@@ -113,3 +113,12 @@ test("a multiplier that would round to 0.0 is not given", async () => {
   await openApp("/stats");
   expect(textOf("estimate-card")).toMatch(/Not enough dataYour finished tasks have hardly any/);
 });
+
+test("a week with a finished task and no block can be exported", async () => {
+  const task = openTask(1, { status: "done", completedAt: toIso(at("08:00")) });
+  seed({ tasks: byMonth([task]), blocks: byMonth([finishedBlock(at("09:00", "2027-01-01"))]) });
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await openApp("/stats");
+  await press("export-week");
+  expect(share.mock.lastCall[0].message).toContain("- [Build] Fix the Steam Deck build, done\n");
+});

@@ -201,3 +201,15 @@ test("a task that is added from a plan is that project's, whatever an abandoned 
   await pressAll("plan-add-task", "task-discipline-Art", "save");
   expect(onDisk("tasks:2027-01")).toMatchObject([{ title: "Credits", projectId: "b" }]);
 });
+
+test("Delete all takes the filter with it", async () => {
+  seed({ tasks: byMonth([openTask(1)]) });
+  await openApp("/tasks");
+  await pressAll("filter-done", "tab-settings", "delete-all");
+  await type("erase-input", "delete");
+  await pressAll("confirm", "tab-timer", "open-tasks", "new-task");
+  await type("task-title", "Credits");
+  await type("task-estimate", "1");
+  await pressAll("task-discipline-Art", "save", "tab-tasks");
+  expect(titles()).toEqual(["Credits"]);
+});

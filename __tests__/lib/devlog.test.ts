@@ -143,3 +143,31 @@ test("a note at the start of its line in the week renders as it was typed", () =
   });
   fc.assert(property, { seed: 22, numRuns: 8000 });
 });
+
+test("a task is done in the week of its tick, also with no block there", () => {
+  const task = openTask(0, {
+    title: "*Port*",
+    status: "done",
+    completedAt: toIso(at("09:00", "2027-01-11")),
+  });
+  const data = dataOf({
+    tasks: byMonth([task]),
+    blocks: byMonth([finishedBlock(at("09:00", "2027-01-08"), { taskId: task.id })]),
+  });
+  expect(
+    ["2027-01-04", "2027-01-11"].map((monday) => weekDevlog(data, monday).split("\n")[2]),
+  ).toEqual(["- [Code] \\*Port\\* (25m)", "- [Build] \\*Port\\*, done"]);
+});
+
+test("a block of 0 minutes is left out, unless it has a note", () => {
+  const slip = { focusSecs: 3, completed: false };
+  const data = dataOf({
+    blocks: byMonth([
+      finishedBlock(at("08:00"), slip),
+      finishedBlock(at("09:00"), { ...slip, discipline: "Art", note: "Idea" }),
+    ]),
+  });
+  expect(
+    [devlog(data, TODAY), weekDevlog(data, "2027-01-04")].map((page) => page.match(/^- .*/gm)),
+  ).toEqual([["- 09:00 [Art] No task (0m) — Idea"], ["- [Art] No task (0m)"]]);
+});

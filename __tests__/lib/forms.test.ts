@@ -16,6 +16,7 @@ const project = (milestoneDate, changes = {}, { projects = [], old = undefined }
     name: "Moth",
     milestoneName: " ",
     milestoneDate,
+    milestoneTime: "",
     active: true,
     ...changes,
   });
@@ -87,7 +88,7 @@ test("a mistyped year is named, unless it is the one already stored", () => {
   expect(project("1027-02-26", {}, { old: projectDue("1027-02-26") }).errors).toEqual({});
 });
 
-test("a project's name must be its own, though twins that exist may keep theirs", () => {
+test("a project's name must be its own, though namesakes that exist may keep theirs", () => {
   const projects = ["Moth", "Moth", "Jam"].map((name, id) => projectDue(null, { id, name }));
   const nameError = (name, old) => project("", { name }, { projects, old }).errors.name;
   const taken = "Another project already has this name.";

@@ -13,12 +13,13 @@ import {
 } from "../support/process";
 import { at, TODAY } from "../support/time";
 
+import { SPRINT } from "@/lib/cadences";
 import { HOUR, MINUTE, timeOf, toIso } from "@/lib/calendar";
 import { blocksOn } from "@/lib/history";
 import { streaks } from "@/lib/stats/streak";
 import { earlierStarts } from "@/lib/timer/adjustments";
 import { isConfirming } from "@/lib/timer/disown";
-import { openClaim, overtimeSecs } from "@/lib/timer/overtime";
+import { openClaim, overtimeMinutes } from "@/lib/timer/overtime";
 import { remainingMs } from "@/lib/timer/state";
 
 async function awayUntil(instant) {
@@ -68,7 +69,7 @@ describe("+5 min", () => {
 
 function offeredMinutes(app) {
   const claim = openClaim(app.data(), app.timer());
-  return claim ? Math.floor(overtimeSecs(claim, Date.now()) / 60) : 0;
+  return claim ? overtimeMinutes(claim, Date.now()) : 0;
 }
 
 describe("I kept working", () => {
@@ -478,7 +479,7 @@ describe("Started earlier", () => {
     app.commands.stop();
     app.commands.chooseCadence("milestone");
     app.commands.start();
-    expect(earlierStarts(app.data(), Date.now())).toEqual([5, 10, 15, 20, 30]);
+    expect(earlierStarts(app.data(), Date.now()).options).toEqual([5, 10, 15, 20, 30]);
 
     await wait(40 * MINUTE);
     app.commands.pause();
@@ -505,7 +506,7 @@ describe("Started earlier", () => {
   test("offers only what overlaps no block and leaves a minute to run", async () => {
     seed({ blocks: byMonth([finishedBlock(at("08:20"))]) });
     const app = await startBlock();
-    const offered = (time) => earlierStarts(app.data(), at(time));
+    const offered = (time) => earlierStarts(app.data(), at(time)).options;
     expect(["09:00", "09:14", "09:14:01", "09:20"].map(offered)).toEqual([
       [5, 10, 15],
       [5, 10],
@@ -524,4 +525,82 @@ describe("Started earlier", () => {
     await launch();
     expect(blocksOnDisk()).toMatchObject([{ day: "2027-01-31", time: "23:55" }]);
   });
+});
+
+describe("Task done, with the end of a piece of work", () => {
+  const task = openTask(1);
+
+  async function tenMinutesIn(cadenceId = "sprint", settings = {}) {
+    const noBreak = { ...SPRINT, id: "flow", name: "Flow", breakMin: 0, builtIn: false };
+    seed({ tasks: byMonth([task]), cadences: [noBreak] });
+    const app = await startBlock({ cadence: cadenceId, ...settings });
+    app.commands.switchWork({ taskId: task.id, discipline: "Build" }, "wholeBlock");
+    await awayUntil(at("09:10"));
+    return app;
+  }
+
+  test("a block that follows at once is not on the task", async () => {
+    const app = await tenMinutesIn("flow", { autoStart: true });
+    app.commands.skip(task.id);
+    expect([app.blocks(), app.timer().block]).toMatchObject([
+      [{ prompt: "note" }],
+      { taskId: null },
+    ]);
+  });
+
+  test("a part's note outlasts the seconds that come back to it", async () => {
+    const app = await tenMinutesIn();
+    await awayUntil(at("09:24:40"));
+    app.commands.switchWork(ART, "fromNow", task.id);
+    app.commands.saveNote(app.blocks()[0].id, "It runs");
+    await awayUntil(at("09:26"));
+    expect(app.blocks()).toMatchObject([{ completed: true, note: "It runs", prompt: null }]);
+  });
+
+  test("a Stop within a minute of the switch still asks", async () => {
+    const app = await tenMinutesIn();
+    app.commands.switchWork(ART, "fromNow", task.id);
+    app.commands.stop();
+    expect(app.blocks()).toMatchObject([{ completed: false, prompt: "note" }]);
+  });
+});
+
+describe("a last piece that goes back to the part before it", () => {
+  test("keeps the pause between them free", async () => {
+    const app = await startBlock();
+    await awayUntil(at("09:24:30"));
+    app.commands.switchWork(ART, "fromNow");
+    app.commands.pause();
+    await awayUntil(at("09:44:30"));
+    app.commands.resume();
+    await awayUntil(at("09:46"));
+    expect(app.blocks()).toMatchObject([
+      { focusSecs: 1500, endedAt: toIso(at("09:45")), pauses: [[1470, 1200]] },
+    ]);
+  });
+
+  test("takes its break with it when it is disowned", async () => {
+    const app = await startBlock({ autoStart: true });
+    await awayUntil(at("09:54:30"));
+    app.commands.switchWork(ART, "fromNow");
+    await awayUntil(at("09:56"));
+    app.commands.disownBlock(app.blocks()[1].id);
+    await settle();
+    expect([app.timer().phase, app.blocks().length, pendingTimes()]).toEqual(["idle", 1, []]);
+  });
+});
+
+test("of more than 12 pauses the longest are kept, in their order", async () => {
+  const app = await startBlock();
+  const minutes = [3, 1, 4, 5, 6, 7, 2, 8, 9, 10, 11, 12, 14, 13];
+  for (const length of minutes) {
+    await wait(MINUTE);
+    app.commands.pause();
+    await awayUntil(Date.now() + length * MINUTE);
+    app.commands.resume();
+  }
+  app.commands.stop();
+  expect(app.blocks()[0].pauses.map(([, secs]) => secs / 60)).toEqual(
+    minutes.filter((length) => length > 2),
+  );
 });

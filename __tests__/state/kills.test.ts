@@ -127,7 +127,7 @@ async function perform(app, name, value) {
     return name === "pocket" ? { passTime, applied: "touch", whileLocked } : { applied: name };
   }
   if (name === "startEarlier") {
-    const isOffered = earlierStarts(app.data(), Date.now()).includes(value);
+    const isOffered = earlierStarts(app.data(), Date.now()).options.includes(value);
     app.commands.startEarlier(value);
     await settle();
     return { applied: isOffered ? name : "touch" };

@@ -148,7 +148,7 @@ const COMMANDS = {
     const last = timer.blocks.at(-1);
     if (timer.phase === "focus" || last?.kind !== "finished" || last.begun !== timer.begun) return;
     const late = Math.floor((timer.now - last.bellAt) / 1000);
-    const secs = Math.min(late, 300 * 60 - last.secs);
+    const secs = 60 * Math.floor(Math.min(late, 300 * 60 - last.secs) / 60);
     if (secs < 60 || late >= 121 * 60) return;
     if (last.next) {
       const piece = { secs, discipline: last.next, next: null, isAuto: false, bellAt: timer.now };

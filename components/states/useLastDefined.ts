@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-/** Holds on to a record once found, so that deleting it does not flash "not found" on the way out. */
+/** Holds on to what was found last, so that deleting a record does not flash "not found". */
 export function useLastDefined<Found>(found: Found | undefined): Found | undefined {
   const [last, setLast] = useState(found);
-  if (last === undefined && found !== undefined) setLast(found);
+  if (found !== undefined && found !== last) setLast(found);
   return found ?? last;
 }

@@ -10,11 +10,13 @@ export interface Question {
 }
 
 interface Props extends Question, ConfirmButtonsProps {
+  /** Below the message: what goes with any answer. */
+  option?: ReactNode;
   /** Further answers, above the two buttons. */
   children?: ReactNode;
 }
 
-export function ConfirmSheet({ title, message, children, ...buttons }: Props): ReactNode {
+export function ConfirmSheet({ title, message, option, children, ...buttons }: Props): ReactNode {
   return (
     <Sheet
       title={title}
@@ -27,6 +29,7 @@ export function ConfirmSheet({ title, message, children, ...buttons }: Props): R
       }
     >
       <AppText color="soft">{message}</AppText>
+      {option}
     </Sheet>
   );
 }

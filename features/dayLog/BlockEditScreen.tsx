@@ -13,7 +13,6 @@ import { NotFound } from "@/components/states/NotFound";
 import { useLastDefined } from "@/components/states/useLastDefined";
 import { DisciplineChoice } from "@/components/ui/Disciplines";
 import { PillChoice } from "@/components/ui/Pill";
-import { CadenceList } from "@/features/cadences/CadencePicker";
 import { TaskPicker } from "@/features/tasks/TaskPicker";
 import { freeSlot, type Slot } from "@/lib/blockSpan";
 import { findCadence, SPRINT } from "@/lib/cadences";
@@ -116,16 +115,7 @@ function BlockForm({ block, day }: { block?: Block; day: Day }): ReactNode {
           testID="block-discipline"
         />
       </Labelled>
-      <SpanFields form={form} slotFor={block ? undefined : slotFor} />
-      <PickerField label={t("common.cadence")} value={cadenceName} testID="block-cadence">
-        {(close) => (
-          <CadenceList
-            chosenId={typed.cadenceId}
-            onChoose={form.set("cadenceId")}
-            onClose={close}
-          />
-        )}
-      </PickerField>
+      <SpanFields form={form} cadenceName={cadenceName} slotFor={block ? undefined : slotFor} />
       <Labelled hint={t("block.outcomeHint")}>
         <PillChoice
           label={t("block.outcome")}

@@ -10,13 +10,14 @@ import { useShareDevlog } from "./useShareDevlog";
 
 import { HistoryGate } from "@/components/states/HistoryGate";
 import { NotFound } from "@/components/states/NotFound";
+import { useLastDefined } from "@/components/states/useLastDefined";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ConfirmButtons, DiscardQuestion } from "@/components/ui/ConfirmButtons";
 import { layout } from "@/components/ui/layout";
 import { useModalLock } from "@/components/ui/ModalLock";
 import { ModalPage } from "@/components/ui/Page";
 import { type Day, isDay } from "@/lib/calendar";
-import { devlog } from "@/lib/devlog";
+import { devlog, isWorthLogging } from "@/lib/devlog";
 import { blocksOn } from "@/lib/history";
 import { t } from "@/locales/i18n";
 import { useApp, useStoreState, useToday } from "@/state/AppProvider";
@@ -68,6 +69,7 @@ function DayLog({ day, savedId }: { day: Day; savedId?: string }): ReactNode {
   const loadable = useStoreState((state) => selectHistoryOfDay(state, day));
   const blocks = isLoaded(loadable) ? blocksOn(loadable, day) : [];
   const saved = blocks.find(({ id }) => id === savedId);
+  const lastSave = useLastDefined(saved?.startedAt);
   const editing = useNoteEditing(blocks);
 
   // The day is the route's, so that a reload or a browser's Forward returns to it.
@@ -85,7 +87,7 @@ function DayLog({ day, savedId }: { day: Day; savedId?: string }): ReactNode {
         editing.blockId ? (
           <NoteButtons key={editing.blockId} editing={editing} />
         ) : (
-          <DayButtons day={day} hasBlocks={blocks.length > 0} />
+          <DayButtons day={day} hasBlocks={blocks.some(isWorthLogging)} />
         )
       }
       holdsList
@@ -94,10 +96,7 @@ function DayLog({ day, savedId }: { day: Day; savedId?: string }): ReactNode {
       <HistoryGate value={loadable}>
         {(history) => (
           // A list of its own for each day and each save, which starts from the top.
-          <LogList
-            key={`${day} ${saved?.startedAt}`}
-            {...{ day, blocks, history, editing, saved }}
-          />
+          <LogList key={`${day} ${lastSave}`} {...{ day, blocks, history, editing, saved }} />
         )}
       </HistoryGate>
     </ModalPage>

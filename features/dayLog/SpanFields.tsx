@@ -3,39 +3,57 @@ import { StyleSheet, View } from "react-native";
 
 import { DateBox } from "@/components/forms/DateBox";
 import { Labelled } from "@/components/forms/Labelled";
+import { PickerField } from "@/components/forms/PickerField";
 import { TextField } from "@/components/forms/TextField";
 import type { FormState } from "@/components/forms/useForm";
 import { layout } from "@/components/ui/layout";
 import { gaps } from "@/constants/theme";
+import { CadenceList } from "@/features/cadences/CadencePicker";
 import type { Slot } from "@/lib/blockSpan";
+import { findCadence } from "@/lib/cadences";
 import type { LocalTime } from "@/lib/calendar";
 import { type BlockFields, blockMinutes, type TypedBlock } from "@/lib/forms/block";
 import { readForm } from "@/lib/forms/fields";
 import { LIMITS } from "@/lib/records";
 import { t } from "@/locales/i18n";
-import { useToday } from "@/state/AppProvider";
+import { useData, useToday } from "@/state/AppProvider";
 
 interface Props {
   form: FormState<TypedBlock, BlockFields>;
+  cadenceName: string;
   /** For a new block: where one of so many minutes is free to go. */
   slotFor?: (minutes: number) => Slot;
 }
 
-/** When a block started, and how long it was. */
-export function SpanFields({ form, slotFor }: Props): ReactNode {
+/** When a block started, how long it was, and in which cadence. */
+export function SpanFields({ form, cadenceName, slotFor }: Props): ReactNode {
   const { typed, errors } = form;
   // Until its start is set, a new block keeps to a free gap, whatever its length.
   const [isStartSet, setStartSet] = useState(form.isRestored);
+  // Until its minutes are typed, they follow its cadence.
+  const custom = useData((data) => data.cadences);
+  const minutesIn = (id: string): string => String(findCadence(custom, id)?.focusMin);
+  const [isLengthSet, setLengthSet] = useState(
+    !slotFor || (form.isRestored && typed.minutes !== minutesIn(typed.cadenceId)),
+  );
 
   function changeStart(start: Partial<LocalTime>): void {
     setStartSet(true);
     form.change(start);
   }
 
-  function changeMinutes(text: string): void {
+  function lasting(text: string): Pick<TypedBlock, "minutes" | "time"> {
     const minutes = !isStartSet && readForm(blockMinutes(), text).fields;
-    form.change({ minutes: text, time: (minutes && slotFor?.(minutes).time) || typed.time });
+    return { minutes: text, time: (minutes && slotFor?.(minutes).time) || typed.time };
   }
+
+  function changeMinutes(text: string): void {
+    setLengthSet(true);
+    form.change(lasting(text));
+  }
+
+  const changeCadence = (cadenceId: string): void =>
+    form.change({ cadenceId, ...(!isLengthSet && lasting(minutesIn(cadenceId))) });
 
   return (
     <>
@@ -72,6 +90,11 @@ export function SpanFields({ form, slotFor }: Props): ReactNode {
           />
         </View>
       </View>
+      <PickerField label={t("common.cadence")} value={cadenceName} testID="block-cadence">
+        {(close) => (
+          <CadenceList chosenId={typed.cadenceId} onChoose={changeCadence} onClose={close} />
+        )}
+      </PickerField>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { PlanRow } from "./PlanRow";
 import { VerdictCard } from "./VerdictCard";
 import { YourWeek } from "./YourWeek";
 
+import { useLastDefined } from "@/components/states/useLastDefined";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { GroupTitle, positionOf } from "@/components/ui/GroupedRow";
@@ -58,7 +59,7 @@ interface Props {
 }
 
 export function PlanList({ project, plan, footer, onEditWeek, onVerdictHidden }: Props): ReactNode {
-  const freshId = useLocalSearchParams<{ added?: string }>().added || undefined;
+  const freshId = useLastDefined(useLocalSearchParams<{ added?: string }>().added || undefined);
   // The list begins again from the top.
   useEffect(() => onVerdictHidden(false), [freshId, onVerdictHidden]);
   const sections = (["included", "putOff"] as const)

@@ -12,16 +12,15 @@ import { isolate } from "@/lib/text";
 import { chosenCadence, unattendedRun } from "@/lib/timer/session";
 import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
-import { useCommands, useData, useStoreState } from "@/state/AppProvider";
+import { useCommands, useData } from "@/state/AppProvider";
 
 export function SettingsScreen(): ReactNode {
   const { changeSettings } = useCommands();
   const settings = useData((data) => data.settings);
   const cadence = useData(chosenCadence);
-  const erasures = useStoreState((state) => state.erasures);
   const run = unattendedRun(cadence);
   return (
-    <Page key={erasures} title={t("tabs.settings")}>
+    <Page title={t("tabs.settings")}>
       <DayPanel />
       <Panel title={t("tabs.timer")}>
         <ToggleRow

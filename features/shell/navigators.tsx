@@ -1,6 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { enableScreens, screensEnabled } from "react-native-screens";
@@ -12,6 +12,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { corners, gaps, palette } from "@/constants/theme";
 import { t } from "@/locales/i18n";
 import { returnKeyboardFocus } from "@/platform/input/keyboardFocus";
+import { useStoreState } from "@/state/AppProvider";
 
 // On by default only on phones. Without it, the Tab key reaches the tabs that are hidden.
 if (!screensEnabled()) enableScreens();
@@ -32,11 +33,13 @@ export function StackNavigator(): ReactNode {
 }
 
 export function TabNavigator(): ReactNode {
+  const erasures = useStoreState((state) => state.erasures);
   return (
     <Tabs
       tabBar={({ state, navigation }) => (
         <TabBar current={state.routes[state.index]?.name} onSelect={navigation.navigate} />
       )}
+      screenLayout={({ children }) => <Fragment key={erasures}>{children}</Fragment>}
       screenOptions={{ headerShown: false }}
     />
   );

@@ -10,7 +10,7 @@ import { PillButton } from "@/components/ui/Pill";
 import { gaps } from "@/constants/theme";
 import { useShareDevlog } from "@/features/dayLog/useShareDevlog";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
-import { weekDevlog } from "@/lib/devlog";
+import { weekDevlog, workOfWeek } from "@/lib/devlog";
 import type { History } from "@/lib/history";
 import { sum } from "@/lib/lists";
 import { weekSplit } from "@/lib/stats/splits";
@@ -30,6 +30,7 @@ export function WeekCard({ history }: { history: History }): ReactNode {
   const share = useShareDevlog();
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
   const split = weekSplit(history, monday);
+  const { logged, done } = workOfWeek(history, monday);
   const total = sum(split.map(({ minutes }) => minutes));
   return (
     <Panel>
@@ -62,7 +63,8 @@ export function WeekCard({ history }: { history: History }): ReactNode {
         />
       </View>
       <DisciplineBars shares={split} testID="week" />
-      {split.length > 0 && (
+      {logged.length === 0 && <Caption centered>{t("stats.emptyWeek")}</Caption>}
+      {logged.length + done.length > 0 && (
         <View style={[layout.wrap, layout.apart]}>
           <PillButton
             label={t("dayLog.export")}
@@ -76,7 +78,6 @@ export function WeekCard({ history }: { history: History }): ReactNode {
           </AppText>
         </View>
       )}
-      {split.length === 0 && <Caption centered>{t("stats.emptyWeek")}</Caption>}
     </Panel>
   );
 }

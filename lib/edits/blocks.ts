@@ -58,4 +58,7 @@ export function saveNote(data: Data, blockId: string, note: string): Data {
 }
 
 export const dismissPrompts = (data: Data, blockIds: readonly string[]): Data =>
-  blockIds.reduce((changed, id) => saveNote(changed, id, ""), data);
+  blockIds.reduce(
+    (changed, id) => saveNote(changed, id, findById(data.blocks, id)?.note ?? ""),
+    data,
+  );

@@ -54,12 +54,16 @@ function spanProblem(slot: Slot, { records, now, old, timeText }: BlockContext):
 
   const other = firstOverlap(span, neighboursOf(records, slot.day, now, old));
   if (!other) return null;
-  const [from, to] = freeTimeNear(records, slot.day, start, now, old)?.map(timeText) ?? [];
+  const [from, to] = freeTimeNear(records, slot, start, now, old)?.map(timeText) ?? [];
   const overlap = t("invalid.overlap", {
     time: timeText(other.time),
     work: workLabel(records.tasks, other),
   });
-  const free = t(from ? "invalid.freeTime" : "invalid.noFreeTime", { from, to });
+  const free = t(from ? "invalid.freeTime" : "invalid.noFreeTime", {
+    from,
+    to,
+    minutes: slot.minutes,
+  });
   const startsInIt = timeWithin(other, { from: start, to: start + MINUTE }) === MINUTE;
   return [startsInIt ? "time" : "minutes", `${overlap} ${free}`];
 }

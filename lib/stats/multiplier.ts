@@ -1,9 +1,8 @@
-import { type Day, shiftDay, startOfWorkday, toIso } from "../calendar";
+import { type Day, shiftDay } from "../calendar";
 import type { History } from "../history";
 import { sum } from "../lists";
-import { memoizeWeak } from "../memoize";
 import type { Task } from "../records";
-import { byStatus } from "../taskGroups";
+import { doneBetween } from "../taskGroups";
 import { taskTotalsUpTo } from "../taskTotals";
 
 export const FEWEST_SAMPLES = 3;
@@ -23,22 +22,9 @@ export type NoMultiplier = "tooFewTasks" | "noBlocks" | "tooFewBlocks";
 const roundHalfUp = (numerator: number, denominator: number): number =>
   Math.floor((2 * numerator + denominator) / (2 * denominator));
 
-const lastCompletion = memoizeWeak((tasks: readonly Task[]) =>
-  tasks.reduce(
-    (last, { completedAt }) => (completedAt && completedAt > last ? completedAt : last),
-    "",
-  ),
-);
-
 /** The tasks that were completed in the last 90 days, today included. */
-export function recentlyDone({ tasks, settings }: History, today: Day): Task[] {
-  const since = toIso(startOfWorkday(shiftDay(today, 1 - WINDOW_DAYS), settings));
-  const until = toIso(startOfWorkday(shiftDay(today, 1), settings));
-  return Object.values(tasks)
-    .filter((month) => lastCompletion(month) >= since)
-    .flatMap((month) => byStatus(month).done)
-    .filter(({ completedAt }) => completedAt && completedAt >= since && completedAt < until);
-}
+export const recentlyDone = (history: History, today: Day): Task[] =>
+  doneBetween(history, shiftDay(today, 1 - WINDOW_DAYS), today);
 
 export function multiplierOf(history: History, today: Day): Multiplier | NoMultiplier {
   const finished = recentlyDone(history, today);

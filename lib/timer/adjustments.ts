@@ -63,22 +63,32 @@ export const switchWork =
 
 const EARLIER_MINUTES = [5, 10, 15, 20, 30];
 
-/** How much earlier the block may have started, with a minute left to run and no overlap. */
-export function earlierStarts(records: Records, now: number): number[] {
+type Obstacle = "switched" | "recorded" | "bell";
+
+/** How much earlier the block may have started, and what rules out any more than that. */
+export function earlierStarts(
+  records: Records,
+  now: number,
+): { options: number[]; obstacle?: Obstacle } {
   const { timer } = records;
-  if (timer.phase !== "focus" || timer.block.firstTime) return [];
+  if (timer.phase !== "focus") return { options: [] };
+  if (timer.block.firstTime) return { options: [], obstacle: "switched" };
   const to = Date.parse(timer.block.startedAt);
   const others = blocksAround(records, timer.block.day);
-  return EARLIER_MINUTES.filter(
-    (minutes) =>
-      remainingMs(timer, now) >= (minutes + 1) * MINUTE &&
-      others.every((other) => timeWithin(other, { from: to - minutes * MINUTE, to }) < MINUTE),
-  );
+  const obstacles = EARLIER_MINUTES.map((minutes): Obstacle | undefined => {
+    const earlier = { from: to - minutes * MINUTE, to };
+    if (others.some((other) => timeWithin(other, earlier) >= MINUTE)) return "recorded";
+    return remainingMs(timer, now) < (minutes + 1) * MINUTE ? "bell" : undefined;
+  });
+  return {
+    options: EARLIER_MINUTES.filter((_minutes, index) => !obstacles[index]),
+    obstacle: obstacles.find(Boolean),
+  };
 }
 
 export function startEarlier(data: Data, minutes: number, now: number): Data {
   const { timer } = data;
-  if (!isRunning(timer) || !earlierStarts(data, now).includes(minutes)) return data;
+  if (!isRunning(timer) || !earlierStarts(data, now).options.includes(minutes)) return data;
   const by = minutes * MINUTE;
   const pauses = timer.block.pauses.map(([before, secs]): [number, number] => [
     before + by / SECOND,

@@ -120,7 +120,7 @@ export function finalRecord(
     focusSecs: Math.min(part.focusSecs + last.focusSecs, LONGEST_FOCUS / SECOND),
     ...pausesField(withPause(part.pauses, part.focusSecs, gap)),
     completed,
-    prompt: last.prompt,
+    prompt: part.note ? null : (part.prompt ?? last.prompt),
     rejoined: true,
   };
 }

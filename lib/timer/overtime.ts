@@ -44,13 +44,10 @@ export function openClaim(history: History, timer: Timer): Claim | null {
   return { block, record, bellAt, until };
 }
 
-/** The seconds that may be claimed now, or 0 if none may. */
-export function overtimeSecs({ record, bellAt, until }: Claim, now: number): number {
-  const secs = Math.min(
-    Math.floor((now - bellAt) / SECOND),
-    LONGEST_FOCUS / SECOND - record.focusSecs,
-  );
-  return secs < 60 || now >= until ? 0 : secs;
+/** The whole minutes that may be claimed now. */
+export function overtimeMinutes({ record, bellAt, until }: Claim, now: number): number {
+  const most = Math.min(now - bellAt, LONGEST_FOCUS - record.focusSecs * SECOND);
+  return now < until ? Math.max(Math.floor(most / MINUTE), 0) : 0;
 }
 
 /** The work went on as what a last-minute switch chose, so that switch stands after all. */
@@ -70,9 +67,16 @@ function splitAgain({ block, record }: Claim): { parts: Block[]; last: Block } {
   };
 }
 
-export function claimOvertime(data: Data, blockId: string, now: number): Data {
+/** It claims no more than was offered, though another minute may have passed since. */
+export function claimOvertime(
+  data: Data,
+  blockId: string,
+  now: number,
+  offeredMin = Infinity,
+): Data {
   const claim = openClaim(data, data.timer);
-  const secs = claim?.record.id === blockId ? overtimeSecs(claim, now) : 0;
+  const secs =
+    claim?.record.id === blockId ? 60 * Math.min(overtimeMinutes(claim, now), offeredMin) : 0;
   if (!claim || secs === 0) return data;
   const { parts, last } = splitAgain(claim);
   // A lag is the pause before Finish now or, below 0, a clock that was set back since.

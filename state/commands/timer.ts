@@ -8,7 +8,6 @@ import { dayOf, toIso } from "@/lib/calendar";
 import { hasRoomForBlocks } from "@/lib/capacity";
 import { changeSettings } from "@/lib/data";
 import { choose, chooseCadence, chooseTask } from "@/lib/edits/choice";
-import { setTaskStatus } from "@/lib/edits/tasks";
 import type { Discipline, Work } from "@/lib/records";
 import {
   extend,
@@ -17,23 +16,34 @@ import {
   type SwitchScope,
   switchWork,
 } from "@/lib/timer/adjustments";
-import { type Control, pause, resume, skip, start, stop } from "@/lib/timer/controls";
+import {
+  type Control,
+  pause,
+  resume,
+  skip,
+  start,
+  stop,
+  withoutBlocks,
+} from "@/lib/timer/controls";
 import { discard, disown, keep } from "@/lib/timer/disown";
 import { claimOvertime } from "@/lib/timer/overtime";
 import { nextBlock, press } from "@/lib/timer/session";
+import { pressAndComplete } from "@/lib/timer/taskDone";
+
+/** `doneTaskId` is a task to complete with it. */
+type Ending = (doneTaskId?: string) => CommandResult;
 
 export interface TimerCommands {
   start: () => CommandResult;
   pause: () => CommandResult;
   resume: () => CommandResult;
-  skip: () => CommandResult;
-  stop: () => CommandResult;
+  skip: Ending;
+  stop: Ending;
   extend: () => CommandResult;
   startEarlier: (minutes: number) => CommandResult;
-  finishNow: () => CommandResult;
-  /** `doneTaskId` is a task to complete with the switch. */
-  switchWork: (work: Work, scope: SwitchScope, doneTaskId?: string | null) => CommandResult;
-  claimOvertime: (blockId: string) => CommandResult;
+  finishNow: Ending;
+  switchWork: (work: Work, scope: SwitchScope, doneTaskId?: string) => CommandResult;
+  claimOvertime: (blockId: string, offeredMin?: number) => CommandResult;
   /** For an auto-started block: one that is recorded, and the one that is running. */
   disownBlock: (blockId: string) => CommandResult;
   discardBlock: () => CommandResult;
@@ -52,8 +62,10 @@ export function createTimerCommands(
     run((data, { now }) => press(data, button, now));
 
   /** These were meant for the phase on screen, not for one that began this instant. */
-  const forShownPhase = (button: Control) => (): CommandResult =>
-    run((data, { now, phaseJustEnded }) => (phaseJustEnded ? data : press(data, button, now)));
+  const forShownPhase = (button: Control, doneTaskId?: string): CommandResult =>
+    run((data, { now, phaseJustEnded }) =>
+      pressAndComplete(data, phaseJustEnded ? withoutBlocks : button, now, doneTaskId),
+    );
 
   return {
     start() {
@@ -69,18 +81,17 @@ export function createTimerCommands(
     },
     pause: control(pause),
     resume: control(resume),
-    skip: forShownPhase(skip),
-    stop: forShownPhase(stop),
-    extend: forShownPhase(extend),
-    finishNow: forShownPhase(finishNow),
-    discardBlock: forShownPhase(discard),
+    skip: (doneTaskId) => forShownPhase(skip, doneTaskId),
+    stop: (doneTaskId) => forShownPhase(stop, doneTaskId),
+    extend: () => forShownPhase(extend),
+    finishNow: (doneTaskId) => forShownPhase(finishNow, doneTaskId),
+    discardBlock: () => forShownPhase(discard),
     keepBlock: control(keep),
 
     switchWork(work, scope, doneTaskId) {
-      const error = runWithinCapacity((data, now) => {
-        const switched = press(data, switchWork(assign(data, work), scope), now);
-        return doneTaskId ? setTaskStatus(switched, doneTaskId, "done", now) : switched;
-      });
+      const error = runWithinCapacity((data, now) =>
+        pressAndComplete(data, switchWork(assign(data, work), scope), now, doneTaskId),
+      );
       setToast(store, "full", error === "full");
       return error;
     },
@@ -88,7 +99,7 @@ export function createTimerCommands(
       run((data, { now, phaseJustEnded }) =>
         phaseJustEnded ? data : startEarlier(data, minutes, now),
       ),
-    claimOvertime: (id) => run((data, { now }) => claimOvertime(data, id, now)),
+    claimOvertime: (id, offered) => run((data, { now }) => claimOvertime(data, id, now, offered)),
     disownBlock: (id) => run((data) => disown(data, id)),
 
     chooseCadence: (id) => run((data) => chooseCadence(data, id)),

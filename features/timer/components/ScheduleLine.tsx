@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
 import { useClaim } from "../hooks/useClaim";
 
@@ -47,7 +46,8 @@ function EarlierStart({ timer, onClose }: { timer: ActiveTimer; onClose: () => v
   const commands = useCommands();
   const clockText = useClockText();
   const data = useData((all) => all);
-  const options = useClock(useShallow((now) => earlierStarts(data, now)));
+  const now = useClock((time) => time);
+  const { options, obstacle } = earlierStarts(data, now);
 
   function labelOf(minutes: number): string {
     const moved = begunEarlier(timer.block, minutes * MINUTE);
@@ -60,7 +60,7 @@ function EarlierStart({ timer, onClose }: { timer: ActiveTimer; onClose: () => v
 
   return (
     <Sheet title={t("timer.earlier.title")} onClose={onClose}>
-      <Caption>{t(options.length > 0 ? "timer.earlier.hint" : "timer.earlier.none")}</Caption>
+      {options.length > 0 && <Caption>{t("timer.earlier.hint")}</Caption>}
       {options.map((minutes) => (
         <ActionButton
           key={minutes}
@@ -73,6 +73,7 @@ function EarlierStart({ timer, onClose }: { timer: ActiveTimer; onClose: () => v
           testID={`earlier-${minutes}`}
         />
       ))}
+      {obstacle && <Caption testID="earlier-limit">{t(`timer.earlier.${obstacle}`)}</Caption>}
     </Sheet>
   );
 }
@@ -85,7 +86,7 @@ function KeptWorking(): ReactNode {
   return (
     <TextLink
       label={t("timer.keptWorking", { minutes: claim.minutes })}
-      onPress={() => commands.claimOvertime(claim.record.id)}
+      onPress={() => commands.claimOvertime(claim.record.id, claim.minutes)}
       testID="kept-working"
     />
   );

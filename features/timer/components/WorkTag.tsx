@@ -11,6 +11,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { corners, gaps } from "@/constants/theme";
 import { useTaskProgress } from "@/features/tasks/useTaskTotals";
 import { findById } from "@/lib/months";
+import { isolate } from "@/lib/text";
+import { nextTask } from "@/lib/timer/session";
 import { type ActiveTimer, isInFocus } from "@/lib/timer/state";
 import { taskTitle } from "@/lib/wording";
 import { t } from "@/locales/i18n";
@@ -21,6 +23,7 @@ function Tag({ timer, onPress }: { timer: ActiveTimer; onPress: () => void }): R
   const task = useData((data) => findById(data.tasks, taskId));
   const title = useData((data) => taskId && taskTitle(data.tasks, taskId));
   const progress = useTaskProgress(task);
+  const next = useData((data) => (taskId ? undefined : nextTask(data)));
   const isDone = task?.status === "done";
   return (
     <Touchable
@@ -46,6 +49,11 @@ function Tag({ timer, onPress }: { timer: ActiveTimer; onPress: () => void }): R
         {task && (
           <AppText variant="label" color={isDone ? "accent" : "quiet"} capped style={styles.rigid}>
             {isDone ? t("timer.switch.invite") : progress}
+          </AppText>
+        )}
+        {next && (
+          <AppText variant="label" color="accent" numberOfLines={1} capped>
+            {t("timer.switch.nextUp", { title: isolate(next.title) })}
           </AppText>
         )}
         <Icon name="chevron-down" size={16} />

@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useTaskDone } from "../hooks/useTaskDone";
+
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { SECOND, workdayOf } from "@/lib/calendar";
@@ -28,15 +30,18 @@ export function EndingQuestion({ timer, ending, onClose }: Props): ReactNode {
   const minutes = useClock((now) => minutesOf({ focusSecs: elapsedMs(timer, now) / SECOND }));
   const canFinish = useClock((now) => canFinishNow(timer, now));
   const counts = useClock((now) => isPlanMet(timer, now));
-  const startsBreak = useClock((now) => canFinish && !isLongPause(timer, now));
+  const startsBreak = useClock(
+    (now) => canFinish && timer.block.breakMin > 0 && !isLongPause(timer, now),
+  );
+  const [doneBox, doneTaskId] = useTaskDone(timer.block.taskId, "ending-task-done");
   const day = useData(({ settings }) => workdayOf(timer.block, settings));
   const goal =
     day === useToday()
       ? t("timer.confirm.today")
       : t("timer.confirm.day", { day: dayText(day, "EEEE d MMM") });
-  const answer = (command: () => void) => (): void => {
+  const answer = (command: (doneTaskId?: string) => void) => (): void => {
     onClose();
-    command();
+    command(doneTaskId);
   };
   const shortOfPlan = canFinish ? "canFinish" : "stopped";
   const message = t(`timer.confirm.${counts ? "finished" : shortOfPlan}`, {
@@ -48,6 +53,7 @@ export function EndingQuestion({ timer, ending, onClose }: Props): ReactNode {
     <ConfirmSheet
       title={t(`timer.confirm.${ending}`)}
       message={startsBreak ? `${message} ${t("timer.confirm.startsBreak")}` : message}
+      option={doneBox}
       confirmLabel={t(`timer.${ending}`)}
       cancelLabel={t("timer.confirm.cancel")}
       onConfirm={answer(commands[ending])}

@@ -1,12 +1,13 @@
 // What the note sheet offers besides the note.
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useClaim } from "../hooks/useClaim";
 
 import { Checkbox } from "@/components/forms/Checkbox";
 import { layout } from "@/components/ui/layout";
 import { PillButton } from "@/components/ui/Pill";
+import { sizes } from "@/constants/theme";
 import { findById } from "@/lib/months";
 import type { Block } from "@/lib/records";
 import { t } from "@/locales/i18n";
@@ -43,7 +44,7 @@ function KeptWorking({ block, onClaimed }: Pick<Props, "block" | "onClaimed">): 
       label={t("note.keptWorking", { minutes: claim.minutes })}
       icon="plus"
       onPress={() => {
-        commands.claimOvertime(block.id);
+        commands.claimOvertime(block.id, claim.minutes);
         onClaimed();
       }}
       testID="note-kept-working"
@@ -54,6 +55,8 @@ function KeptWorking({ block, onClaimed }: Pick<Props, "block" | "onClaimed">): 
 interface Props {
   block: Block;
   waiting: readonly Block[];
+  /** Several prompts have been waiting, and are answered one after another. */
+  isSeries: boolean;
   /** With a note typed, nothing is offered that would drop it. */
   hasNote: boolean;
   onDropped: () => void;
@@ -61,30 +64,46 @@ interface Props {
   onClaimed: () => void;
 }
 
-export function NoteExtras({ block, waiting, hasNote, onDropped, onClaimed }: Props): ReactNode {
+/** Each control has its own corner, and in a series an empty row keeps its height, so none moves. */
+export function NoteExtras(props: Props): ReactNode {
+  const { block, waiting, isSeries, hasNote, onDropped, onClaimed } = props;
   const commands = useCommands();
   const dropping = (command: () => void) => (): void => {
     onDropped();
     command();
   };
+  const row = [layout.wrap, isSeries && styles.held];
   return (
-    <View style={[layout.wrap, layout.apart]}>
-      <TaskDone taskId={block.taskId} />
-      <KeptWorking block={block} onClaimed={onClaimed} />
-      {!hasNote && block.prompt === "unattended" && (
-        <PillButton
-          label={t("note.notWorking")}
-          onPress={dropping(() => commands.disownBlock(block.id))}
-          testID="note-not-working"
-        />
-      )}
-      {!hasNote && waiting.length > 1 && (
-        <PillButton
-          label={t("note.dismissAll", { total: waiting.length })}
-          onPress={dropping(() => commands.dismissPrompts(waiting.map(({ id }) => id)))}
-          testID="note-dismiss-all"
-        />
-      )}
+    <View>
+      <View style={row}>
+        {!hasNote && waiting.length > 1 && (
+          <PillButton
+            label={t("note.dismissAll", { total: waiting.length })}
+            onPress={dropping(() => commands.dismissPrompts(waiting.map(({ id }) => id)))}
+            testID="note-dismiss-all"
+          />
+        )}
+        <View style={styles.right}>
+          <KeptWorking block={block} onClaimed={onClaimed} />
+        </View>
+      </View>
+      <View style={row}>
+        <TaskDone taskId={block.taskId} />
+        <View style={styles.right}>
+          {!hasNote && block.prompt === "unattended" && (
+            <PillButton
+              label={t("note.notWorking")}
+              onPress={dropping(() => commands.disownBlock(block.id))}
+              testID="note-not-working"
+            />
+          )}
+        </View>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  held: { minHeight: sizes.touch },
+  right: { marginLeft: "auto", maxWidth: "100%" },
+});

@@ -46,11 +46,15 @@ export function NotePrompt(): ReactNode {
   const block = shouldBeOpen ? (byId(waiting, shownId) ?? waiting[0]) : undefined;
   if (shownId !== (block?.id ?? null)) setShownId(block?.id ?? null);
 
+  const [wasSeries, setSeries] = useState(false);
+  const isSeries = shouldBeOpen && (wasSeries || waiting.length > 1);
+  if (wasSeries !== isSeries) setSeries(isSeries);
+
   if (!shouldBeOpen) return null;
   return (
     <SheetHost closesOncePerGesture>
       {block ? (
-        <NoteSheet key={block.id} block={block} waiting={waiting} isNewEnter={isNewEnter} />
+        <NoteSheet key={block.id} {...{ block, waiting, isSeries, isNewEnter }} />
       ) : (
         <KeepQuestion />
       )}

@@ -11,6 +11,7 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText, Caption } from "@/components/ui/AppText";
 import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
+import { localStartOf } from "@/lib/blockSpan";
 import { endTimeOf } from "@/lib/calendar";
 import { noteDraftId, noteForm } from "@/lib/forms/block";
 import { type Block, LIMITS } from "@/lib/records";
@@ -22,7 +23,8 @@ import { useCalendarDay, useClockText, useCommands, useData } from "@/state/AppP
 import type { Saved } from "@/state/engine/engine";
 
 interface StatusProps {
-  phase: Timer["phase"];
+  /** "rest" is the focus that carries on from the part that is asked about. */
+  phase: Timer["phase"] | "rest";
   countdown: Countdown;
 }
 
@@ -30,7 +32,8 @@ function TimerStatus({ phase, countdown }: StatusProps): ReactNode {
   const time = countdownText(useSecondsLeft(countdown));
   return (
     <AppText variant="label" color={phase === "break" ? "break" : "quiet"} fills>
-      {(phase === "break" || phase === "focus") && t(`note.running.${phase}`, { time })}
+      {(phase === "break" || phase === "focus" || phase === "rest") &&
+        t(`note.running.${phase}`, { time })}
     </AppText>
   );
 }
@@ -38,12 +41,13 @@ function TimerStatus({ phase, countdown }: StatusProps): ReactNode {
 /** In the block's own time, as the Day log has it. */
 function BlockLine({ block }: { block: Block }): ReactNode {
   const clockText = useClockText();
-  const isToday = useCalendarDay() === block.day;
+  const { day } = localStartOf(block);
+  const isToday = useCalendarDay() === day;
   const work = useData((data) => workLabel(data.tasks, block));
   return (
     <Caption testID="note-block">
       {joinWithDot(
-        !isToday && dayText(block.day, "EEE d MMM"),
+        !isToday && dayText(day, "EEE d MMM"),
         `${clockText(block.time)}–${clockText(endTimeOf(block))}`,
         work,
       )}
@@ -54,13 +58,16 @@ function BlockLine({ block }: { block: Block }): ReactNode {
 interface Props {
   block: Block;
   waiting: readonly Block[];
+  isSeries: boolean;
   isNewEnter: () => boolean;
 }
 
-export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
+export function NoteSheet({ block, waiting, isSeries, isNewEnter }: Props): ReactNode {
   const commands = useCommands();
   const form = useForm(noteForm, { note: block.note }, noteDraftId(block.id));
-  const phase = useData((data) => data.timer.phase);
+  const phase = useData(({ timer }) =>
+    timer.phase === "focus" && timer.block.partId === block.id ? "rest" : timer.phase,
+  );
   const countdown = useCountdown();
   const field = useRef<TextInput>(null);
   const length = lengthOf(oneLine(form.typed.note));
@@ -102,6 +109,7 @@ export function NoteSheet({ block, waiting, isNewEnter }: Props): ReactNode {
       <NoteExtras
         block={block}
         waiting={waiting}
+        isSeries={isSeries}
         hasNote={length > 0}
         onDropped={form.discard}
         onClaimed={() => field.current?.focus()}

@@ -1,12 +1,12 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { Checkbox } from "@/components/forms/Checkbox";
+import { useTaskDone } from "../hooks/useTaskDone";
+
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Caption } from "@/components/ui/AppText";
 import { Sheet } from "@/components/ui/Sheet";
 import { SECOND } from "@/lib/calendar";
 import { minutesOf } from "@/lib/history";
-import { findById } from "@/lib/months";
 import type { Work } from "@/lib/records";
 import type { SwitchScope } from "@/lib/timer/adjustments";
 import { type ActiveTimer, elapsedMs, focusedSecs } from "@/lib/timer/state";
@@ -28,12 +28,15 @@ export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
   const whole = useClock((now) => minutesOf({ focusSecs: elapsedMs(timer, now) / SECOND }));
   const clockText = useClockText();
   const hasParts = timer.block.partsSecs > 0;
-  const [isDone, setDone] = useState(false);
-  const oldTask = findById(tasks, timer.block.taskId);
+  const { taskId } = timer.block;
+  const [doneBox, doneTaskId] = useTaskDone(
+    taskId === to.taskId ? null : taskId,
+    "switch-task-done",
+  );
   const work = workLabel(tasks, timer.block);
 
   function answer(scope: SwitchScope): void {
-    commands.switchWork(to, scope, isDone ? oldTask?.id : null);
+    commands.switchWork(to, scope, doneTaskId);
     onClose();
   }
 
@@ -66,14 +69,7 @@ export function SwitchQuestion({ timer, to, onClose }: Props): ReactNode {
       <Caption>
         {t(hasParts ? "timer.switch.spentOf" : "timer.switch.spent", { minutes, whole, work })}
       </Caption>
-      {oldTask?.status === "open" && oldTask.id !== to.taskId && (
-        <Checkbox
-          label={t("timer.switch.done", { work })}
-          value={isDone}
-          onChange={setDone}
-          testID="switch-task-done"
-        />
-      )}
+      {doneBox}
     </Sheet>
   );
 }
