@@ -120,7 +120,7 @@ export const refile = memoizeWeak(<T extends MonthlyRecord>(months: ByMonth<T>):
   const atHome = withStraysAtHome(months);
   return indexMonths(atHome)
     .movedRecords.filter((record) => findById(atHome, record.id) !== record)
-    .reduce((result, twin) => withoutIn(result, homeMonthOf(twin), twin.id), atHome);
+    .reduce((result, duplicate) => withoutIn(result, homeMonthOf(duplicate), duplicate.id), atHome);
 });
 
 /** Replaces the records for which `change` returns a new object, and only their months. */

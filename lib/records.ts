@@ -222,17 +222,8 @@ export const blockSchema = v.object({
 });
 export type Block = v.InferOutput<typeof blockSchema>;
 
-/** Forms hold text, except in these fields. */
-const typedFields = v.objectWithRest(
-  {
-    taskId: v.nullish(v.string()),
-    projectId: v.nullish(v.string()),
-    discipline: v.nullish(discipline),
-    completed: v.optional(v.boolean()),
-    active: v.optional(v.boolean()),
-  },
-  v.string(),
-) as v.GenericSchema<Record<string, string | boolean | null>>;
+/** Only its own form knows the type of each: see `restorableFields`. */
+const typedFields = v.record(v.string(), v.union([v.string(), v.boolean(), v.null()]));
 
 /** What was typed into a form and is not saved yet. Its id names the form. */
 export const draftSchema = v.object({

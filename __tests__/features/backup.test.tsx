@@ -170,6 +170,7 @@ describe("Restore from a backup", () => {
     await pressAndFinish("confirm");
     await pick(text);
     expect(screen.getByText("Nothing new to restore")).toBeOnTheScreen();
+    expect(has("toast")).toBe(false);
     await press("confirm");
     expect([has("sheet"), blocksOnDisk().length]).toEqual([false, 40]);
   });
@@ -205,10 +206,16 @@ describe("Restore from a backup", () => {
       at("08:00"),
     );
     const text = await oldPhonesBackup(later);
-    seed(crunch());
+    seed(crunch({ settings: { autoStart: true } }));
     await openApp("/settings");
     await pick(text);
-    expect(screen.getByText("3 differ from what is here")).toBeOnTheScreen();
+    expect(screen.getByText("4 differ from what is here")).toBeOnTheScreen();
+    expect(screen.getAllByTestId("restore-difference").map(({ props }) => props.children)).toEqual([
+      "Auto-start the next block: on here, off in the file",
+      "Here: Moth Lantern · Vertical Slice · Sat 9 Jan 2027 · 15 h a week\nFile: Moth Lantern · Vertical Slice · Fri 15 Jan 2027 · 15 h a week",
+      "Here: Save and load · Open · 4 h\nFile: Save and load · Done · 4 h",
+      "Here: Tue 5 Jan 2027, 10:00 · Save and load · 100 min\nFile: Tue 5 Jan 2027, 10:00 · Save and load · 100 min · Later",
+    ]);
     expect(get("restore-keep-mine")).toBeChecked();
     await press("restore-keep-file");
     await pressAndFinish("confirm");
@@ -253,6 +260,7 @@ test("a restored goal takes the place of one that was refused", async () => {
   await openApp("/settings");
   await type("daily-goal", "99");
   await pick(text);
+  expect(textOf("restore-difference")).toBe("Daily goal: from 8 to 5");
   await pressAndFinish("confirm");
   expect(get("daily-goal").props.value).toBe("5");
 });

@@ -213,3 +213,21 @@ test("Delete all takes the filter with it", async () => {
   await pressAll("task-discipline-Art", "save", "tab-tasks");
   expect(titles()).toEqual(["Credits"]);
 });
+
+test("a draft may hold any field, and its form takes those that it has, of their own types", async () => {
+  const fields = {
+    title: "Credits",
+    isUrgent: true,
+    estimateBlocks: null,
+    discipline: "Marketing",
+  };
+  seed({ drafts: [{ id: "task:new", fields }] });
+  await openApp("/task/new");
+  expect([
+    has("storage-repaired"),
+    get("task-title").props.value,
+    get("task-estimate").props.value,
+  ]).toEqual([false, "Credits", ""]);
+  await press("save");
+  expect(screen.getByText("Pick a discipline.")).toBeOnTheScreen();
+});

@@ -153,6 +153,8 @@ test.each([
   ["otherJson", '{"name": "game-dev-focus-timer"}'],
   ["otherJson", nested(100_000)],
   ["tooDeep", RELEASED.replace('"note":""', `"note":"","x":${nested(100_000)}`)],
+  ["tooMany", RELEASED.replace('"blocks": [', `"x": [${"{},".repeat(600_000)}`)],
+  ["tooMany", edited(RELEASED, (json) => (json.projects = Array(1001).fill({})))],
   ["devlog", '# Devlog 2027-01-06\n\n- 09:00 [Code] "game-dev-focus-timer" (25m)\n'],
   ["notBackup", Buffer.from("ffd8ffe000104a464946", "hex")],
   ["notBackup", "date,minutes\n2027-01-06,25\n"],

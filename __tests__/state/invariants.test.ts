@@ -120,7 +120,7 @@ test.each([
 
 test("of two records with one id, one is kept, in one month or in two", async () => {
   const [first, second] = [finishedBlock(at("07:00")), finishedBlock(at("08:00"))];
-  store("blocks:2027-01", [first, { ...first, note: "Twin" }, second]);
+  store("blocks:2027-01", [first, { ...first, note: "Duplicate" }, second]);
   store("blocks:2026-12", [{ ...second, day: "2026-12-24" }]);
   await launch();
   expect([blocksOnDisk(), backups().length]).toEqual([[first, second], 1]);

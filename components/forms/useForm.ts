@@ -2,7 +2,7 @@ import { useState } from "react";
 import { createStore, useStore } from "zustand";
 
 import { unsavedFields } from "@/lib/drafts";
-import { type FieldErrors, type Form, readForm } from "@/lib/forms/fields";
+import { type FieldErrors, type Form, readForm, restorableFields } from "@/lib/forms/fields";
 import { byId } from "@/lib/lists";
 import type { Draft } from "@/lib/records";
 import { t } from "@/locales/i18n";
@@ -56,12 +56,11 @@ export const useFailedSubmits = (): number => useStore(failedSubmits);
 
 type Entries = Draft["fields"];
 
-function begin<Typed extends Entries>(
+function begin<Typed>(
   initial: Typed,
-  draft?: Draft,
+  restored?: Partial<Typed> | null,
   fixed?: Partial<Typed>,
 ): Progress<Typed> {
-  const restored = unsavedFields(draft, initial);
   const typed = { ...initial, ...restored, ...fixed };
   return { initial, typed, isRestored: !!restored, wasTried: false, error: null };
 }
@@ -86,9 +85,10 @@ export function useForm<Typed extends Draft["fields"], Fields>(
   { isNew, fixed }: { isNew?: boolean; fixed?: Partial<Typed> } = {},
 ): FormState<Typed, Fields> {
   const { store, commands } = useApp();
-  const [progress, setProgress] = useState(() =>
-    begin(first, byId(store.getState().data.drafts, draftId ?? null), fixed),
-  );
+  const [progress, setProgress] = useState(() => {
+    const unsaved = unsavedFields(byId(store.getState().data.drafts, draftId ?? null), first);
+    return begin(first, unsaved && restorableFields(form, first, unsaved), fixed);
+  });
   const { initial, typed, isRestored, wasTried, error } = progress;
   const { fields, errors: found } = readForm(form, typed);
   const errors: FieldErrors<Typed> = wasTried ? found : {};

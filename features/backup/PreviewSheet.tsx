@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { Differences } from "./Differences";
+
 import { Labelled } from "@/components/forms/Labelled";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
@@ -11,15 +13,23 @@ import { Panel } from "@/components/ui/Panel";
 import { PillChoice } from "@/components/ui/Pill";
 import { Sheet } from "@/components/ui/Sheet";
 import { allKeysText } from "@/features/shell/storageWording";
+import type { Side } from "@/lib/backup/comparison";
 import { RECORD_KINDS } from "@/lib/backup/contents";
-import type { Side } from "@/lib/backup/named";
 import { sum } from "@/lib/lists";
 import { dayText, joinWithDot } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useInstantText } from "@/state/AppProvider";
 import type { OpenedBackup } from "@/state/backup/backups";
 
-const COLUMNS = ["fresh", "same", "filledIn", "different", "leftOut", "unreadable"] as const;
+const COLUMNS = [
+  "fresh",
+  "same",
+  "filledIn",
+  "different",
+  "overlapping",
+  "leftOut",
+  "unreadable",
+] as const;
 const SIDES = (["mine", "file"] as const).map((value) => ({
   value,
   label: t(`restore.side.${value}`),
@@ -103,7 +113,7 @@ export function PreviewSheet({ opened, isBusy, onConfirm, onClose }: Props): Rea
       )}
       <Tallies {...opened} />
       {different > 0 && (
-        <Labelled label={t("restore.differ", { count: different })}>
+        <Labelled label={t("restore.differ", { count: different })} hint={t("restore.eitherWay")}>
           <PillChoice
             label={t("restore.differ", { count: different })}
             options={SIDES}
@@ -113,6 +123,7 @@ export function PreviewSheet({ opened, isBusy, onConfirm, onClose }: Props): Rea
           />
         </Labelled>
       )}
+      <Differences opened={opened} side={side} />
     </Sheet>
   );
 }

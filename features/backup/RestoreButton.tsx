@@ -12,7 +12,7 @@ import { isEmpty } from "@/lib/months";
 import { t } from "@/locales/i18n";
 import { useApp, useStoreState } from "@/state/AppProvider";
 import type { OpenedBackup, RestoreProblem } from "@/state/backup/backups";
-import { APP_ID, MOST_MEGABYTES } from "@/state/backup/format";
+import { APP_ID, MOST_MEGABYTES, MOST_RECORDS } from "@/state/backup/format";
 
 interface Props {
   /** For an empty screen: it shows only while the app has no block and no task. */
@@ -27,7 +27,14 @@ function Refusal({
   problem: RestoreProblem;
   onClose: () => void;
 }): ReactNode {
-  const cause = t(`restore.problem.${problem}`, { megabytes: MOST_MEGABYTES, app: APP_ID });
+  const limits = Object.entries(MOST_RECORDS).map(
+    ([kind, most]) => [kind, most.toLocaleString("en")] as const,
+  );
+  const cause = t(`restore.problem.${problem}`, {
+    ...Object.fromEntries(limits),
+    megabytes: MOST_MEGABYTES,
+    app: APP_ID,
+  });
   return (
     <Sheet
       title={t("restore.refused")}

@@ -17,6 +17,7 @@ type DeviceSetting = (typeof DEVICE_SETTINGS)[number];
 export type PortableSettings = Omit<Settings, DeviceSetting>;
 
 export interface BackupContents extends Omit<Data, "settings" | "timer"> {
+  savedAt: string;
   /** Null if the file's could not be read. */
   settings: PortableSettings | null;
   /** Of the timer, only what is picked for the next block. */
@@ -31,8 +32,12 @@ export const portableSettings = (settings: Settings): PortableSettings =>
     Object.entries(settings).filter(([name]) => !DEVICE_SETTINGS.includes(name as DeviceSetting)),
   ) as PortableSettings;
 
-export const contentsOf = ({ settings, timer, ...records }: Data): BackupContents => ({
+export const contentsOf = (
+  { settings, timer, ...records }: Data,
+  savedAt: string,
+): BackupContents => ({
   ...records,
+  savedAt,
   settings: portableSettings(settings),
   choice: choiceOf(timer),
 });

@@ -100,6 +100,22 @@ export const requiredDiscipline = v.pipe(
   v.picklist(DISCIPLINES, () => t("invalid.discipline")),
 );
 
+/** A draft can come from any file, so its form takes only the fields that it has, of their own types. */
+export function restorableFields<Typed extends object>(
+  form: Form<Typed, unknown>,
+  initial: Typed,
+  draft: object,
+): Partial<Typed> {
+  const { issues = [] } = v.safeParse(form, { ...initial, ...draft }, { abortPipeEarly: true });
+  const isMistyped = (name: string, value: unknown): boolean =>
+    issues.some(
+      (issue) => issue.kind === "schema" && v.getDotPath(issue) === name && issue.input === value,
+    );
+  return Object.fromEntries(
+    Object.entries(draft).filter(([name, value]) => name in initial && !isMistyped(name, value)),
+  ) as Partial<Typed>;
+}
+
 export function readForm<Typed, Fields>(
   form: Form<Typed, Fields>,
   typed: Typed,

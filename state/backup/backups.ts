@@ -7,11 +7,11 @@ import { faultyKeys, setToast, type Store, type StoreState } from "../store";
 import { APP_ID, writeBackup } from "./format";
 import { type FileProblem, type ReadBackup, readBackup } from "./reader";
 
+import type { Side } from "@/lib/backup/comparison";
 import { contentsOf } from "@/lib/backup/contents";
-import type { Side } from "@/lib/backup/named";
 import { type Preview, restore, withRestoreClosed } from "@/lib/backup/restore";
 import { dayOf, toIso } from "@/lib/calendar";
-import { changeSettings } from "@/lib/data";
+import { changeSettings, type Data } from "@/lib/data";
 import { logged } from "@/platform/log";
 import type { Device } from "@/platform/types";
 
@@ -20,7 +20,8 @@ export type BackupResult = { missing: readonly Key[] } | "cancelled" | "failed";
 
 export type RestoreProblem = FileProblem | "projectsUnread" | "full" | "notReady";
 
-export interface OpenedBackup extends Preview {
+export interface OpenedBackup extends Omit<Preview, "overlapping"> {
+  overlapping: Record<Side, Preview["overlapping"]>;
   backup: ReadBackup;
   /** The file has records for these, but what they hold here is unknown, so they are left alone. */
   unreadHere: Key[];
@@ -55,6 +56,9 @@ export function createBackups(
     return state.status === "ready" && state.historyLoaded ? state : null;
   }
 
+  const restored = (data: Data, backup: ReadBackup, side: Side): ReturnType<typeof restore> =>
+    restore(data, backup, side, device.storageRoom(), Date.now());
+
   return {
     async save(isAbandoned) {
       const state = await wholeHistory();
@@ -62,10 +66,10 @@ export function createBackups(
       const now = Date.now();
       const savedAt = toIso(now);
       const missing = faultyKeys(state.faults);
-      const contents = contentsOf(state.data);
+      const contents = contentsOf(state.data, savedAt);
       // Settings that were never read are the defaults, which must not pass for the user's.
       const settings = missing.includes("settings") ? null : contents.settings;
-      const text = writeBackup({ ...contents, settings, savedAt, missing });
+      const text = writeBackup({ ...contents, settings, missing });
 
       const name = `${APP_ID}-backup-${dayOf(now)}`;
       const isSaved = await device.files.save(name, text).catch(logged("save the backup", null));
@@ -78,7 +82,9 @@ export function createBackups(
 
     async open() {
       const file = await device.files.pick().catch(logged("pick a file", "unopened" as const));
-      if (file === null || file === "unopened") return file;
+      if (file === null) return file;
+      setToast(store, "restored", false);
+      if (file === "unopened") return file;
       const read = await readBackup(file).finally(file.release);
       if (typeof read === "string") return read;
       const state = await wholeHistory();
@@ -87,10 +93,15 @@ export function createBackups(
       if (state.faults.projects) return "projectsUnread";
       const unreadHere = faultyKeys(state.faults);
       const backup = unreadHere.reduce(without, read);
-      const { data, preview } = restore(state.data, backup, "mine", device.storageRoom());
+      const { data, preview } = restored(state.data, backup, "mine");
+      const ifFileWins =
+        preview.tallies.blocks.different > 0
+          ? restored(state.data, backup, "file").preview
+          : preview;
       const differs = Object.values(preview.tallies).some(({ different }) => different > 0);
       return {
         ...preview,
+        overlapping: { mine: preview.overlapping, file: ifFileWins.overlapping },
         backup,
         unreadHere,
         hasNews: differs || changedKeys(state.data, data).length > 0,
@@ -99,7 +110,7 @@ export function createBackups(
 
     async restore(backup, side) {
       const error = engine.dispatch({
-        change: withinCapacity((data) => restore(data, backup, side, device.storageRoom()).data),
+        change: withinCapacity((data) => restored(data, backup, side).data),
       });
       if (error) return error === "full" ? error : "notReady";
       const result = await engine.storage.save();

@@ -13,8 +13,16 @@ export const OPENING = `{\n  "app": "${APP_ID}"`;
 
 export const MOST_MEGABYTES = 64;
 
+/** Far more than a lifetime's work, and few enough to read without a long wait. */
+export const MOST_RECORDS = {
+  blocks: 200_000,
+  tasks: 50_000,
+  projects: 1000,
+  cadences: 1000,
+  drafts: 10_000,
+} as const;
+
 export interface Backup extends BackupContents {
-  savedAt: string;
   /** What the app that saved it could not read. */
   missing: readonly Key[];
 }

@@ -1,9 +1,8 @@
 // Judges a file by its content, and reads a backup through the validation that storage uses.
-import { isValid } from "date-fns/isValid";
-import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
 
-import { APP_ID, type Backup, MOST_MEGABYTES, OPENING } from "./format";
+import { APP_ID, type Backup, MOST_MEGABYTES, MOST_RECORDS, OPENING } from "./format";
+import { tidy } from "./tidy";
 import { readCollection } from "../storage/codec";
 import { type Collection, type Key, keyNamed, nameOf } from "../storage/keys";
 import { SCHEMA_VERSION } from "../storage/migrations";
@@ -21,7 +20,6 @@ import {
   type Settings,
   type Task,
 } from "@/lib/records";
-import { LINE_BREAK, oneLine } from "@/lib/text";
 import { choiceOf, idleTimer, type Timer } from "@/lib/timer/state";
 import { logged } from "@/platform/log";
 import type { PickedFile } from "@/platform/types";
@@ -29,6 +27,7 @@ import type { PickedFile } from "@/platform/types";
 export type FileProblem =
   | "unopened"
   | "tooLarge"
+  | "tooMany"
   | "notBackup"
   | "notUtf8"
   | "empty"
@@ -44,56 +43,18 @@ export interface ReadBackup extends Backup {
   unreadable: Record<RecordKind, number>;
 }
 
-/** A backup goes 8 levels deep. */
-const MOST_LEVELS = 32;
+/** Parsing takes memory for each value, so they are counted first: objects, lists and all others. */
+const MOST_MARKS = { "{": 500_000, "[": 500_000, ",": 4_000_000 };
 
-/** The limit on a month's size counts on every field of a record having a limit. */
-const LONGEST_ID = 64;
+const hasTooManyValues = (text: string): boolean =>
+  Object.entries(MOST_MARKS).some(([mark, most]) => {
+    let [count, at] = [0, text.indexOf(mark)];
+    while (at >= 0 && ++count <= most) at = text.indexOf(mark, at + 1);
+    return count > most;
+  });
 
-/** Without a zone it would be a guess. */
-const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
-
-/** Tools that know dates write them again in their own way: without ".000", or in the local zone. */
-function normalizeInstant(text: string): string {
-  if ((text[10] === "T" && text[23] === "Z") || !WITH_ZONE.test(text)) return text;
-  const date = parseISO(text);
-  return isValid(date) ? date.toISOString() : text;
-}
-
-/** Users' text is one line, as if it had been typed. */
-const asTyped = (text: string): string => (LINE_BREAK.test(text) ? oneLine(text) : text);
-
-const shortId = (id: string): string | false => id.length <= LONGEST_ID && id;
-
-const TIDIERS = new Map<string, (text: string) => unknown>([
-  ...[
-    "savedAt",
-    "createdAt",
-    "completedAt",
-    "startedAt",
-    "endedAt",
-    "continuedAt",
-    "shippedAt",
-    "saidAt",
-  ].map((name) => [name, normalizeInstant] as const),
-  ...["note", "title", "name", "milestoneName", "cadenceName"].map(
-    (name) => [name, asTyped] as const,
-  ),
-  ...["id", "taskId", "projectId", "cadenceId"].map((name) => [name, shortId] as const),
-]);
-
-/** Tidies freshly parsed JSON in place. It throws as Hermes does on parsing what is nested too deep. */
-function tidy(json: Record<string, unknown>, levelsLeft: number, isDraft = false): void {
-  if (levelsLeft === 0) throw new RangeError("Nested too deep");
-  for (const name in json) {
-    const value = json[name];
-    if (typeof value === "string") {
-      const tidier = !isDraft && TIDIERS.get(name);
-      if (tidier) json[name] = tidier(value);
-    } else if (typeof value === "object" && value !== null)
-      tidy(value as typeof json, levelsLeft - 1, name === "fields");
-  }
-}
+const hasTooManyRecords = (json: Record<string, unknown>): boolean =>
+  Object.entries(MOST_RECORDS).some(([name, most]) => Object(json[name]).length > most);
 
 const ownSchema = v.looseObject({ app: v.literal(APP_ID) });
 
@@ -116,12 +77,14 @@ function foreignProblem(text: string): FileProblem {
 function parse(text: string): Envelope | FileProblem {
   if (text.startsWith("# Devlog ")) return "devlog";
   if (!text.includes(`"${APP_ID}"`)) return foreignProblem(text);
+  if (hasTooManyValues(text)) return "tooMany";
   try {
     const json: unknown = JSON.parse(text);
     if (!v.is(ownSchema, json)) return "otherJson";
     if (typeof json.schemaVersion === "number" && json.schemaVersion > SCHEMA_VERSION)
       return "newer";
-    tidy(json, MOST_LEVELS);
+    if (hasTooManyRecords(json)) return "tooMany";
+    tidy(json);
     return v.is(envelopeSchema, json) ? json : "noHeader";
   } catch (cause) {
     return cause instanceof RangeError ? "tooDeep" : "broken";

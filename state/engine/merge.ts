@@ -52,13 +52,13 @@ function mergeLists<T extends Identified>(
   own: readonly T[],
   stored: readonly T[],
   previous: readonly T[],
-  mergeTwins: (own: T, stored: T) => T = (record) => record,
+  mergeDuplicates: (own: T, stored: T) => T = (record) => record,
 ): readonly T[] {
   const changed = own
     .filter((record) => record !== byId(previous, record.id))
     .map((record) => {
-      const twin = !byId(previous, record.id) && byId(stored, record.id);
-      return twin ? mergeTwins(record, twin) : record;
+      const duplicate = !byId(previous, record.id) && byId(stored, record.id);
+      return duplicate ? mergeDuplicates(record, duplicate) : record;
     });
   const isDeleted = (id: string): boolean => !!byId(previous, id) && !byId(own, id);
   const others = stored.filter(({ id }) => !byId(changed, id) && !isDeleted(id));

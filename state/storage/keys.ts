@@ -20,7 +20,10 @@ const KEY_PATTERN = new RegExp(
   `^${PREFIX}(${CORE_KEYS.join("|")}|(?:${MONTHLY.join("|")}):\\d{4}-(?:0[1-9]|1[0-2]))$`,
 );
 
-/** A record follows what it names, the timer the blocks that it has moved past, and a draft its record. */
+/**
+ * Projects are written before the tasks that refer to them, blocks before the timer that has moved
+ * past them, and a record before its draft is dropped.
+ */
 export const WRITE_ORDER: readonly Collection[] = [
   "settings",
   "cadences",
