@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect, test } from "./app";
-import { crowdedData, tour } from "./tour";
+import { TOURS } from "./tour";
 
 async function expectNoViolations(app, name) {
   await app.finishAnimations();
@@ -14,12 +14,15 @@ async function expectNoViolations(app, name) {
     .toEqual([]);
 }
 
-test("axe finds no violation on any screen", async ({ app }) => {
-  await app.context.clock.resume();
-  await app.seed(crowdedData());
-  await app.open();
-  await tour(app, (name) => expectNoViolations(app, name));
-});
+for (const { name: which, data, walk } of TOURS) {
+  test(`axe finds no violation on any screen of ${which}`, async ({ app }) => {
+    test.slow();
+    await app.context.clock.resume();
+    await app.seed(data());
+    await app.open();
+    await walk(app, (name) => expectNoViolations(app, name));
+  });
+}
 
 test.describe(() => {
   test.use({ permissions: [] });
@@ -90,21 +93,22 @@ for (const [width, height, scale] of [
   [320, 568, 1],
   [320, 640, 2],
 ]) {
-  test(`layouts hold at ${width} × ${height} with ${scale * 100}% text`, async ({ app }, {
-    outputDir,
-  }) => {
-    await app.seed(crowdedData());
-    await app.open();
-    await app.page.setViewportSize({ width, height });
-    let step = 10;
-    await tour(app, async (name) => {
-      await app.page.evaluate(scaleText, scale);
-      await app.context.clock.runFor(600);
-      await app.page.screenshot({
-        path: `${outputDir}/${step++} ${name}.png`,
-        animations: "disabled",
+  for (const { name: which, data, walk } of TOURS)
+    test(`the layouts of ${which} hold at ${width} × ${height} with ${scale * 100}% text`, async ({
+      app,
+    }, { outputDir }) => {
+      await app.seed(data());
+      await app.open();
+      await app.page.setViewportSize({ width, height });
+      let step = 10;
+      await walk(app, async (name) => {
+        await app.page.evaluate(scaleText, scale);
+        await app.context.clock.runFor(600);
+        await app.page.screenshot({
+          path: `${outputDir}/${step++} ${name}.png`,
+          animations: "disabled",
+        });
+        expect.soft(await app.page.evaluate(layoutFaults), name).toEqual([]);
       });
-      expect.soft(await app.page.evaluate(layoutFaults), name).toEqual([]);
     });
-  });
 }

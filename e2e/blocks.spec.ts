@@ -174,3 +174,30 @@ test("a long Day log stays where it is when a block is opened and closed", async
   await app.settle();
   await expect(row(21)).toBeInViewport();
 });
+
+test.describe(() => {
+  test.use({ permissions: [] });
+
+  for (const [width, height, fits] of [
+    [390, 844, true],
+    [375, 667, false],
+  ]) {
+    test(`at ${width} × ${height} with a notch and alerts off, no discipline is hidden without a sign`, async ({
+      app,
+    }) => {
+      await app.seed(dataOf({}, { alertsAsked: true }));
+      await app.context.clock.resume();
+      await app.open();
+      await app.page.setViewportSize({ width, height });
+      const session = await app.context.newCDPSession(app.page);
+      await session.send("Emulation.setSafeAreaInsetsOverride", {
+        insets: { top: 47, bottom: 34 },
+      });
+      await app.page.reload();
+      await expect(app.id("alerts-off")).toBeInViewport({ ratio: 1 });
+      if (!fits) await app.press("more-below");
+      await expect(app.id("discipline-Admin")).toBeInViewport({ ratio: 1 });
+      await expect(app.id("more-below")).toBeHidden();
+    });
+  }
+});

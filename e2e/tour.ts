@@ -22,6 +22,7 @@ export function crowdedData() {
     estimateBlocks: 40,
     projectId: data.projects[0].id,
   });
+  const usedUp = { ...task, id: `${task.id}2`, left: { minutes: 0, saidAt: task.createdAt } };
   const cadence = {
     ...SPRINT,
     id: "long",
@@ -41,6 +42,7 @@ export function crowdedData() {
       projectDue("2027-01-08", {
         name: longest(40),
         milestoneName: longest(40),
+        milestoneTime: "18:00",
         week: [960, 80, 960, 0, 960, 960, 960],
       }),
     ],
@@ -52,19 +54,23 @@ export function crowdedData() {
           .flat()
           .filter(({ status }) => status === "done"),
       ),
-      ...byMonth([task]),
+      ...byMonth([task, usedUp]),
     },
     blocks: upsert(data.blocks, block),
     settings: { ...data.settings, chimeVolume: 0.5, dailyGoal: 24 },
   };
 }
 
-/** Visits every screen and sheet of an app seeded with `crowdedData`. */
-export async function tour(app, visit) {
-  const see = async (name, ...presses) => {
+const pressAndVisit =
+  (app, visit) =>
+  async (name, ...presses) => {
     await app.press(...presses);
     await visit(name);
   };
+
+/** Visits every screen and sheet of an app seeded with `crowdedData`. */
+export async function tour(app, visit) {
+  const see = pressAndVisit(app, visit);
   await app.id("advice").waitFor();
   await see("ready");
   await see("cadence picker", "open-cadences");
@@ -84,6 +90,8 @@ export async function tour(app, visit) {
   await see("note");
   await see("break", "note-dismiss");
   await see("plan", "milestone-banner");
+  await app.id("plan-done").scrollIntoViewIfNeeded();
+  await see("plan rows");
   await see("week editor", "edit-week");
   await see("tasks", "close", "close", "tab-tasks");
   await see("task edit", "task-row");
@@ -111,3 +119,54 @@ export async function tour(app, visit) {
   await see("delete all", "close", "delete-all");
   await app.press("close");
 }
+
+/** Visits the states that need another history: a first task, a late milestone, a chain left alone. */
+export async function tourFromEmpty(app, visit) {
+  const see = pressAndVisit(app, visit);
+  await app.press("milestone-banner");
+  await app.fill({ "project-name": longest(40), "milestone-date": "2027-01-05" });
+  await see("late ship question", "save", "advice-action");
+  await see("plan with no week", "cancel", "milestone-banner");
+  await app.press("plan-add-task");
+  await app.fill({ "task-title": longest(80), "task-estimate": "40" });
+  await see("first task", "task-discipline-Art", "task-length-90");
+  await app.press("save-and-add");
+  await app.fill({ "task-title": "Credits" });
+  await app.press(
+    "save",
+    "close",
+    "tab-settings",
+    "auto-start",
+    "tab-timer",
+    "open-tasks",
+    "task-row",
+    "start",
+  );
+  await app.awayFor("01:28:00");
+  await see("waiting notes", "note-dismiss");
+  await see("last note", "note-dismiss", "note-task-done");
+  await app.press("note-dismiss");
+  await app.awayFor("03:00");
+  await see("next task on the tag");
+
+  await app.press("tab-settings");
+  const [download] = await Promise.all([
+    app.page.waitForEvent("download"),
+    app.press("save-backup"),
+  ]);
+  const backup = JSON.parse(readFileSync(await download.path(), "utf8"));
+  const [first, second] = backup.blocks;
+  backup.blocks = [
+    { ...first, note: longest(140) },
+    { ...second, id: `${second.id}2` },
+  ];
+  backup.settings.dailyGoal = 4;
+  await app.pickFile(JSON.stringify(backup));
+  await app.id("restore-difference").scrollIntoViewIfNeeded();
+  await see("restore differences");
+}
+
+export const TOURS = [
+  { name: "a crowded app", data: crowdedData, walk: tour },
+  { name: "a new app", data: () => ({}), walk: tourFromEmpty },
+];

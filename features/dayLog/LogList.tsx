@@ -73,6 +73,8 @@ export function LogList({ day, blocks, history, editing, saved }: Props): ReactN
         />
       }
       initialNumToRender={Math.max(FIRST_ROWS, lastNeeded + 1)}
+      // A day is short enough to keep its rows, which a browser measures as empty behind the editor.
+      disableVirtualization
       removeClippedSubviews={false}
     />
   );

@@ -73,17 +73,15 @@ function Actions({ projectId, plan, onShip, onEditWeek }: ActionProps): ReactNod
     router.dismissTo("/");
   }
 
-  const nextStep = plan.week
-    ? offersMilestone && {
-        label: t("plan.useMilestone"),
-        onPress: takeMilestone,
-        testID: "use-milestone",
-      }
-    : { label: t("week.set"), onPress: onEditWeek, testID: "edit-week" };
-  const isShippingNext = plan.hasPassed || (daysLeft === 0 && !nextStep);
-  const nextButton = nextStep && (
-    <ActionButton fills={!isClose} kind={isShippingNext ? "plain" : "main"} {...nextStep} />
-  );
+  const nextStep =
+    plan.week || plan.hasPassed
+      ? offersMilestone && {
+          label: t("plan.useMilestone"),
+          onPress: takeMilestone,
+          testID: "use-milestone",
+        }
+      : { label: t("week.set"), onPress: onEditWeek, testID: "edit-week" };
+  const nextButton = nextStep && <ActionButton fills={!isClose} kind="main" {...nextStep} />;
   return (
     <>
       <View style={layout.row}>
@@ -97,7 +95,7 @@ function Actions({ projectId, plan, onShip, onEditWeek }: ActionProps): ReactNod
         {isClose ? (
           <ActionButton
             fills
-            kind={isShippingNext ? "main" : "plain"}
+            kind={daysLeft <= 0 && !nextStep ? "main" : "plain"}
             icon="flag"
             label={t("shipping.shipped")}
             onPress={onShip}

@@ -92,7 +92,7 @@ function NextTaskPicker({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 /** The task, cadence and discipline of the next block. */
-export function NextBlock({ compact }: { compact: boolean }): ReactNode {
+export function NextBlock(): ReactNode {
   const commands = useCommands();
   const [open, setOpen] = useState<"tasks" | "cadences" | null>(null);
   const isQuiet = useData((data) => isActive(data.timer));
@@ -124,7 +124,7 @@ export function NextBlock({ compact }: { compact: boolean }): ReactNode {
       {!isQuiet && !task && (
         <DisciplineChoice
           centered
-          compact={compact}
+          compact
           value={discipline}
           onChange={commands.chooseDiscipline}
           testID="discipline"
