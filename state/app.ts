@@ -27,7 +27,7 @@ export function createApp(device: Device): App {
   const engine = createEngine(device, store, ringer, createSystemSync(device, store));
   const permission = createAlertPermission(device, store, engine);
   const commands = createCommands(store, engine, permission);
-  const foreground = createForeground(device, store, engine, permission, commands);
+  const foreground = createForeground(device, store, engine, ringer, permission, commands);
   const lifecycle = createLifecycle(device, store, engine, foreground);
   const backups = createBackups(device, store, engine, lifecycle);
   return { store, engine, commands, permission, ringer, lifecycle, backups };

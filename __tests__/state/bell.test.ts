@@ -1,6 +1,7 @@
 import { Platform } from "react-native";
 
 import { audioSession, livePlayers } from "../support/audio";
+import { lockScreen } from "../support/lockScreen";
 import { phone } from "../support/phone";
 import { kill, launch, setAppState, settle, startBlock, wait, waitUntil } from "../support/process";
 import { at } from "../support/time";
@@ -99,11 +100,26 @@ test.each(CASES)(
   },
 );
 
+test("every bell of a chain rings beside the countdown and the bells before it", async () => {
+  await startBlock({ autoStart: true });
+  await kill();
+  await waitUntil(at("12:00"));
+  expect(phone.heard.map(({ at: time }) => time)).toEqual(
+    ["09:25", "09:30", "09:55", "10:00", "10:25", "10:30", "10:55", "11:00"].map((time) =>
+      at(time),
+    ),
+  );
+});
+
 describe("Long ring", () => {
-  const secondsOf = (events) => events.map(({ at: time }) => (time - at("09:25")) / SECOND);
+  const secondsOf = (events) =>
+    events.map(({ at: time }) => Math.floor((time - at("09:25")) / SECOND));
   async function stepUntil(time) {
-    while (Date.now() < at(time)) await wait(SECOND);
+    while (Date.now() < at(time)) await wait(50);
   }
+
+  // Longer than iOS keeps the audio session after a strike.
+  beforeEach(() => void (phone.audioLoadMs = 150));
 
   async function ringAt(app, settings, chimeVolume) {
     Object.assign(phone, PHONES[settings]);
@@ -144,6 +160,40 @@ describe("Long ring", () => {
     app.ringer.noteTouch();
     await stepUntil("09:26");
     expect([secondsOf(phone.heard), livePlayers()]).toEqual([[0, 4, 8], []]);
+  });
+
+  test.each([
+    ["a touch", (app) => app.ringer.noteTouch()],
+    ["leaving", () => setAppState("background")],
+  ])("at volume 0, %s ends the vibration", async (_name, end) => {
+    const app = await ringAt("in front", "ring", 0);
+    await stepUntil("09:25:05");
+    await end(app);
+    expect(phone.felt[0]).toMatchObject({ from: "app", buzzes: 5 });
+  });
+
+  test("a touch dismisses the test alert once it rings, and does not call it off", async () => {
+    const app = await startBlock({ longRing: true });
+    await app.permission.sendTestAlert();
+    app.ringer.noteTouch();
+    await wait(12 * SECOND);
+    expect(phone.heard).toMatchObject([{ sound: "bell_mid_long.wav" }]);
+    app.ringer.noteTouch();
+    await settle();
+    expect([phone.tray, lockScreen().length]).toEqual([[], 1]);
+  });
+
+  test("a touch while the alert is on its way leaves the next touch to dismiss it", async () => {
+    const app = await startBlock({ longRing: true });
+    await app.permission.sendTestAlert();
+    await wait(10 * SECOND);
+    const onItsWay = phone.tray.splice(0);
+    app.ringer.noteTouch();
+    await wait(SECOND);
+    phone.tray = onItsWay;
+    app.ringer.noteTouch();
+    await settle();
+    expect([onItsWay.length, phone.tray]).toEqual([1, []]);
   });
 
   test("a touch dismisses the alert that rings in the chime's place", async () => {

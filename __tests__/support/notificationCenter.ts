@@ -15,6 +15,7 @@ const builder = readFileSync(
   "utf8",
 );
 const ALARM_KEY = builder.match(/optBoolean\("(\w+)"\)[^}]*CATEGORY_ALARM/)?.[1];
+const GROUP_KEY = builder.match(/optBoolean\("(\w+)"\)[^}]*builder\.setGroup\(/)?.[1];
 const TIMEOUT_KEY = builder.match(/optLong\("(\w+)"\)[^}]*setTimeoutAfter/)?.[1];
 
 /** Expo Go has the library without the patch. */
@@ -31,7 +32,12 @@ export const blockChannel = (id) => phone.channelChanges.set(id, { importance: N
 export const ongoingNow = () =>
   [...phone.ongoing.values()].filter((shown) => (countdownEndOf(shown) ?? Infinity) > Date.now());
 
-/** Android 15. Null if the notification is not even shown. */
+/** Android 16 groups a notification that has no group with any other that is up, and silences it. */
+const isAutoGrouped = (notification) =>
+  !patched(notification, GROUP_KEY) &&
+  [...phone.tray, ...ongoingNow()].some(({ id }) => id !== notification.id);
+
+/** Null if the notification is not even shown. */
 function onAndroid(notification, maySound) {
   const channel = channelNow(notification.channelId) ?? {
     importance: DEFAULT_IMPORTANCE,
@@ -44,7 +50,8 @@ function onAndroid(notification, maySound) {
     !maySound ||
     (notification.sound === false && !notification.vibrate) ||
     channel.importance < DEFAULT_IMPORTANCE ||
-    (phone.doNotDisturb && !isAlarm);
+    (phone.doNotDisturb && !isAlarm) ||
+    isAutoGrouped(notification);
   if (isSilenced) return {};
   const hasAlarmAudio = isAlarm && channel.audioAttributes?.usage === ALARM_USAGE;
   return {
@@ -81,6 +88,14 @@ export function present(notification, maySound = true) {
 export function vibrate(pattern) {
   phone.vibrations += 1;
   if (Platform.OS === "ios" ? phone.ringer === "silent" : phone.isBatterySaverOn) return;
-  const buzzes = Platform.OS === "ios" ? pattern.length : Math.floor(pattern.length / 2);
-  phone.felt.push({ at: Date.now(), from: "app", buzzes });
+  let time = Date.now();
+  const starts = pattern
+    .map((duration) => (time += duration))
+    .filter((_, index) => Platform.OS === "ios" || (index % 2 === 0 && index + 1 < pattern.length));
+  const vibration = { at: Date.now(), from: "app", buzzes: starts.length };
+  phone.felt.push(vibration);
+  phone.cutVibration = () => {
+    const begun = starts.filter((start) => start <= Date.now()).length;
+    vibration.buzzes = Math.min(vibration.buzzes, begun);
+  };
 }

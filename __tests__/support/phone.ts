@@ -52,9 +52,15 @@ const fresh = () => ({
 
   /** How the next player goes wrong after `play` has returned: "load", "playback" or "stall". */
   audioFault: null,
+  /** From `play` to the first sound. */
+  audioLoadMs: 0,
   players: [],
   chimes: [],
   vibrations: 0,
+  /** Ends the vibration that the app asked for last. */
+  cutVibration: () => {},
+  /** What the screen reader got to say. */
+  spoken: [],
   awakeTags: new Set(),
   /** What the user will pick in Android's date dialog. */
   pickedDay: null,

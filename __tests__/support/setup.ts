@@ -3,6 +3,7 @@ import { AccessibilityInfo, AppState, NativeModules, Platform, Vibration } from 
 
 import { vibrate } from "./notificationCenter";
 import { listen, phone, resetPhone } from "./phone";
+import { speak } from "./screenReader";
 import { at } from "./time";
 
 jest.mock("expo-notifications", () => jest.requireActual("./notifications"));
@@ -69,8 +70,10 @@ AppState.addEventListener = (_event, listener) => listen("appState", listener);
 AccessibilityInfo.isReduceMotionEnabled = async () => phone.reducedMotion;
 AccessibilityInfo.addEventListener = (event, listener) =>
   event === "reduceMotionChanged" ? listen("reducedMotion", listener) : { remove() {} };
+AccessibilityInfo.announceForAccessibility = jest.fn(speak);
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 Vibration.vibrate = vibrate;
-Vibration.cancel = () => {};
+Vibration.cancel = () => phone.cutVibration();
 
 beforeEach(() => {
   resetPhone();

@@ -69,7 +69,8 @@ export const bell: Bell = {
     cutOff = () => chime.abort();
     await setAudioMode();
     for (let left = isLong ? LONG_RING_BELLS : 1; left > 0 && !chime.signal.aborted; left--) {
-      const player = createAudioPlayer(BELL_SOUNDS[tone]);
+      // Otherwise iOS closes the session after a strike, while the next is still loading.
+      const player = createAudioPlayer(BELL_SOUNDS[tone], { keepAudioSessionActive: true });
       await playToEnd(player, volume, chime.signal).finally(() => release(player));
     }
   },

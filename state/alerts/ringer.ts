@@ -20,6 +20,8 @@ const LONG_TOUCH_WINDOW = LONG_RING_BELLS * BELL_SECONDS * SECOND + LEAD;
 export interface Ringer {
   /** For a boundary that has just passed, with the app in front. */
   ring: (boundary: Boundary) => Promise<void>;
+  /** The system is about to show an alert, which sounds until it is dismissed. */
+  noteAlert: () => void;
   /** The user has done something, and so is there. */
   noteTouch: () => void;
   /** The app is leaving the front, or closing. */
@@ -33,6 +35,7 @@ export function createRinger({ alerts, bell, tray }: Device, store: Store): Ring
   let touches = 0;
   // An earlier process may have left one.
   let mayHaveReplacement = true;
+  let alertShownAt: number | null = null;
 
   async function chime(isLong: boolean): Promise<boolean> {
     const { chimeTone, chimeVolume } = store.getState().data.settings;
@@ -70,14 +73,18 @@ export function createRinger({ alerts, bell, tray }: Device, store: Store): Ring
 
   function noteTouch(): void {
     touches += 1;
-    const { longRing } = store.getState().data.settings;
-    if (longRing) bell.silence();
+    if (store.getState().data.settings.longRing) bell.silence();
+    if (alertShownAt !== null) {
+      enqueue(tray.clear).catch(logged("dismiss the alert"));
+      // One that is still on its way to the tray is left to the next touch.
+      if (Date.now() - alertShownAt > LEAD) alertShownAt = null;
+    }
     if (!mayHaveReplacement) return;
     mayHaveReplacement = false;
     enqueue(() => alerts.cancel(REPLACEMENT_ID)).catch(logged("cancel the chime's replacement"));
-    // An alert sounds until it is dismissed.
-    if (longRing) enqueue(tray.clear).catch(logged("end the long ring"));
   }
 
-  return { ring, chime: () => chime(false), noteTouch, silence: bell.silence };
+  const noteAlert = (): void => void (alertShownAt = Date.now());
+
+  return { ring, chime: () => chime(false), noteAlert, noteTouch, silence: bell.silence };
 }

@@ -1,6 +1,6 @@
 // Leaving the app and returning to it.
 import { type AlertPermission } from "../alerts/permission";
-import { REPLACEMENT_ID } from "../alerts/ringer";
+import { REPLACEMENT_ID, type Ringer } from "../alerts/ringer";
 import type { Commands } from "../commands";
 import type { Engine } from "../engine/engine";
 import type { Store } from "../store";
@@ -21,6 +21,7 @@ export function createForeground(
   device: Device,
   store: Store,
   engine: Engine,
+  ringer: Ringer,
   permission: AlertPermission,
   commands: Pick<Commands, "start">,
 ): Foreground {
@@ -44,11 +45,14 @@ export function createForeground(
 
   function presentAlert(id: string): Presentation {
     const { status, data } = store.getState();
-    if (!wasInFront || status !== "ready") return "ring";
-    if (id === REPLACEMENT_ID && data.settings.chimeVolume === 0) return "quiet";
-    if (!ALERT_IDS.includes(id)) return "ring";
-    engine.dispatch();
-    return "hidden";
+    const canChime = wasInFront && status === "ready";
+    if (canChime && ALERT_IDS.includes(id)) {
+      engine.dispatch();
+      return "hidden";
+    }
+    ringer.noteAlert();
+    const isQuiet = canChime && id === REPLACEMENT_ID && data.settings.chimeVolume === 0;
+    return isQuiet ? "quiet" : "ring";
   }
 
   /** An alert's button starts the block after its own, so an old alert can start no other. */
