@@ -1,4 +1,4 @@
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { byMonth, finishedBlock } from "../support/factories";
 import { phone } from "../support/phone";
@@ -28,6 +28,11 @@ describe("Settings", () => {
     await type("daily-goal", " 012 ");
     await pressAll("daily-goal-up", "tab-timer");
     expect(textOf("goal-count")).toBe("0/13");
+  });
+
+  test("Long ring names Banner Style, on an iPhone only", async () => {
+    await openApp("/settings");
+    expect(textOf("long-ring").includes("Banner Style")).toBe(Platform.OS === "ios");
   });
 
   test("a wrong number is gone after leaving the tab", async () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Labelled } from "@/components/forms/Labelled";
 import { LevelSlider } from "@/components/forms/LevelSlider";
@@ -12,6 +12,7 @@ import { t } from "@/locales/i18n";
 import { useApp, useData } from "@/state/AppProvider";
 
 const TONE_OPTIONS = TONES.map((value) => ({ value, label: t(`chime.tones.${value}`) }));
+const BANNER_STYLE_HINT = Platform.OS === "ios" ? ` ${t("chime.bannerStyleHint")}` : "";
 
 export function ChimePanel(): ReactNode {
   const { commands, ringer } = useApp();
@@ -52,7 +53,7 @@ export function ChimePanel(): ReactNode {
       </Labelled>
       <ToggleRow
         label={t("chime.longRing")}
-        hint={t("chime.longRingHint")}
+        hint={t("chime.longRingHint") + BANNER_STYLE_HINT}
         value={longRing}
         onChange={(isOn) => commands.changeSettings({ longRing: isOn })}
         testID="long-ring"
