@@ -56,6 +56,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // The app is in English, which a phone set to Arabic or Hebrew would mirror.
+    ["expo-localization", { supportsRTL: false }],
     "./plugins/withExactAlarms",
     "./plugins/withLargeDatabase",
     "./plugins/withDebugInternet",

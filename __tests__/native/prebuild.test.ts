@@ -99,6 +99,13 @@ describe("Android", () => {
     expect(linkedPackages("android")).toContain("expo-system-ui");
   });
 
+  test("stays left to right on a phone set to Arabic or Hebrew", () => {
+    expect(read("android/app/src/main/res/values/strings.xml")).toMatch(
+      /"ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+    expect(linkedPackages("android")).toContain("expo-localization");
+  });
+
   test("builds expo-notifications from the patched source", () => {
     const { configuration, modules } = autolinking("resolve", "android");
     const { projects } = modules.find(({ packageName }) => packageName === "expo-notifications");
@@ -107,7 +114,7 @@ describe("Android", () => {
 
     expect(configuration.buildFromSource).toEqual([name]);
     expect(kotlin("notifications/presentation/builders/ExpoNotificationBuilder")).toMatch(
-      /CATEGORY_ALARM[^]*setChronometerCountDown[^]*setTimeoutAfter/,
+      /CATEGORY_ALARM[^]*setGroup[^]*setChronometerCountDown[^]*setTimeoutAfter/,
     );
     expect(kotlin("service/delegates/ExpoSchedulingDelegate")).toMatch(
       /canScheduleExactAlarms[^]*setAlarmClock[^]*\} else \{\s*AlarmManagerCompat.setAndAllowWhileIdle/,
