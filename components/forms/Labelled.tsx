@@ -33,9 +33,10 @@ export function Labelled({ label, error, hint, children }: Props): ReactNode {
 }
 
 function ErrorText({ message }: { message: string }): ReactNode {
-  useAnnounce(message);
+  const attempt = 1 + useFailedSubmits();
+  useAnnounce(message, attempt);
   return (
-    <View ref={useReveal(1 + useFailedSubmits())} collapsable={false}>
+    <View ref={useReveal(attempt)} collapsable={false}>
       <AppText variant="small" color="danger" role="alert" aria-live="polite">
         {message}
       </AppText>

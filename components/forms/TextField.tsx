@@ -8,10 +8,11 @@ import {
   useRef,
   useState,
 } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { Labelled } from "./Labelled";
 import { useModalLock } from "../ui/ModalLock";
+import { NearestScrollArea } from "../ui/ScrollArea";
 import { IsWindowReady } from "../ui/SheetHost";
 import { useScreenEvent } from "../ui/useScreenEvent";
 
@@ -33,6 +34,9 @@ function useTypingLock(): (hasFocus: boolean) => void {
     else release.current = setTimeout(setLocked, TAP_MS, false);
   };
 }
+
+/** The Done above an iPhone's number pad would submit, where it should only put the pad away. */
+const DISMISSES = { onSubmitEditing: undefined, submitBehavior: "blurAndSubmit" } as const;
 
 /** The Save button of the page that holds a field. */
 export const SaveAndClose = createContext<() => void>(() => undefined);
@@ -66,6 +70,12 @@ export function TextBox({
     if (takesFocus) box.current?.focus();
   }, [takesFocus]);
 
+  const scrollArea = use(NearestScrollArea);
+  useEffect(() => {
+    if (isFocused && box.current) return scrollArea?.follow(box.current);
+  }, [isFocused, scrollArea]);
+
+  const hasNumberPad = input.inputMode === "numeric" || input.inputMode === "decimal";
   return (
     <TextInput
       aria-label={label}
@@ -77,6 +87,7 @@ export function TextBox({
       autoComplete="off"
       autoFocus={takesFocus}
       {...input}
+      {...(hasNumberPad && Platform.OS === "ios" && DISMISSES)}
       ref={box}
       // A soft keyboard makes no touch events.
       onChange={ringer.noteTouch}

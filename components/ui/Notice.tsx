@@ -21,15 +21,18 @@ interface Props {
   text: string;
   /** "quiet" is a bare line, the others are cards. A success or a red problem is read out. */
   kind: "quiet" | "info" | "success" | "problem";
+  /** Its owner tells a phone's screen reader. */
+  isAnnounced?: boolean;
   action?: NoticeAction;
   onDismiss?: () => void;
   testID: string;
 }
 
-export function Notice({ icon, text, kind, action, onDismiss, testID }: Props): ReactNode {
+export function Notice(props: Props): ReactNode {
+  const { icon, text, kind, isAnnounced, action, onDismiss, testID } = props;
   const isProblem = kind === "problem";
   const isNews = isProblem || kind === "success";
-  useAnnounce(isNews ? text : undefined);
+  useAnnounce(isNews && !isAnnounced ? text : undefined);
   const words = (
     <>
       <Icon name={icon} color={isProblem ? "danger" : "quiet"} size={16} />
@@ -47,7 +50,6 @@ export function Notice({ icon, text, kind, action, onDismiss, testID }: Props): 
   return (
     <View
       role={isNews ? "alert" : undefined}
-      aria-live={isNews ? "polite" : undefined}
       testID={testID}
       style={[kind !== "quiet" && layout.card, isProblem && layout.alarming, styles.notice]}
     >

@@ -57,7 +57,11 @@ export function ModalPage({
     </View>
   );
   return (
-    <View style={[layout.fill, { paddingBottom: bottom }]}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+      style={[layout.fill, { paddingBottom: bottom }]}
+    >
       <Page {...page} action={close} />
     </View>
   );

@@ -10,12 +10,25 @@ import {
   useRef,
   useState,
 } from "react";
-import { ScrollView, type ScrollViewProps, type View } from "react-native";
+import {
+  Keyboard,
+  ScrollView,
+  type ScrollViewProps,
+  type TextInput,
+  type View,
+} from "react-native";
 
 import { gaps } from "@/constants/theme";
 import { reveal } from "@/platform/input/reveal";
+import type { Unsubscribe } from "@/platform/types";
 
-export const RequestReveal = createContext<((target: View) => void) | null>(null);
+interface Revealer {
+  request: (target: View | TextInput) => void;
+  /** Keeps a field above the keyboard. */
+  follow: (field: TextInput) => Unsubscribe;
+}
+
+export const NearestScrollArea = createContext<Revealer | null>(null);
 
 export function ScrollArea({
   ref,
@@ -23,22 +36,47 @@ export function ScrollArea({
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const isRevealing = useRef(false);
+  const onResize = useRef<() => void>(undefined);
   useImperativeHandle(ref, () => scrollView.current as ScrollView, []);
 
-  // Of several that ask at once, the first is shown.
-  const [request] = useState(() => (target: View): void => {
-    if (isRevealing.current) return;
-    isRevealing.current = true;
-    queueMicrotask(() => {
-      isRevealing.current = false;
-      if (scrollView.current) reveal(target, scrollView.current);
-    });
+  const [revealer] = useState((): Revealer => {
+    // Of several that ask at once, the first is shown.
+    function request(target: View | TextInput): void {
+      if (isRevealing.current) return;
+      isRevealing.current = true;
+      queueMicrotask(() => {
+        isRevealing.current = false;
+        if (scrollView.current) reveal(target, scrollView.current);
+      });
+    }
+
+    // The area shrinks before the keyboard is up on iOS, and after it on Android.
+    function follow(field: TextInput): Unsubscribe {
+      const show = (): void => void (Keyboard.isVisible() && request(field));
+      const subscription = Keyboard.addListener("keyboardDidShow", show);
+      onResize.current = show;
+      show();
+      return () => {
+        subscription.remove();
+        if (onResize.current === show) onResize.current = undefined;
+      };
+    }
+
+    return { request, follow };
   });
 
   return (
-    <RequestReveal value={request}>
-      <ScrollView keyboardShouldPersistTaps="handled" {...props} ref={scrollView} />
-    </RequestReveal>
+    <NearestScrollArea value={revealer}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        {...props}
+        ref={scrollView}
+        onLayout={(event) => {
+          props.onLayout?.(event);
+          onResize.current?.();
+        }}
+      />
+    </NearestScrollArea>
   );
 }
 
@@ -54,7 +92,7 @@ export const listProps = {
 /** Scrolls the view that gets this ref into sight, whenever `cause` is something new. */
 export function useReveal(cause: unknown): RefObject<View | null> {
   const target = useRef<View>(null);
-  const request = use(RequestReveal);
+  const request = use(NearestScrollArea)?.request;
   useEffect(() => {
     if (cause && target.current) request?.(target.current);
   }, [cause, request]);

@@ -6,7 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "./layout";
 import { useCountSheet } from "./ModalLock";
 import { useReducedMotion } from "./Motion";
-import { RequestReveal } from "./ScrollArea";
+import { NearestScrollArea } from "./ScrollArea";
+import { useAnnounceChange } from "./useAnnounce";
 import { useOncePerGesture } from "./useOncePerGesture";
 import { useScreenEvent } from "./useScreenEvent";
 import { Toasts } from "../states/Toasts";
@@ -40,6 +41,7 @@ export function SheetHost({ onLeave, closesOncePerGesture, children }: Props): R
   const [isReady, setReady] = useState(Platform.OS !== "android");
   useCountSheet();
   useScreenEvent("blur", onLeave);
+  useAnnounceChange(sheet?.label);
 
   function requestClose(): void {
     if (isNewGesture() || !closesOncePerGesture) sheet?.requestClose();
@@ -58,6 +60,9 @@ export function SheetHost({ onLeave, closesOncePerGesture, children }: Props): R
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // VoiceOver's escape would not reach a flattened view.
+        collapsable={false}
+        onAccessibilityEscape={requestClose}
         style={[styles.screen, { paddingTop: insets.top + gaps.md }]}
       >
         <Pressable
@@ -74,7 +79,7 @@ export function SheetHost({ onLeave, closesOncePerGesture, children }: Props): R
           <SetHostedSheet value={setSheet}>
             <IsWindowReady value={isReady}>
               {/* The page behind a sheet is not its to scroll. */}
-              <RequestReveal value={null}>{children}</RequestReveal>
+              <NearestScrollArea value={null}>{children}</NearestScrollArea>
             </IsWindowReady>
           </SetHostedSheet>
         </View>

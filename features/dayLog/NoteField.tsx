@@ -12,7 +12,6 @@ import { ErrorLine, RestoredLine } from "@/components/forms/Labelled";
 import { fieldStyles, TextBox } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { layout } from "@/components/ui/layout";
-import { useReveal } from "@/components/ui/ScrollArea";
 import { gaps } from "@/constants/theme";
 import { unsavedFields } from "@/lib/drafts";
 import { noteDraftId, noteForm } from "@/lib/forms/block";
@@ -45,11 +44,7 @@ export function NoteField({ block, onSubmit, ref }: Props): ReactNode {
   }));
   const height = Math.max(fieldStyles.box.minHeight, 24 * useWindowDimensions().fontScale);
   return (
-    <View
-      ref={useReveal(true)}
-      collapsable={false}
-      style={[layout.tightStack, { paddingBottom: gaps.smd }]}
-    >
+    <View style={[layout.tightStack, { paddingBottom: gaps.smd }]}>
       <View style={{ height }}>
         <TextBox
           {...form.text("note")}

@@ -6,6 +6,7 @@ import { AppText, Caption } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
+import { useAnnounce } from "@/components/ui/useAnnounce";
 import { useAlertObstacle } from "@/features/timer/hooks/useAlertObstacle";
 import { t } from "@/locales/i18n";
 import { openAlertSettings } from "@/platform/alerts/alerts";
@@ -41,6 +42,7 @@ export function AlertsPanel(): ReactNode {
   const [test, sendTest] = useTestAlert();
   const isMuted = !areOff && obstacle !== null;
   const shownStatus = areOff ? "denied" : (status ?? "undetermined");
+  useAnnounce(test === "untried" ? undefined : t(`alertSettings.test.${test}`));
 
   return (
     <Panel title={t("alertSettings.alerts")}>

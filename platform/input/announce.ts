@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from "react-native";
 
+/** Queued, or VoiceOver would say only the last of several. */
 export const announce = (message: string): void =>
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
