@@ -12,8 +12,8 @@ export interface Visit {
   errors: string[];
   /** The native calls that were made, by name. */
   calls: string[];
-  /** What the screen showed after the bell. */
-  end?: { phase: string; asksForNote: boolean };
+  /** What the screen showed after the bell, or what the tour opened. */
+  end?: { phase: string; asksForNote: boolean } | { routes: string[]; sheets: string[] };
 }
 
 /** Compiling is left out of the time, as a phone loads bytecode. */
@@ -34,7 +34,7 @@ function compile(file: string): () => string {
 }
 
 /** Puts the bundle on a phone that lacks the `unlinked` modules. Each visit to it starts afresh. */
-type Install = (unlinked?: string[]) => () => Visit;
+type Install = (unlinked?: string[], scenario?: "block" | "tour") => () => Visit;
 
 export function bundleForPhone(name: string, platform: "ios" | "android", entry: string): Install {
   const file = `.cache/phone/${name}.js`;
@@ -48,9 +48,12 @@ export function bundleForPhone(name: string, platform: "ios" | "android", entry:
     write: false,
   });
 
-  return (unlinked = []) => {
+  return (unlinked = [], scenario = "block") => {
     const setting = `globalThis.unlinked = ${JSON.stringify(unlinked)}`;
-    writeFileSync(file, [setting, outputFiles[0]?.text, bundle, "visit()"].join("\n;"));
+    writeFileSync(
+      file,
+      [setting, outputFiles[0]?.text, bundle, `visit("${scenario}")`].join("\n;"),
+    );
     const execute = compile(file);
     return () => JSON.parse(execute());
   };
