@@ -15,6 +15,8 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker would grow to 2 GB, and take longer to exit than the half second that Jest allows.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       ...shared,
