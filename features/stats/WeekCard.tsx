@@ -7,6 +7,7 @@ import { IconAction } from "@/components/ui/IconAction";
 import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { PillButton } from "@/components/ui/Pill";
+import { useAnnounceChange } from "@/components/ui/useAnnounce";
 import { gaps } from "@/constants/theme";
 import { useShareDevlog } from "@/features/dayLog/useShareDevlog";
 import { type Day, mondayOf, shiftDay } from "@/lib/calendar";
@@ -29,6 +30,7 @@ export function WeekCard({ history }: { history: History }): ReactNode {
   const [weeksBack, setWeeksBack] = useState(0);
   const share = useShareDevlog();
   const monday = shiftDay(mondayOf(today), -7 * weeksBack);
+  useAnnounceChange(weekText(monday, today));
   const split = weekSplit(history, monday);
   const { logged, done } = workOfWeek(history, monday);
   const total = sum(split.map(({ minutes }) => minutes));
