@@ -18,8 +18,9 @@ import { SCHEMA_VERSION } from "@/state/storage/migrations";
 afterEach(kill);
 
 // The app wrote these files. Never edit one: add the next for a new schema version.
-const RELEASED = readFileSync("__tests__/fixtures/backup-schema-2.json", "utf8");
-const SCHEMA_3 = readFileSync("__tests__/fixtures/backup-schema-3.json", "utf8");
+const fixture = (version) =>
+  readFileSync(`__tests__/fixtures/backup-schema-${version}.json`, "utf8");
+const RELEASED = fixture(2);
 const nested = (depth) => "[".repeat(depth) + "]".repeat(depth);
 
 test("a backup of schema version 2 restores whole, with its text exactly as typed", async () => {
@@ -42,15 +43,17 @@ test("a backup of schema version 2 restores whole, with its text exactly as type
   );
 });
 
-test("a backup of schema version 3 restores whole", async () => {
-  await restore(await installWith(), SCHEMA_3);
-  const { blocks, tasks, projects, cadences, drafts, settings } = JSON.parse(SCHEMA_3);
+test.each([3, 4])("a backup of schema version %i restores whole", async (version) => {
+  await restore(await installWith(), fixture(version));
+  const { blocks, tasks, projects, cadences, drafts, settings, choice } = JSON.parse(
+    fixture(version),
+  );
   // A copy of a project's week, which new projects took.
   delete settings.latestWeek;
   expect(portable((await launch()).data())).toMatchObject({
     ...{ blocks, tasks, projects, cadences, drafts },
     settings: expect.objectContaining(settings),
-    choice: ["milestone", null, "Debug"],
+    choice: Object.values(choice),
   });
 });
 

@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import schema1 from "../fixtures/schema-1.json";
 import schema2 from "../fixtures/schema-2.json";
 import schema3 from "../fixtures/schema-3.json";
+import schema4 from "../fixtures/schema-4.json";
 import { edited, installWith, portable, preview, restore } from "../support/backups";
 import { phone } from "../support/phone";
 import { launch, pendingAlerts, waitUntil } from "../support/process";
@@ -77,6 +78,18 @@ test("what schema version 3 stored opens whole, with its week, and its switched 
     minutesLeft: 125,
     week: [300, 90, 300, 90, 300, 300, 0],
     putOff: [{ task: { title: "Photo mode" } }],
+  });
+});
+
+test("what schema version 4 stored opens whole, with its block lengths and its due time", async () => {
+  const app = await expectToOpenWhole(schema4, "2027-01-06T04:50:00Z");
+  await waitUntil(Date.parse("2027-01-06T05:01:00Z"));
+  const [project] = app.data().projects;
+  expect(app.blocks().at(-1)).toMatchObject({ focusSecs: 1200, projectId: project.id });
+  // Three blocks of 40 less those 20 minutes; five days of 4 hours less today's 40, and 48 more.
+  expect(planOf(app.data(), project, Date.now())).toMatchObject({
+    minutesLeft: 100,
+    forecast: { time: 1208 },
   });
 });
 
