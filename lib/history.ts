@@ -1,5 +1,5 @@
 // Looks up blocks through a summary of each month, so that no screen walks the whole history.
-import { type Day, daysFrom, shiftDay, workdayOf } from "./calendar";
+import { type Day, shiftDay, workdayOf } from "./calendar";
 import type { Data } from "./data";
 import { memoizeWeak } from "./memoize";
 import { type ByMonth, inOrder, monthOf } from "./months";
@@ -97,9 +97,11 @@ export const blocksOn = ({ blocks, settings }: History, day: Day): Block[] =>
     .filter((block) => settings.dayStartHour === 0 || workdayOf(block, settings) === day)
     .sort(earliestFirst);
 
-/** With the days around it, whose blocks may reach into it, also from another zone. */
+/** Blocks of these days may reach into day 0, also from another zone. */
+export const DAYS_AROUND = [-2, -1, 0, 1, 2];
+
 export const blocksAround = (history: History, day: Day): Block[] =>
-  daysFrom(shiftDay(day, -2), 5).flatMap((each) => blocksOn(history, each));
+  DAYS_AROUND.flatMap((by) => blocksOn(history, shiftDay(day, by)));
 
 /** None, unless the clock or the zone has been set back. */
 export const blocksAfter = ({ blocks, settings }: History, day: Day): Block[] =>

@@ -25,7 +25,7 @@ import {
 import { at, TODAY } from "../support/time";
 
 import { saveNote } from "@/lib/edits/blocks";
-import { setTaskStatus } from "@/lib/edits/tasks";
+import { setPutOff, setTaskStatus } from "@/lib/edits/tasks";
 
 jest.mock("expo-file-system", () => jest.requireActual("../support/files").fileSystem);
 jest.mock("expo-document-picker", () => jest.requireActual("../support/files").documentPicker);
@@ -196,6 +196,17 @@ describe("Restore from a backup", () => {
     expect([files.reads, cachedFiles()]).toEqual([2, {}]);
     // Android reads the user's own file, and leaves it.
     expect(Object.keys(ownFiles())).toHaveLength(Platform.OS === "android" ? 3 : 0);
+  });
+
+  test("a detail is shown where it is what differs", async () => {
+    const text = await oldPhonesBackup(setPutOff(crunch(), A.id, true));
+    seed(crunch());
+    await openApp("/settings");
+    await pick(edited(text, ({ blocks }) => (blocks.at(-1).completed = false)));
+    expect(screen.getAllByTestId("restore-difference").map(({ props }) => props.children)).toEqual([
+      "Here: Save and load · Open · 4 h\nFile: Save and load · Open · 4 h · later",
+      expect.stringMatching(/90 min · Finished\n.*90 min · Stopped$/),
+    ]);
   });
 
   test("a later backup shows what differs, and the file's versions can be taken", async () => {

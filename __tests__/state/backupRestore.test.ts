@@ -375,6 +375,20 @@ describe.each(["mine", "file"])("whichever side wins, here %s", (side) => {
     app.commands.ship("again");
     expect(app.data().projects[0].shipped[0].recap.minutes).toBe(40);
   });
+
+  test("so does one that is here, once its project was deleted and made again", async () => {
+    const app = await installWith({
+      projects: [PROJECT],
+      blocks: byMonth([worked(null, 1, 40, { projectId: PROJECT.id })]),
+    });
+    const text = await backupText(app);
+    app.commands.deleteProject(PROJECT.id);
+    const { id: _id, ...fields } = PROJECT;
+    const { id } = app.commands.saveProject(null, fields);
+    expect((await restore(app, text, side)).tallies.blocks).toMatchObject({ same: 1 });
+    app.commands.ship(id);
+    expect(app.data().projects[0].shipped[0].recap.minutes).toBe(40);
+  });
 });
 
 test.each([

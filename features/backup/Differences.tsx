@@ -1,26 +1,23 @@
 // Names what a restore would change or leave out.
 import type { ReactNode } from "react";
 
+import {
+  type Describe,
+  describeBlock,
+  describeCadence,
+  describeProject,
+  describeTask,
+  versionsText,
+} from "./recordWording";
+
 import { AppText, Caption } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import type { Difference, Side } from "@/lib/backup/comparison";
 import type { PortableSettings } from "@/lib/backup/contents";
 import type { UserSetting } from "@/lib/backup/settings";
 import { twoDigits } from "@/lib/calendar";
-import type { Data } from "@/lib/data";
-import { estimatedMinutes } from "@/lib/estimates";
-import { minutesOf } from "@/lib/history";
 import { sum } from "@/lib/lists";
-import type { Block, Project, Task } from "@/lib/records";
-import { isolate } from "@/lib/text";
-import {
-  cadenceText,
-  type ClockText,
-  dayText,
-  durationText,
-  joinWithDot,
-  workLabel,
-} from "@/lib/wording";
+import type { ClockText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useClockText, useData } from "@/state/AppProvider";
 import type { OpenedBackup } from "@/state/backup/backups";
@@ -48,22 +45,6 @@ function settingText(settings: PortableSettings, name: UserSetting, clockText: C
   return String(value ?? t("restore.unset"));
 }
 
-const taskText = (task: Task): string =>
-  joinWithDot(
-    isolate(task.title),
-    t(`tasks.filter.${task.status}`),
-    durationText(estimatedMinutes(task)),
-  );
-
-const projectText = ({ name, milestoneName, milestoneDate, week, shipped }: Project): string =>
-  joinWithDot(
-    isolate(name),
-    milestoneName && isolate(milestoneName),
-    milestoneDate && dayText(milestoneDate),
-    week && t("week.sum", { duration: durationText(sum(week)) }),
-    shipped.length > 0 && t("shipping.count", { count: shipped.length }),
-  );
-
 function List({
   title,
   lines,
@@ -87,30 +68,19 @@ function List({
   );
 }
 
-type Source = Pick<Data, "tasks">;
-
 export function Differences({ opened, side }: { opened: OpenedBackup; side: Side }): ReactNode {
   const data = useData((all) => all);
   const clockText = useClockText();
   const { backup, differences, overlapping } = opened;
 
-  const blockText = (block: Block, { tasks }: Source): string =>
-    joinWithDot(
-      `${dayText(block.day)}, ${clockText(block.time)}`,
-      workLabel(tasks, block),
-      t("duration.minutes", { minutes: minutesOf(block) }),
-      isolate(block.note),
-    );
+  const here = { ...data, clockText };
+  // The file's tasks may have joined a namesake of their project.
+  const inFile = { ...backup, projects: [...backup.projects, ...data.projects], clockText };
 
-  const versions = <T,>(
-    all: Difference<T>[],
-    textOf: (record: T, source: Source) => string,
-  ): string[] =>
-    all.slice(-MOST_NAMED).map(({ own, theirs }) => {
-      const [here, inFile] = [textOf(own, data), textOf(theirs, backup)];
-      if (here === inFile) return here;
-      return `${t("restore.here", { record: here })}\n${t("restore.inFile", { record: inFile })}`;
-    });
+  const versions = <T,>(all: Difference<T>[], describe: Describe<T>): string[] =>
+    all
+      .slice(-MOST_NAMED)
+      .map(({ own, theirs }) => versionsText(describe(own, here), describe(theirs, inFile)));
 
   const settingLines = (areTaken: boolean): string[] =>
     differences.settings
@@ -130,16 +100,18 @@ export function Differences({ opened, side }: { opened: OpenedBackup; side: Side
         title={t("restore.differences")}
         lines={[
           ...settingLines(false),
-          ...versions(differences.projects, projectText),
-          ...versions(differences.cadences, cadenceText),
-          ...versions(differences.tasks, taskText),
-          ...versions(differences.blocks, blockText),
+          ...versions(differences.projects, describeProject),
+          ...versions(differences.cadences, describeCadence),
+          ...versions(differences.tasks, describeTask),
+          ...versions(differences.blocks, describeBlock),
         ]}
         count={sum(Object.values(opened.tallies).map((tally) => tally.different + tally.filledIn))}
       />
       <List
         title={t("restore.overlapping")}
-        lines={overlapping[side].slice(-MOST_NAMED).map((block) => blockText(block, backup))}
+        lines={overlapping[side]
+          .slice(-MOST_NAMED)
+          .map((block) => describeBlock(block, inFile).summary)}
         count={overlapping[side].length}
       />
     </>

@@ -1,14 +1,11 @@
 // A file's blocks: none empties a note, and none makes a minute count twice.
 import { dayNumber } from "../calendar";
 import { firstOverlap } from "../focusTime";
-import { append } from "../history";
+import { append, DAYS_AROUND } from "../history";
 import { byId } from "../lists";
 import { type ByMonth, findById, inOrder, monthOf } from "../months";
 import type { Block } from "../records";
-import type { Rules } from "./monthly";
-
-/** As for the editor: a block may reach into a day from those around it. */
-const DAYS_AROUND = [-2, -1, 0, 1, 2];
+import type { MonthlyRules } from "./monthly";
 
 const hasSameSpan = (a: Block, b?: Block): boolean =>
   a.startedAt === b?.startedAt && a.endedAt === b.endedAt && a.focusSecs === b.focusSecs;
@@ -21,7 +18,7 @@ function overlapping(wanted: Block[], here: Block[], file: ByMonth<Block>): Bloc
     const day = dayNumber(block.day);
     const others = DAYS_AROUND.flatMap((by) => staying.get(day + by) ?? [])
       .filter((own) => own.startedAt < block.endedAt && own.endedAt > block.startedAt)
-      // A restore that was killed between two months has left the file's own overlaps half done.
+      // Overlaps within the file stay, also where a kill has let only one month's block in.
       .filter(
         (own) =>
           monthOf(own.day) === monthOf(block.day) || !hasSameSpan(own, findById(file, own.id)),
@@ -35,7 +32,7 @@ function overlapping(wanted: Block[], here: Block[], file: ByMonth<Block>): Bloc
 }
 
 /** `here` includes the running block. */
-export const blockRules = (here: Block[], file: ByMonth<Block>): Rules<Block> => ({
+export const blockRules = (here: Block[], file: ByMonth<Block>): MonthlyRules<Block> => ({
   merge: ({ own, theirs }) => ({ ...theirs, note: theirs.note || own.note }),
   refuse(fresh, taken) {
     const moved = taken.flatMap(({ own, theirs }) => (hasSameSpan(own, theirs) ? [] : theirs));

@@ -11,7 +11,7 @@ const KEY_OVERHEAD = 55;
 
 export const sizeOf = (value: unknown): number => JSON.stringify(value).length;
 
-export const newestFirst = <T>(months: ByMonth<T>): [string, readonly T[]][] =>
+export const newestMonthsFirst = <T>(months: ByMonth<T>): [string, readonly T[]][] =>
   Object.entries(months).sort(([a], [b]) => (a < b ? 1 : -1));
 
 const countOf = (months: ByMonth<unknown>): number =>
@@ -51,7 +51,7 @@ function withinRoom<T>(
 ): Budget & { added: ByMonth<T> } {
   const added: Record<string, readonly T[]> = {};
   let fitsFrom: string | null = null;
-  for (const [month, records] of newestFirst(fresh)) {
+  for (const [month, records] of newestMonthsFirst(fresh)) {
     const growth =
       room < Infinity && records.length > 0
         ? sizeOf(records) + (mine[month] ? 0 : KEY_OVERHEAD)
@@ -85,7 +85,7 @@ function withVersions<T extends MonthlyRecord>(
   return upsertAll(mine, groupByMonth(taken.map(merge).sort(oldestFirst)), replaced);
 }
 
-export interface Rules<T> {
+export interface MonthlyRules<T> {
   /** What a record becomes if the file's version wins. */
   merge?: (difference: Difference<T>) => T;
   /** Which of the file's new records, and of its versions that win, must stay out. */
@@ -97,7 +97,7 @@ export function joinMonths<T extends MonthlyRecord>(
   incoming: ByMonth<T>,
   side: Side,
   room: number,
-  { merge = ({ theirs }) => theirs, refuse = () => [] }: Rules<T> = {},
+  { merge = ({ theirs }) => theirs, refuse = () => [] }: MonthlyRules<T> = {},
 ): Compared<T> & Budget & { months: ByMonth<T>; refused: T[] } {
   const here = inOrder(mine).flat();
   const [fresh, differences] = [without(incoming, here), differencesOf(here, incoming)];

@@ -12,7 +12,7 @@ import { mergeProject } from "./project";
 export interface Joined<T> extends Compared<T> {
   list: readonly T[];
   /** What each of the file's records has become here, by its id in the file. */
-  here: Map<string | null | undefined, T>;
+  results: Map<string | null | undefined, T>;
 }
 
 interface Named {
@@ -20,7 +20,7 @@ interface Named {
   name: string;
 }
 
-interface Rules<T> {
+interface NamedRules<T> {
   longestName: number;
   /** Whether a namesake with another id is the same record. */
   isDuplicate: (own: T, theirs: T) => boolean;
@@ -44,7 +44,7 @@ function matchOf<T extends Named>(
   own: T,
   theirs: T,
   merged: Record<Side, T>,
-  { shown }: Rules<T>,
+  { shown }: NamedRules<T>,
 ): Match {
   const looksLike = (other: T): boolean =>
     other.name === merged.mine.name && dequal(shown(other), shown(merged.mine));
@@ -57,7 +57,7 @@ function join<T extends Named>(
   mine: readonly T[],
   incoming: readonly T[],
   side: Side,
-  rules: Rules<T>,
+  rules: NamedRules<T>,
 ): Joined<T> {
   const namesakes = new Map(
     mine.filter(({ id }) => !byId(incoming, id)).map((own) => [visibleText(own.name), own]),
@@ -65,7 +65,11 @@ function join<T extends Named>(
   const records = new Map(mine.map((own) => [own.id, own]));
   const namesInUse = new Set(mine.map(({ name }) => visibleText(name)));
   const namesInFile = new Set(incoming.map(({ name }) => visibleText(name)));
-  const joined: Omit<Joined<T>, "list"> = { tally: emptyTally(), differences: [], here: new Map() };
+  const joined: Omit<Joined<T>, "list"> = {
+    tally: emptyTally(),
+    differences: [],
+    results: new Map(),
+  };
 
   function withFreeName(record: T, own: T | undefined): T {
     const isTaken = (name: string): boolean =>
@@ -87,7 +91,7 @@ function join<T extends Named>(
     if (own && match !== "same") joined.differences.push({ own, theirs });
 
     const merged = versions[side];
-    joined.here.set(theirs.id, merged);
+    joined.results.set(theirs.id, merged);
     if (own) namesInUse.delete(visibleText(own.name));
     namesInUse.add(visibleText(merged.name));
     if (!dequal(merged, own)) records.set(merged.id, merged);

@@ -3,12 +3,26 @@ import { endsMilestone, NO_MILESTONE } from "../milestone";
 import type { Project, ShippedMilestone, Task } from "../records";
 import type { Side } from "./comparison";
 
-/** Two phones can each ship one milestone, and one of them may have moved its date first. */
+type NameAndDate = Pick<ShippedMilestone, "name"> & { dueOn: string | null };
+
+const upcoming = (project: Project): NameAndDate => ({
+  name: project.milestoneName,
+  dueOn: project.milestoneDate,
+});
+
+const isEqual = (a: NameAndDate, b: NameAndDate): boolean =>
+  a.dueOn === b.dueOn && a.name === b.name;
+
+/** One side may have renamed the milestone, or moved its date. */
+const isAlike = (a: NameAndDate, b: NameAndDate): boolean =>
+  a.dueOn === b.dueOn || (a.name !== null && a.name === b.name);
+
+/** Two phones can each ship one milestone. Each recap pairs once, the surest pairs first. */
 function recapsOnlyIn(project: Project, other: Project): ShippedMilestone[] {
   const pairings: ((a: ShippedMilestone, b: ShippedMilestone) => boolean)[] = [
     (a, b) => a.shippedAt === b.shippedAt,
-    (a, b) => a.name === b.name && a.dueOn === b.dueOn,
-    (a, b) => project.id === other.id && (a.name === b.name || a.dueOn === b.dueOn),
+    isEqual,
+    (a, b) => project.id === other.id && isAlike(a, b),
   ];
   const unpaired = [...other.shipped];
   return pairings.reduce(
@@ -22,14 +36,10 @@ function recapsOnlyIn(project: Project, other: Project): ShippedMilestone[] {
   );
 }
 
-/** Whether the milestone that `project` counts down to has shipped on the other side, on any date. */
-function hasShippedIn(other: Project, project: Project): boolean {
-  const date = project.milestoneDate ?? "";
-  const isAhead = other.id === project.id && other.milestoneNumber > project.milestoneNumber;
-  return recapsOnlyIn(other, project).some(
-    ({ name, dueOn }) =>
-      isAhead || dueOn === date || (name === project.milestoneName && dueOn > date),
-  );
+/** In doubt it has, since the file keeps its milestone either way. */
+function hasShippedHere(own: Project, theirs: Project): boolean {
+  const isAhead = own.id === theirs.id && own.milestoneNumber > theirs.milestoneNumber;
+  return recapsOnlyIn(own, theirs).some((recap) => isAhead || isAlike(recap, upcoming(theirs)));
 }
 
 export function mergeProject(own: Project, theirs: Project, side: Side): Project {
@@ -39,14 +49,12 @@ export function mergeProject(own: Project, theirs: Project, side: Side): Project
     a.shippedAt < b.shippedAt ? -1 : 1,
   );
 
-  // Unasked, only the recap of this very date ends the milestone here.
-  const hasShipped = fileWins
-    ? hasShippedIn(theirs, own)
-    : newRecaps.some(({ dueOn }) => dueOn === own.milestoneDate);
-  const kept = hasShipped ? NO_MILESTONE : own;
+  // In doubt the milestone here goes on, unless the user has chosen the file.
+  const isSame = fileWins && !isNamesake ? isAlike : isEqual;
+  const kept = newRecaps.some((recap) => isSame(recap, upcoming(own))) ? NO_MILESTONE : own;
   const wasClearedSince = !isNamesake && own.milestoneNumber > theirs.milestoneNumber;
   const isWanted = fileWins || (!kept.milestoneDate && !wasClearedSince);
-  const next = isWanted && theirs.milestoneDate && !hasShippedIn(own, theirs) ? theirs : kept;
+  const next = isWanted && theirs.milestoneDate && !hasShippedHere(own, theirs) ? theirs : kept;
   const hasEnded = endsMilestone(own, kept) || endsMilestone(own, next);
   const isAnother = hasEnded || (!own.milestoneDate && next === theirs);
 
@@ -54,7 +62,8 @@ export function mergeProject(own: Project, theirs: Project, side: Side): Project
     ...(fileWins && !isNamesake ? theirs : own),
     milestoneName: next.milestoneName,
     milestoneDate: next.milestoneDate,
-    milestoneTime: next.milestoneTime,
+    milestoneTime:
+      next.milestoneTime ?? (next.milestoneDate === own.milestoneDate ? own.milestoneTime : null),
     milestoneNumber: Math.max(
       own.milestoneNumber + Number(hasEnded),
       isAnother ? theirs.milestoneNumber : 0,
@@ -64,7 +73,7 @@ export function mergeProject(own: Project, theirs: Project, side: Side): Project
       !next.milestoneDate &&
       [own, theirs].some((each) => each.canUndoShipping && each.shipped.at(-1) === shipped.at(-1)),
     week: fileWins || (isNamesake && !own.week) ? (theirs.week ?? own.week) : own.week,
-    // An earlier release's blocks count for it from then.
+    // The earlier date, as blocks that store no project count from it.
     createdAt: own.createdAt < theirs.createdAt ? own.createdAt : theirs.createdAt,
   };
 }

@@ -9,7 +9,7 @@ import { type Block, type Cadence, DEFAULT_SETTINGS, type Project, type Task } f
 import { blockRules } from "./blocks";
 import type { Difference, Side, Tally } from "./comparison";
 import { type BackupContents, RECORD_KINDS, type RecordKind } from "./contents";
-import { joinMonths, newestFirst, sizeOf } from "./monthly";
+import { joinMonths, newestMonthsFirst, sizeOf } from "./monthly";
 import { joinCadences, type Joined, joinProjects } from "./named";
 import { taskInProject } from "./project";
 import { joinSettings, type SettingDifference } from "./settings";
@@ -51,29 +51,28 @@ function tasksWithLengths(
   }).tasks;
 }
 
-/** The file's blocks, under their projects' ids here, and with no prompt that was answered since. */
-const blocksAsHere = (
-  blocks: ByMonth<Block>,
-  data: Data,
-  { here }: Joined<Project>,
-): ByMonth<Block> =>
-  mapRecords(blocks, (block) => {
-    const projectId = here.get(block.projectId)?.id ?? block.projectId;
-    const moved = projectId === block.projectId ? block : { ...block, projectId };
-    const isAnswered = block.prompt && findById(data.blocks, block.id)?.prompt === null;
-    return isAnswered ? { ...moved, prompt: null } : moved;
-  });
+/** A block follows its project to the namesake that it has joined. */
+function inJoinedProject(block: Block, { results }: Joined<Project>): Block {
+  const projectId = results.get(block.projectId)?.id ?? block.projectId;
+  return projectId === block.projectId ? block : { ...block, projectId };
+}
+
+/** A prompt that was answered here is not asked again. */
+const withoutAnsweredPrompt = (block: Block, here: Data): Block =>
+  block.prompt && findById(here.blocks, block.id)?.prompt === null
+    ? { ...block, prompt: null }
+    : block;
 
 /** What stays free for the coming month, going by the file's last three. */
 const spareRoom = ({ blocks }: BackupContents): number =>
-  Math.max(LEAST_SPARE, ...newestFirst(blocks).slice(0, 3).map(sizeOf));
+  Math.max(LEAST_SPARE, ...newestMonthsFirst(blocks).slice(0, 3).map(sizeOf));
 
 /** Tasks with no project rejoin one that the file brings back. */
-function withTasksRejoined(data: Data, backup: BackupContents, { here }: Joined<Project>): Data {
+function withTasksRejoined(data: Data, backup: BackupContents, { results }: Joined<Project>): Data {
   const freed = new Set(data.settings.deletedProjectIds);
   const tasks = mapRecords(data.tasks, (task) => {
     const projectId = task.projectId === null ? findById(backup.tasks, task.id)?.projectId : null;
-    const project = projectId && here.get(projectId);
+    const project = projectId && results.get(projectId);
     if (!project || (byId(data.projects, project.id) && !freed.has(projectId))) return task;
     // So that a second restore still knows, if a kill comes between the project and its tasks.
     freed.add(projectId);
@@ -107,25 +106,29 @@ export function restore(
     sizeOf([cadences.list, projects.list]) - sizeOf([data.cadences, data.projects]);
   const roomLeft = room < Infinity ? room - listsGrowth - spareRoom(backup) : room;
   const theirTasks = mapRecords(tasksWithLengths(backup, data), (task) =>
-    taskInProject(task, byId(backup.projects, task.projectId), projects.here.get(task.projectId)),
+    taskInProject(
+      task,
+      byId(backup.projects, task.projectId),
+      projects.results.get(task.projectId),
+    ),
   );
   const tasks = joinMonths(data.tasks, theirTasks, side, roomLeft);
 
   const { timer } = data;
   const running = runningRecord(timer, now);
   // A record with the running block's id would end that block.
-  const theirBlocks = blocksAsHere(
+  const theirBlocks = mapRecords(
     running ? remove(backup.blocks, running.id) : backup.blocks,
-    data,
-    projects,
+    (block) => withoutAnsweredPrompt(inJoinedProject(block, projects), data),
   );
+  const ownBlocks = mapRecords(data.blocks, (block) => inJoinedProject(block, projects));
   const rules = blockRules(
-    inOrder(data.blocks)
+    inOrder(ownBlocks)
       .flat()
       .concat(running ?? []),
     theirBlocks,
   );
-  const blocks = joinMonths(data.blocks, theirBlocks, side, tasks.room, rules);
+  const blocks = joinMonths(ownBlocks, theirBlocks, side, tasks.room, rules);
 
   const isNewPhone =
     data.settings.lastBackupAt !== backup.savedAt &&
@@ -170,7 +173,7 @@ export function restore(
         ? unlessSame(timer, {
             ...timer,
             ...choice,
-            cadenceId: cadences.here.get(choice.cadenceId)?.id ?? choice.cadenceId,
+            cadenceId: cadences.results.get(choice.cadenceId)?.id ?? choice.cadenceId,
           })
         : timer,
     },
