@@ -16,6 +16,7 @@ import { at, TODAY } from "../support/time";
 import { SPRINT } from "@/lib/cadences";
 import { HOUR, MINUTE, timeOf, toIso } from "@/lib/calendar";
 import { blocksOn } from "@/lib/history";
+import { findById } from "@/lib/months";
 import { streaks } from "@/lib/stats/streak";
 import { earlierStarts } from "@/lib/timer/adjustments";
 import { isConfirming } from "@/lib/timer/disown";
@@ -555,6 +556,23 @@ describe("Task done, with the end of a piece of work", () => {
     app.commands.saveNote(app.blocks()[0].id, "It runs");
     await awayUntil(at("09:26"));
     expect(app.blocks()).toMatchObject([{ completed: true, note: "It runs", prompt: null }]);
+  });
+
+  test("seconds after the next day's Resume, it is the work before the pause that is asked", async () => {
+    const app = await tenMinutesIn();
+    app.commands.pause();
+    await awayUntil(at("09:00", "2027-01-07"));
+    app.commands.resume();
+    await wait(5000);
+    app.commands.stop(task.id);
+    expect(app.blocks()).toMatchObject([{ focusSecs: 600, prompt: "note" }, { prompt: null }]);
+  });
+
+  test("Discard keeps the tick", async () => {
+    const app = await tenMinutesIn("sprint", { autoStart: true });
+    await awayUntil(at("09:35"));
+    app.commands.discardBlock(task.id);
+    expect([app.blocks().length, findById(app.data().tasks, task.id).status]).toEqual([1, "done"]);
   });
 
   test("a Stop within a minute of the switch still asks", async () => {

@@ -46,7 +46,7 @@ export interface TimerCommands {
   claimOvertime: (blockId: string, offeredMin?: number) => CommandResult;
   /** For an auto-started block: one that is recorded, and the one that is running. */
   disownBlock: (blockId: string) => CommandResult;
-  discardBlock: () => CommandResult;
+  discardBlock: Ending;
   keepBlock: () => CommandResult;
   chooseCadence: (id: string) => CommandResult;
   chooseTask: (id: string | null) => CommandResult;
@@ -85,7 +85,7 @@ export function createTimerCommands(
     stop: (doneTaskId) => forShownPhase(stop, doneTaskId),
     extend: () => forShownPhase(extend),
     finishNow: (doneTaskId) => forShownPhase(finishNow, doneTaskId),
-    discardBlock: () => forShownPhase(discard),
+    discardBlock: (doneTaskId) => forShownPhase(discard, doneTaskId),
     keepBlock: control(keep),
 
     switchWork(work, scope, doneTaskId) {
