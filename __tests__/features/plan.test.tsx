@@ -186,6 +186,19 @@ test("today's share counts down on the Timer, and is there only with a verdict",
   expect(has("today-share")).toBe(false);
 });
 
+test.each([
+  [60, " · share done"],
+  [600, false],
+])("today's share of %i minutes is done by an hour's work, not by the clock", async (day, text) => {
+  jest.setSystemTime(at("07:00"));
+  const projects = [
+    { ...PROJECT, milestoneDate: inDays(0), milestoneTime: "09:00", week: Array(7).fill(day) },
+  ];
+  seed({ projects, tasks: byMonth([C]), blocks: byMonth([worked(C, 0, 60, { time: "06:00" })]) });
+  await openApp();
+  expect(has("today-share") && textOf("today-share")).toBe(text);
+});
+
 test("after Task done, the break offers the project's next task", async () => {
   seed(setPutOff(crunch(), B.id, true));
   await openApp();
@@ -221,10 +234,12 @@ test("a due time is on the banner and in the alerts on its day", async () => {
   ]);
 });
 
-test("a task whose time is used up can be called done from its row", async () => {
+test("a task whose time is used up can be called done from its row, and that undone", async () => {
   await openPlan();
   await press("plan-done");
   expect([screen.getAllByTestId("plan-task").length, has("plan-done")]).toEqual([2, false]);
+  await press(screen.getByText("Undo"));
+  expect([has("plan-done"), has("ticked")]).toEqual([true, false]);
 });
 
 test("a first task opens on the chosen cadence's length, and the next on the last task's", async () => {

@@ -62,6 +62,7 @@ describe.each(ZONES)("in %s, a week of 5, 1.5, 5, 1.5, 5, 5 and 0 hours", (zone)
       extraBlocks: 2,
       doneBy: "2027-02-26",
       toGo: 390,
+      isDayDone: false,
     });
     expect([outlookSentence(tight), basisText(tight, String)]).toEqual([
       "About 2 h 40 min short. 2 more Milestone blocks cover it, or put some work off.",

@@ -14,7 +14,7 @@ import { layout } from "@/components/ui/layout";
 import { Panel } from "@/components/ui/Panel";
 import { listProps, rowsToReach } from "@/components/ui/ScrollArea";
 import type { Plan } from "@/lib/plan/plan";
-import type { Project } from "@/lib/records";
+import type { Project, Task } from "@/lib/records";
 import { openTasks } from "@/lib/taskGroups";
 import { isolate } from "@/lib/text";
 import { t } from "@/locales/i18n";
@@ -55,10 +55,18 @@ interface Props {
   plan: Plan;
   footer: ReactElement | null;
   onEditWeek: () => void;
+  onDone: (task: Task) => void;
   onVerdictHidden: (isHidden: boolean) => void;
 }
 
-export function PlanList({ project, plan, footer, onEditWeek, onVerdictHidden }: Props): ReactNode {
+export function PlanList({
+  project,
+  plan,
+  footer,
+  onEditWeek,
+  onDone,
+  onVerdictHidden,
+}: Props): ReactNode {
   const freshId = useLastDefined(useLocalSearchParams<{ added?: string }>().added || undefined);
   // The list begins again from the top.
   useEffect(() => onVerdictHidden(false), [freshId, onVerdictHidden]);
@@ -77,6 +85,7 @@ export function PlanList({ project, plan, footer, onEditWeek, onVerdictHidden }:
           {...positionOf(index, section.data.length)}
           isPutOff={section.key === "putOff"}
           isFresh={item.task.id === freshId && section.key === "included"}
+          onDone={() => onDone(item.task)}
         />
       )}
       renderSectionHeader={({ section }) => <GroupTitle>{t(`plan.${section.key}`)}</GroupTitle>}

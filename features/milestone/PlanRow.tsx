@@ -18,9 +18,17 @@ import { useCommands } from "@/state/AppProvider";
 interface Props extends PlannedTask, RowPosition {
   isPutOff: boolean;
   isFresh: boolean;
+  onDone: () => void;
 }
 
-export function PlanRow({ task, minutesLeft, isGuess, isPutOff, ...row }: Props): ReactNode {
+export function PlanRow({
+  task,
+  minutesLeft,
+  isGuess,
+  isPutOff,
+  onDone,
+  ...row
+}: Props): ReactNode {
   const commands = useCommands();
   const duration = durationText(minutesLeft);
   const asksWhatIsLeft = isGuess && !isPutOff;
@@ -56,9 +64,7 @@ export function PlanRow({ task, minutesLeft, isGuess, isPutOff, ...row }: Props)
       </View>
       {asksWhatIsLeft && (
         <View style={[layout.wrap, styles.answers]}>
-          {button(t("tasks.filter.done"), "plan-done", () =>
-            commands.setTaskStatus(task.id, "done"),
-          )}
+          {button(t("tasks.filter.done"), "plan-done", onDone)}
           {button(t("plan.sayHowMuch"), "plan-say-left", open)}
         </View>
       )}

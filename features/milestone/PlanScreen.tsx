@@ -18,6 +18,7 @@ import { goBack, ModalPage } from "@/components/ui/Page";
 import { TextLink } from "@/components/ui/TextLink";
 import { useScreenEvent } from "@/components/ui/useScreenEvent";
 import { gaps } from "@/constants/theme";
+import { useTaskTick } from "@/features/tasks/useTaskTick";
 import { MILESTONE } from "@/lib/cadences";
 import { byId } from "@/lib/lists";
 import { type Deadline, deadlineOf } from "@/lib/milestone";
@@ -115,6 +116,7 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
   const plan = usePlan(project, (whole) => whole);
   const [sheet, setSheet] = useState<"ship" | "week" | null>(null);
   const [isVerdictHidden, setVerdictHidden] = useState(false);
+  const [doneNotice, markDone] = useTaskTick();
   const askToShip = (): void => setSheet("ship");
   const editWeek = (): void => setSheet("week");
   const closeSheet = (): void => setSheet(null);
@@ -134,7 +136,10 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
       holdsList
       footer={
         plan && (
-          <Actions projectId={project.id} plan={plan} onShip={askToShip} onEditWeek={editWeek} />
+          <>
+            {doneNotice}
+            <Actions projectId={project.id} plan={plan} onShip={askToShip} onEditWeek={editWeek} />
+          </>
         )
       }
     >
@@ -159,6 +164,7 @@ function MilestonePlan({ project, deadline }: Props): ReactNode {
               plan={plan}
               footer={shipLink}
               onEditWeek={editWeek}
+              onDone={markDone}
               onVerdictHidden={setVerdictHidden}
             />
           )

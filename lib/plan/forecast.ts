@@ -30,6 +30,8 @@ export interface Forecast {
   /** Null if the week has too little time to tell. */
   doneBy: Day | null;
   toGo: number;
+  /** Today has had its hours, which is not so if only its clock has run out. */
+  isDayDone: boolean;
 }
 
 interface Today extends Pick<Settings, "dayStartHour"> {
@@ -97,5 +99,6 @@ export function forecastOf(work: number, week: Week, deadline: Deadline, today: 
         ? dayCovering(shortfall, lastDay, week)
         : dayCovering(work - first, today.day, week),
     toGo: Math.min(work, first + (verdict === "tight" ? Math.min(shortfall, firstExtra) : 0)),
+    isDayDone: today.spent >= Math.max(week[weekdayOf(today.day)] ?? 0, 1),
   };
 }

@@ -26,7 +26,7 @@ export interface Plan {
   putOff: PlannedTask[];
   /** Of the included tasks. */
   minutesLeft: number;
-  /** What the project's tasks have had today. */
+  /** What the project's tasks have had today. The last day lasts until the deadline. */
   minutesToday: number;
   /** The typed week, or else the learnt one. */
   week: Week | null;

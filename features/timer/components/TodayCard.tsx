@@ -18,9 +18,9 @@ import { durationText } from "@/lib/wording";
 import { t } from "@/locales/i18n";
 import { useData, useSlowClock, useToday } from "@/state/AppProvider";
 
-function shareText({ forecast, minutesToday }: Plan, focused: number): string | null {
+function toGoText({ forecast, minutesToday }: Plan, focused: number): string | null {
   if (!forecast) return null;
-  if (forecast.toGo === 0) return minutesToday > 0 ? t("plan.shareDone") : null;
+  if (forecast.toGo === 0) return forecast.isDayDone ? t("plan.shareDone") : null;
   const duration = durationText(forecast.toGo);
   return t(focused > minutesToday ? "plan.toGoOnTasks" : "plan.toGo", { duration });
 }
@@ -36,14 +36,14 @@ function FocusedTime(): ReactNode {
   const focused = useSlowClock(
     (now) => recorded + (running ? minutesOf({ focusSecs: focusedSecs(running, now) }) : 0),
   );
-  const share = usePlan(
+  const toGo = usePlan(
     useData((data) => activeProject(data.projects)),
-    (plan) => shareText(plan, focused),
+    (plan) => toGoText(plan, focused),
   );
   return (
     <AppText variant="strong" fills capped testID="today-minutes">
       {t("timer.focused", { duration: durationText(focused) })}
-      {share && <Caption capped testID="today-share">{` · ${share}`}</Caption>}
+      {toGo && <Caption capped testID="today-share">{` · ${toGo}`}</Caption>}
     </AppText>
   );
 }
