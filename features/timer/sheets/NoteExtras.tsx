@@ -73,6 +73,9 @@ export function NoteExtras(props: Props): ReactNode {
     command();
   };
   const row = [layout.wrap, isSeries && styles.held];
+  const keptWorking = <KeptWorking block={block} onClaimed={onClaimed} />;
+  // A lone prompt that cannot be disowned leaves that corner free, and needs one row only.
+  const needsTwoRows = isSeries || block.prompt === "unattended";
   return (
     <View>
       <View style={row}>
@@ -83,13 +86,12 @@ export function NoteExtras(props: Props): ReactNode {
             testID="note-dismiss-all"
           />
         )}
-        <View style={styles.right}>
-          <KeptWorking block={block} onClaimed={onClaimed} />
-        </View>
+        <View style={styles.right}>{needsTwoRows && keptWorking}</View>
       </View>
       <View style={row}>
         <TaskDone taskId={block.taskId} />
         <View style={styles.right}>
+          {!needsTwoRows && keptWorking}
           {!hasNote && block.prompt === "unattended" && (
             <PillButton
               label={t("note.notWorking")}
