@@ -92,7 +92,8 @@ export async function tour(app, visit) {
   await see("plan", "milestone-banner");
   await app.id("plan-done").scrollIntoViewIfNeeded();
   await see("plan rows");
-  await see("week editor", "edit-week");
+  await see("plan undo", "plan-done");
+  await see("week editor", "ticked-action", "edit-week");
   await see("tasks", "close", "close", "tab-tasks");
   await see("task edit", "task-row");
   await see("new task", "close", "add-task", "save");
@@ -161,6 +162,8 @@ export async function tourFromEmpty(app, visit) {
     { ...second, id: `${second.id}2` },
   ];
   backup.settings.dailyGoal = 4;
+  backup.projects[0].milestoneTime = "10:00";
+  backup.tasks[1].discipline = "Code";
   await app.pickFile(JSON.stringify(backup));
   await app.id("restore-difference").scrollIntoViewIfNeeded();
   await see("restore differences");

@@ -180,6 +180,11 @@ test("a deadline at 03:00 ends the evening before, whose hours are counted once"
   expect(plan(data, at("01:00")).forecast.time).toBe(20);
 });
 
+test("no night is counted before a deadline at 09:00", () => {
+  const project = { milestoneDate: inDays(1), milestoneTime: "09:00", week: Array(7).fill(600) };
+  expect(plan(bare([A], [], project), at("21:00")).forecast.time).toBe((4 * 180) / 5);
+});
+
 test("too much asks for no more than the day offers", () => {
   const data = bare([{ ...A, estimateBlocks: 20 }], [], {
     milestoneDate: inDays(1),

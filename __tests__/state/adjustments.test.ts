@@ -96,6 +96,13 @@ describe("I kept working", () => {
     expect(offeredMinutes(app)).toBe(minutes);
   });
 
+  test.each(["09:50:45", "09:51:00"])("25 offered minutes are 25, claimed at %s", async (time) => {
+    const app = await startBlock();
+    await awayUntil(at(time));
+    app.commands.claimOvertime(app.blocks()[0].id, 25);
+    expect(app.blocks()).toMatchObject([{ focusSecs: 50 * 60 }]);
+  });
+
   test("it is not offered once a later block has begun, or was added", async () => {
     const app = await startBlock({ autoStart: true });
     await awayUntil(at("09:31"));
