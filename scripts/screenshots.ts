@@ -14,10 +14,10 @@ const MORNING = new Date(`${TODAY}T09:00`).getTime();
 const WEEK = [300, 90, 300, 90, 300, 300, 0];
 
 const BACKLOG = [
-  { title: "Crypt, second half", discipline: "Level", estimateBlocks: 8 },
-  { title: "Boss music", discipline: "Audio", estimateBlocks: 5 },
-  { title: "Steam Deck build", discipline: "Build", estimateBlocks: 4 },
-  { title: "Photo mode", discipline: "Code", estimateBlocks: 4 },
+  { title: "Crypt, second half", discipline: "Level", estimateBlocks: 8, blockMin: 50 },
+  { title: "Boss music", discipline: "Audio", estimateBlocks: 5, blockMin: 50 },
+  { title: "Steam Deck build", discipline: "Build", estimateBlocks: 4, blockMin: 25 },
+  { title: "Photo mode", discipline: "Code", estimateBlocks: 3, blockMin: 25 },
 ] as const;
 
 /** Three days out, with somewhat more work than the week has room for. */
