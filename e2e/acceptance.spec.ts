@@ -195,5 +195,5 @@ test("check 12: every screen works offline", async ({ app }) => {
   await app.press("preview-chime");
   await app.settle();
   await expect(app.id("toast")).toHaveCount(0);
-  expect(visited).toHaveLength(33);
+  expect(visited).toHaveLength(34);
 });
