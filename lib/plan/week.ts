@@ -20,10 +20,10 @@ export interface Effort {
 
 /** The months before the project and all of its tasks were made need no walk. */
 function monthsInLifeOf({ id, createdAt }: Project, history: History): (readonly Block[])[] {
-  const withTasks = Object.entries(history.tasks).filter(([, all]) =>
-    projectIdsIn(all).includes(id),
-  );
-  const [first = ""] = [monthOf(createdAt), ...withTasks.map(([month]) => month)].sort();
+  const made = monthOf(createdAt);
+  const hasEarlierTask = (month: string): boolean =>
+    month < made && projectIdsIn(history.tasks[month] ?? []).includes(id);
+  const first = Object.keys(history.tasks).sort().find(hasEarlierTask) ?? made;
   return Object.entries(history.blocks).map(([month, blocks]) => (month >= first ? blocks : []));
 }
 
