@@ -4,7 +4,7 @@ import { byId } from "./lists";
 import { memoizeWeak } from "./memoize";
 import { type ByMonth, mapRecords, refile } from "./months";
 import type { Project, Task } from "./records";
-import { projectIdsIn } from "./taskGroups";
+import { summariseTasks } from "./taskGroups";
 
 /** Of several active projects, the newest was chosen last. */
 const withOneActive = memoizeWeak((projects: readonly Project[]): readonly Project[] => {
@@ -16,7 +16,8 @@ const withOneActive = memoizeWeak((projects: readonly Project[]): readonly Proje
 
 function freeTasks(tasks: ByMonth<Task>, deletedIds: readonly (string | null)[]): ByMonth<Task> {
   const isDeleted = (id: string | null): boolean => deletedIds.includes(id);
-  if (!Object.values(tasks).some((month) => projectIdsIn(month).some(isDeleted))) return tasks;
+  const summaries = Object.values(tasks).map(summariseTasks);
+  if (!summaries.some(({ projectIds }) => [...projectIds].some(isDeleted))) return tasks;
   return mapRecords(tasks, (task) =>
     isDeleted(task.projectId) ? { ...task, projectId: null } : task,
   );

@@ -13,24 +13,25 @@ export interface TaskGroup {
   tasks: Task[];
 }
 
-export const byStatus = memoizeWeak((tasks: readonly Task[]) => ({
-  open: tasks.filter((task) => task.status === "open"),
-  done: tasks.filter((task) => task.status === "done"),
-}));
+interface TaskSummary extends Record<Task["status"], Task[]> {
+  projectIds: Set<string | null>;
+  lastCompletedAt: string;
+}
+
+/** One pass over a month's tasks, for all that is asked of them. */
+export const summariseTasks = memoizeWeak((tasks: readonly Task[]): TaskSummary => {
+  const summary: TaskSummary = { open: [], done: [], projectIds: new Set(), lastCompletedAt: "" };
+  for (const task of tasks) {
+    summary[task.status].push(task);
+    summary.projectIds.add(task.projectId);
+    if (task.completedAt && task.completedAt > summary.lastCompletedAt)
+      summary.lastCompletedAt = task.completedAt;
+  }
+  return summary;
+});
 
 export const openTasks = memoizeWeak((tasks: ByMonth<Task>) =>
-  inOrder(tasks).flatMap((month) => byStatus(month).open),
-);
-
-export const projectIdsIn = memoizeWeak((tasks: readonly Task[]) => [
-  ...new Set(tasks.map((task) => task.projectId)),
-]);
-
-const lastCompletion = memoizeWeak((tasks: readonly Task[]) =>
-  tasks.reduce(
-    (last, { completedAt }) => (completedAt && completedAt > last ? completedAt : last),
-    "",
-  ),
+  inOrder(tasks).flatMap((month) => summariseTasks(month).open),
 );
 
 /** The tasks that were completed on these days, or in between. */
@@ -38,8 +39,8 @@ export function doneBetween({ tasks, settings }: History, first: Day, last: Day)
   const since = toIso(startOfWorkday(first, settings));
   const until = toIso(startOfWorkday(shiftDay(last, 1), settings));
   return Object.values(tasks)
-    .filter((month) => lastCompletion(month) >= since)
-    .flatMap((month) => byStatus(month).done)
+    .map(summariseTasks)
+    .flatMap(({ done, lastCompletedAt }) => (lastCompletedAt >= since ? done : []))
     .filter(({ completedAt }) => completedAt && completedAt >= since && completedAt < until);
 }
 
@@ -51,7 +52,7 @@ const LISTS: Record<TaskFilter, (tasks: ByMonth<Task>) => Task[]> = {
   open: openTasks,
   done: memoizeWeak((tasks) =>
     inOrder(tasks)
-      .flatMap((month) => byStatus(month).done)
+      .flatMap((month) => summariseTasks(month).done)
       .reverse()
       .sort(latestDoneFirst),
   ),

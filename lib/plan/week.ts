@@ -6,7 +6,7 @@ import { blocksOn, type History, minutesOf, totalMinutes } from "../history";
 import { sum } from "../lists";
 import { monthOf } from "../months";
 import { type Block, LIMITS, type Project, type Week } from "../records";
-import { projectIdsIn } from "../taskGroups";
+import { summariseTasks } from "../taskGroups";
 
 const LEARNING_DAYS = 8 * 7;
 const STEP_MIN = 15;
@@ -22,7 +22,7 @@ export interface Effort {
 function monthsInLifeOf({ id, createdAt }: Project, history: History): (readonly Block[])[] {
   const made = monthOf(createdAt);
   const hasEarlierTask = (month: string): boolean =>
-    month < made && projectIdsIn(history.tasks[month] ?? []).includes(id);
+    month < made && summariseTasks(history.tasks[month] ?? []).projectIds.has(id);
   const first = Object.keys(history.tasks).sort().find(hasEarlierTask) ?? made;
   return Object.entries(history.blocks).map(([month, blocks]) => (month >= first ? blocks : []));
 }
