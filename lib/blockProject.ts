@@ -2,7 +2,7 @@
 import type { Data } from "./data";
 import { activeProject } from "./milestone";
 import { findById } from "./months";
-import type { Assignment, Block, Work } from "./records";
+import type { Assignment, Block, Task, Work } from "./records";
 
 type Owners = Pick<Data, "tasks" | "projects">;
 
@@ -14,15 +14,20 @@ export const assign = ({ tasks, projects }: Owners, { taskId, discipline }: Work
 });
 
 /** Its task's, or else the one that it stored. One that stored none goes by the active project. */
-export function projectIdOf({ tasks, projects }: Owners, block: Block): string | null {
-  const known = findById(tasks, block.taskId)?.projectId ?? block.projectId;
+export function projectIdOf(
+  { tasks, projects }: Owners,
+  block: Block,
+  task: Task | undefined = findById(tasks, block.taskId),
+): string | null {
+  const known = task?.projectId ?? block.projectId;
   if (known !== undefined) return known;
   const active = activeProject(projects);
   return active && active.createdAt < block.endedAt ? active.id : null;
 }
 
 /** Deleted tasks count. No task, or one in no project, is no work that the plan covers. */
-export const isOnTaskOf = (owners: Owners, projectId: string, block: Block): boolean =>
-  block.taskId !== null &&
-  projectIdOf(owners, block) === projectId &&
-  findById(owners.tasks, block.taskId)?.projectId !== null;
+export function isOnTaskOf(owners: Owners, projectId: string, block: Block): boolean {
+  if (block.taskId === null) return false;
+  const task = findById(owners.tasks, block.taskId);
+  return task?.projectId !== null && projectIdOf(owners, block, task) === projectId;
+}

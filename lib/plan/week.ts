@@ -29,10 +29,9 @@ function monthsInLifeOf({ id, createdAt }: Project, history: History): (readonly
 
 /** `days` are the minutes of each day up to yesterday. */
 function weekdayMeans(days: readonly number[], today: Day): Week | null {
-  const weekdayAt = (index: number): number =>
-    (weekdayOf(today) + LEARNING_DAYS - days.length + index) % 7;
+  const firstWeekday = weekdayOf(shiftDay(today, -days.length));
   const means = Array.from({ length: 7 }, (_, weekday) => {
-    const same = days.filter((_minutes, index) => weekdayAt(index) === weekday);
+    const same = days.filter((_minutes, index) => (firstWeekday + index) % 7 === weekday);
     const mean = STEP_MIN * Math.round(sum(same) / same.length / STEP_MIN);
     return Math.min(mean, LIMITS.weekday.max * 60);
   });
