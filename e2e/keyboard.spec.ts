@@ -1,5 +1,5 @@
 import { at, expect, MOST_STOPS, test } from "./app";
-import { crowdedData, tour } from "./tour";
+import { TOURS } from "./tour";
 
 import { byMonth, openTask, projectDue } from "@/__tests__/support/factories";
 
@@ -27,25 +27,27 @@ async function unreachedControls(app) {
   );
 }
 
-test("the keyboard leads to every screen and control, and never loses its place", async ({
-  app,
-}) => {
-  test.slow();
-  await app.seed(crowdedData());
-  await app.open();
-  await app.page.keyboard.press("Tab");
-  app.press = async (...testIDs) => {
-    for (const testID of testIDs) {
-      await app.context.clock.runFor(600);
-      await app.operate(testID);
-    }
-  };
-  await tour(app, async (name) => {
-    await app.finishAnimations();
-    await expect.soft(focused(app), name).toHaveCount(1);
-    expect.soft(await unreachedControls(app), name).toEqual([]);
+for (const { name, data, walk } of TOURS) {
+  test(`the keyboard leads to every screen and control of ${name}, and never loses its place`, async ({
+    app,
+  }) => {
+    test.slow();
+    await app.seed(data());
+    await app.open();
+    await app.page.keyboard.press("Tab");
+    app.press = async (...testIDs) => {
+      for (const testID of testIDs) {
+        await app.context.clock.runFor(600);
+        await app.operate(testID);
+      }
+    };
+    await walk(app, async (screen) => {
+      await app.finishAnimations();
+      await expect.soft(focused(app), screen).toHaveCount(1);
+      expect.soft(await unreachedControls(app), screen).toEqual([]);
+    });
   });
-});
+}
 
 test("when a control goes, the one that follows it takes the focus", async ({ app }) => {
   const project = projectDue("2027-01-20");
